@@ -1,0 +1,5 @@
+import type { AssistantModel } from '../src/integrations/assistant-model.ts';
+
+export function createFakeAssistantModel(): AssistantModel {
+  return { name: 'fake' };
+}

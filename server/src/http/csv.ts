@@ -1,0 +1,48 @@
+import { pipeline, Readable } from 'node:stream';
+import { stringify } from 'csv-stringify';
+import type { RequestContext } from '../context.ts';
+import type { Language } from './schemas.ts';
+import type { Page, PageQuery } from './pagination.ts';
+
+const EXPORT_PAGE_SIZE = 1000;
+
+export interface CsvColumn<Row> {
+  heading: Record<Language, string>;
+  getValue: (row: Row, context: RequestContext) => string | number | null;
+}
+
+/**
+ * Streams every page of `loadPage` as CSV, so an export and its list share one query.
+ * The first page loads before the response starts, so a refusal keeps its status code.
+ */
+export async function createCsvResponse<Row>(
+  context: RequestContext,
+  columns: CsvColumn<Row>[],
+  loadPage: (pageQuery: PageQuery) => Promise<Page<Row>>,
+): Promise<Response> {
+  let page = await loadPage({ limit: EXPORT_PAGE_SIZE });
+
+  async function* generateRecords() {
+    yield columns.map((column) => column.heading[context.actor.language]);
+    for (;;) {
+      yield* page.items.map((row) => columns.map((column) => column.getValue(row, context)));
+      if (page.nextCursor === null) return;
+      page = await loadPage({ limit: EXPORT_PAGE_SIZE, cursor: page.nextCursor });
+    }
+  }
+
+  const csvStream = stringify({
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    // Without this, a value with a lone CR or LF is not quoted when the delimiter is CRLF.
+    quoted_match: /[\r\n]/,
+    cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
+  });
+  pipeline(generateRecords, csvStream, (error) => {
+    if (error) context.logger.warn({ err: error }, 'CSV export ended early');
+  });
+  return new Response(Readable.toWeb(csvStream), {
+    headers: { 'Content-Type': 'text/csv; charset=utf-8' },
+  });
+}

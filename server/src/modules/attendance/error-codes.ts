@@ -1,0 +1,8 @@
+export const attendanceErrorCodes = [
+  'CLOCK_REASON_REQUIRED',
+  'CLOCK_EVENT_TOO_OLD',
+  'ALREADY_CLOCKED_IN',
+  'NOT_CLOCKED_IN',
+  'CLOCK_OUT_BEFORE_CLOCK_IN',
+  'ATTENDANCE_OVERLAP',
+] as const;

@@ -1,0 +1,1 @@
+export const uploadErrorCodes = ['UPLOAD_MISSING', 'TOO_MANY_PHOTOS'] as const;

@@ -1,0 +1,1 @@
+export const userErrorCodes = ['USERNAME_TAKEN'] as const;

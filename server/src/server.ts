@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { serve } from '@hono/node-server';
+import type { Hono } from 'hono';
+import type { Dependencies } from './dependencies.ts';
+import type { Environment } from './environment.ts';
+import type { HonoEnvironment } from './http/hono-environment.ts';
+import { startScheduler } from './jobs/scheduler.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** Serves `app` and runs the jobs until SIGINT or SIGTERM, then finishes the work in progress. */
+export async function runServer(
+  app: Hono<HonoEnvironment>,
+  dependencies: Dependencies,
+  { HOST, PORT }: Environment,
+): Promise<void> {
+  const { logger, pool } = dependencies;
+  const server = serve({ fetch: app.fetch, hostname: HOST, port: PORT });
+  await once(server, 'listening');
+  const stopScheduler = startScheduler(dependencies);
+  logger.info({ port: PORT }, 'server listening');
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  logger.info('server stopping');
+  setTimeout(() => {
+    logger.error(`shutdown exceeded SHUTDOWN_TIMEOUT_MS (${SHUTDOWN_TIMEOUT_MS})`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await Promise.all([once(server.close(), 'close'), stopScheduler()]);
+  await pool.close();
+}

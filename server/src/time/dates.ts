@@ -1,0 +1,28 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+/** `instant` as YYYY-MM-DDTHH:mm on the wall clock of `timezone`. */
+export function getLocalDateTime(instant: Date, timezone: string): string {
+  const offsetMs = tzOffset(timezone, instant) * millisecondsInMinute;
+  return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 16);
+}
+
+/** The YYYY-MM-DD date of `instant` in `timezone`. */
+export function getLocalDate(instant: Date, timezone: string): string {
+  return getLocalDateTime(instant, timezone).slice(0, 10);
+}
+
+/** The instant at which the wall clock of `timezone` shows `date` and the HH:mm `time`. */
+export function getInstant(date: string, time: string, timezone: string): Date {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return new Date(new TZDate(year, month - 1, day, hours, minutes, timezone).getTime());
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
