@@ -8,6 +8,8 @@ CREATE TABLE uploads (
   FOREIGN KEY (org_id, uploader_id) REFERENCES users (org_id, id)
 );
 
+CREATE INDEX uploads_created_index ON uploads (org_id, created_on);
+
 CREATE TABLE record_photos (
   org_id uuid NOT NULL,
   record_type text NOT NULL,

@@ -1,0 +1,20 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { hasPermission, type Actor } from '../../access/actor.ts';
+
+/** True when `actor` may read the `tasks` row aliased `t`. */
+export function buildTaskVisibilityCondition(actor: Actor): Sql {
+  const isInvolved = sql`t.assignee_id = ${actor.id} OR t.creator_id = ${actor.id}`;
+  const isAtOwnSite = sql`t.site_id = ANY (${actor.siteIds})`;
+  if (hasPermission(actor, 'safetyRecords.read') || hasPermission(actor, 'tasks.manage')) {
+    return sql`(${isAtOwnSite} OR ${isInvolved})`;
+  }
+  if (hasPermission(actor, 'actions.track') || hasPermission(actor, 'actions.assign')) {
+    return sql`((t.corrective AND ${isAtOwnSite}) OR ${isInvolved})`;
+  }
+  return sql`(${isInvolved})`;
+}
+
+/** True when the `tasks` row aliased `t` is open or in progress and was due before `today`. */
+export function buildTaskOverdueCondition(today: string): Sql {
+  return sql`(t.stage = 'active' AND t.due_date < ${today})`;
+}
