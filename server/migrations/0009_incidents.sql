@@ -18,6 +18,8 @@ CREATE TABLE incidents (
   root_cause text,
   psm_tier integer CHECK (psm_tier BETWEEN 1 AND 4),
   closed_at timestamptz,
+  -- The phone-reported time of a report that was queued offline; otherwise null.
+  captured_at timestamptz,
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL,
   search_text text GENERATED ALWAYS AS (normalize_search_text(

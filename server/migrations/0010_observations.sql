@@ -11,7 +11,16 @@ CREATE TABLE observations (
   reporter_id uuid CHECK (anonymous = (reporter_id IS NULL)),
   observed_on date NOT NULL,
   observed_at timestamptz CHECK (anonymous = (observed_at IS NULL)),
+  -- Not null when the observation was queued offline, so observed_at is phone-reported.
+  received_at timestamptz CHECK (received_at IS NULL OR NOT anonymous),
   search_text text GENERATED ALWAYS AS (normalize_search_text(note)) STORED,
   FOREIGN KEY (org_id, reporter_id) REFERENCES users (org_id, id),
   FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id)
 );
+-- Anonymous observations have no time, so they sort after the others of their day.
+CREATE INDEX observations_organization_index
+  ON observations (org_id, observed_on, coalesce(observed_at, 'epoch'), id);
+CREATE INDEX observations_site_index
+  ON observations (site_id, observed_on, coalesce(observed_at, 'epoch'), id);
+CREATE INDEX observations_reporter_index ON observations (reporter_id);
+CREATE INDEX observations_search_index ON observations USING gin (search_text gin_trgm_ops);

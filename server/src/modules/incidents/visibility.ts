@@ -29,11 +29,11 @@ export function redactInjuredPersons<Person extends { user: { id: string } | nul
   return incident.injured.filter((person) => person.user?.id === actor.id);
 }
 
-/** The outcomes that each injury class counts. */
+/** The outcomes that each injury class counts. DART excludes deaths; lost-time injuries include them. */
 export const OUTCOMES_BY_INJURY_CLASS = {
   recordable: ['medical_treatment', 'restricted_work', 'lost_time', 'fatality'],
   dart: ['restricted_work', 'lost_time'],
-  lost_time: ['lost_time'],
+  lost_time: ['lost_time', 'fatality'],
 };
 
 export type InjuryClass = keyof typeof OUTCOMES_BY_INJURY_CLASS;
