@@ -45,6 +45,7 @@ CREATE TABLE leave_requests (
   ) WHERE (status IN ('pending', 'approved'))
 );
 CREATE INDEX leave_requests_user_index ON leave_requests (user_id, start_date);
+CREATE INDEX leave_requests_organization_index ON leave_requests (org_id, start_date, id);
 CREATE INDEX leave_requests_site_index ON leave_requests (site_id, start_date, id);
 CREATE INDEX leave_requests_absence_index ON leave_requests (site_id, end_date)
   WHERE status IN ('pending', 'approved');

@@ -1,1 +1,12 @@
-export const leaveErrorCodes = [] as const;
+export const leaveErrorCodes = [
+  'LEAVE_BALANCE_EXCEEDED',
+  'LEAVE_BALANCE_OUT_OF_RANGE',
+  'LEAVE_DATES_REVERSED',
+  'LEAVE_HALF_DAY_RANGE',
+  'LEAVE_OVERLAP',
+  'LEAVE_SITE_REQUIRED',
+  'LEAVE_TOO_LONG',
+  'LEAVE_TYPE_NAME_TAKEN',
+  'LEAVE_TYPE_UNAVAILABLE',
+  'LEAVE_ZERO_DAYS',
+] as const;
