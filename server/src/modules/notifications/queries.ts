@@ -1,0 +1,101 @@
+import { z } from '@hono/zod-openapi';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Actor } from '../../access/actor.ts';
+import type { RequestContext } from '../../context.ts';
+import { buildFilter } from '../../database/fragments.ts';
+import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { IdSchema } from '../../http/schemas.ts';
+import type { NotificationDigest, NotificationListQuery, UserNotification } from './schemas.ts';
+
+const HOME_NOTIFICATION_COUNT = 3;
+const MAX_NEW_NOTIFICATION_COUNT = 20;
+
+const NEWEST_FIRST = sql`n.created_at DESC, n.sequence_number DESC`;
+
+function buildOwnNotifications(actor: Actor): Sql {
+  return sql`notifications n WHERE n.org_id = ${actor.orgId} AND n.user_id = ${actor.id}`;
+}
+
+/** A `UserNotification` in the language of `actor`, as JSON, for the row aliased `n`. */
+function buildNotificationJson({ language }: Actor): Sql {
+  return sql`json_build_object(
+    'id', n.id, 'kind', n.kind, 'title', n.localized_text -> ${language}::text ->> 'title',
+    'body', n.localized_text -> ${language}::text ->> 'body', 'recordType', n.record_type,
+    'recordId', n.record_id, 'read', n.read_at IS NOT NULL, 'at', n.created_at
+  )`;
+}
+
+function buildUnreadCount(actor: Actor): Sql {
+  return sql`(SELECT count(*) FROM ${buildOwnNotifications(actor)} AND n.read_at IS NULL)`;
+}
+
+export function selectUnreadCount({ database, actor }: RequestContext) {
+  return database.queryRow<{ unreadCount: number }>(sql`
+    SELECT ${buildUnreadCount(actor)} AS unread_count
+  `);
+}
+
+export async function selectNotificationPage(
+  { database, actor }: RequestContext,
+  query: NotificationListQuery,
+) {
+  const sortKey = decodeCursor(query.cursor, z.tuple([IdSchema]));
+  const rows = await database.queryRows<{ notification: UserNotification }>(sql`
+    SELECT ${buildNotificationJson(actor)} AS notification FROM ${buildOwnNotifications(actor)}
+      ${buildFilter(query.read, (read) => (read ? sql`n.read_at IS NOT NULL` : sql`n.read_at IS NULL`))}
+      ${buildFilter(query.kind, (kind) => sql`n.kind = ${kind}`)}
+      ${buildFilter(
+        sortKey,
+        ([id]) => sql`(n.created_at, n.sequence_number) < (
+          SELECT n.created_at, n.sequence_number FROM ${buildOwnNotifications(actor)} AND n.id = ${id}
+        )`,
+      )}
+    ORDER BY ${NEWEST_FIRST} LIMIT ${query.limit + 1}
+  `);
+  const notifications = rows.map((row) => row.notification);
+  return createPage(notifications, query.limit, (notification) => [notification.id]);
+}
+
+/** The unread count and the latest notifications, newest first. */
+export function selectLatestNotifications({ database, actor }: RequestContext) {
+  return database.queryRow<NotificationDigest>(sql`
+    SELECT ${buildUnreadCount(actor)} AS unread_count, array_to_json(ARRAY(
+      SELECT ${buildNotificationJson(actor)} FROM ${buildOwnNotifications(actor)}
+      ORDER BY ${NEWEST_FIRST} LIMIT ${HOME_NOTIFICATION_COUNT}
+    )) AS items
+  `);
+}
+
+/** The unread count and the latest unread notifications stored after `afterId`, oldest first. */
+export function selectNewNotifications({ database, actor }: RequestContext, afterId?: string) {
+  return database.queryRow<NotificationDigest>(sql`
+    SELECT ${buildUnreadCount(actor)} AS unread_count,
+      coalesce(json_agg(${buildNotificationJson(actor)} ORDER BY n.sequence_number), '[]') AS items
+    FROM (
+      SELECT * FROM ${buildOwnNotifications(actor)} AND n.read_at IS NULL
+        AND n.sequence_number > coalesce((
+          SELECT n.sequence_number FROM ${buildOwnNotifications(actor)} AND n.id = ${afterId ?? null}
+        ), 0)
+      ORDER BY n.sequence_number DESC LIMIT ${MAX_NEW_NOTIFICATION_COUNT}
+    ) n
+  `);
+}
+
+/** Returns false when the actor has no notification `id`. */
+export async function updateNotificationRead({ database, actor, now }: RequestContext, id: string) {
+  const rowCount = await database.execute(sql`
+    UPDATE notifications SET read_at = coalesce(read_at, ${now})
+    WHERE org_id = ${actor.orgId} AND user_id = ${actor.id} AND id = ${id}
+  `);
+  return rowCount > 0;
+}
+
+export async function updateAllNotificationsRead({ database, actor, now }: RequestContext) {
+  // The relay job locks in the same order, so the two cannot deadlock.
+  await database.execute(sql`
+    UPDATE notifications SET read_at = ${now} WHERE id IN (
+      SELECT n.id FROM ${buildOwnNotifications(actor)} AND n.read_at IS NULL
+      ORDER BY n.id FOR UPDATE
+    )
+  `);
+}

@@ -1,0 +1,64 @@
+import { z } from '@hono/zod-openapi';
+import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
+import {
+  IdSchema,
+  QueryBooleanSchema,
+  RecordTypeSchema,
+  TimestampSchema,
+} from '../../http/schemas.ts';
+import { NotificationKindSchema } from './notify.ts';
+
+const MAX_TOKEN_LENGTH = 2048;
+
+const NotificationSchema = z
+  .object({
+    id: IdSchema,
+    kind: NotificationKindSchema,
+    title: z.string(),
+    body: z.string(),
+    recordType: RecordTypeSchema,
+    recordId: IdSchema,
+    read: z.boolean(),
+    at: TimestampSchema,
+  })
+  .openapi('UserNotification');
+export type UserNotification = z.infer<typeof NotificationSchema>;
+
+export const NotificationListQuerySchema = PageQuerySchema.extend({
+  read: QueryBooleanSchema.optional(),
+  kind: NotificationKindSchema.optional(),
+});
+export type NotificationListQuery = z.infer<typeof NotificationListQuerySchema>;
+
+export const NotificationPageSchema = createPageSchema(NotificationSchema)
+  .extend({ unreadCount: z.int() })
+  .openapi('NotificationPage');
+
+export const UnreadCountSchema = z
+  .object({ unreadCount: z.int() })
+  .openapi('NotificationUnreadCount');
+
+export const NewNotificationQuerySchema = z.object({
+  afterId: IdSchema.optional().openapi({
+    description: 'The last item of the previous response. Without it, any unread one is new.',
+  }),
+});
+
+export const NotificationDigestSchema = z
+  .object({ unreadCount: z.int(), items: z.array(NotificationSchema) })
+  .openapi('NotificationDigest');
+export type NotificationDigest = z.infer<typeof NotificationDigestSchema>;
+
+export const PushRegistrationSchema = z
+  .object({
+    token: z
+      .string()
+      .max(MAX_TOKEN_LENGTH)
+      .regex(/^[!-~]+$/, { error: 'must be printable ASCII without spaces' }),
+    mutedKinds: z
+      .array(NotificationKindSchema)
+      .max(NotificationKindSchema.options.length)
+      .optional(),
+  })
+  .openapi('PushRegistration');
+export type PushRegistration = z.infer<typeof PushRegistrationSchema>;
