@@ -10,7 +10,8 @@ CREATE FUNCTION normalize_search_text(input text) RETURNS text
 CREATE TABLE organizations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
-  timezone text NOT NULL,
+  -- AT TIME ZONE raises an error for a name that PostgreSQL does not know.
+  timezone text NOT NULL CHECK (to_timestamp(0) AT TIME ZONE timezone IS NOT NULL),
   disabled_modules text[] NOT NULL DEFAULT '{}',
   shift_times jsonb NOT NULL DEFAULT '{
     "A": {"start": "06:00", "end": "14:00"},
@@ -71,6 +72,8 @@ CREATE TABLE users (
   password_hash text,
   -- Not null while password_hash holds a one-time password.
   one_time_password_expires_at timestamptz,
+  -- The bulk run that issued the one-time password. Only that run may replace it unasked.
+  one_time_password_run_id uuid,
   first_signed_in_at timestamptz,
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL,
@@ -78,10 +81,15 @@ CREATE TABLE users (
     display_name || ' ' || username || ' ' || coalesce(contractor_company, '') || ' ' || coalesce(trade, '')
   )) STORED,
   UNIQUE (org_id, id),
-  FOREIGN KEY (org_id, supervisor_id) REFERENCES users (org_id, id)
+  -- Deferrable, because an import may name a supervisor whom a later batch inserts.
+  CONSTRAINT users_supervisor_fkey FOREIGN KEY (org_id, supervisor_id)
+    REFERENCES users (org_id, id) DEFERRABLE
 );
 CREATE INDEX users_display_name_index ON users (org_id, display_name, id);
 CREATE INDEX users_supervisor_index ON users (supervisor_id);
+CREATE INDEX users_never_signed_in_index ON users (org_id, display_name, id)
+  WHERE first_signed_in_at IS NULL AND NOT disabled;
+CREATE INDEX users_disabled_index ON users (org_id, id) WHERE disabled;
 CREATE INDEX users_roles_index ON users USING gin (roles);
 CREATE INDEX users_search_index ON users USING gin (search_text gin_trgm_ops);
 

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
-import { IdSchema, ModuleIdSchema, NameSchema } from '../../http/schemas.ts';
+import { IdSchema, ModuleIdSchema, NameSchema, VersionSchema } from '../../http/schemas.ts';
+import { AuditEventSchema } from '../audit/schemas.ts';
 
 function isTimezoneName(timezone: string): boolean {
   // PostgreSQL reads offsets and abbreviations differently from Intl, so only Area/City is allowed.
@@ -54,3 +55,31 @@ export const OrganizationSchema = z
   })
   .openapi('Organization');
 export type Organization = z.infer<typeof OrganizationSchema>;
+
+export const OrganizationDetailSchema = z
+  .object({ ...OrganizationSchema.shape, auditEvents: z.array(AuditEventSchema) })
+  .openapi('OrganizationDetail');
+export type OrganizationDetail = z.infer<typeof OrganizationDetailSchema>;
+
+export const OrganizationChangesSchema = z
+  .object({
+    version: VersionSchema,
+    name: NameSchema.optional(),
+    timezone: TimezoneSchema.optional(),
+    disabledModules: z.array(ModuleIdSchema).max(100).optional(),
+    shiftTimes: ShiftTimesSchema.optional(),
+    openRecordHours: z.int().min(1).max(48).optional(),
+    scaffoldValidityDays: z.int().min(1).max(365).optional(),
+    gasLimits: GasLimitsSchema.optional(),
+  })
+  .openapi('OrganizationChanges');
+export type OrganizationChanges = z.infer<typeof OrganizationChangesSchema>;
+
+const TimezoneOptionSchema = z
+  .object({ name: z.string(), utcOffsetMinutes: z.int() })
+  .openapi('TimezoneOption');
+export type TimezoneOption = z.infer<typeof TimezoneOptionSchema>;
+
+export const TimezoneListSchema = z
+  .object({ items: z.array(TimezoneOptionSchema) })
+  .openapi('TimezoneList');

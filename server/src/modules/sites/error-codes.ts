@@ -1,1 +1,1 @@
-export const siteErrorCodes = [] as const;
+export const siteErrorCodes = ['SITE_NAME_TAKEN'] as const;
