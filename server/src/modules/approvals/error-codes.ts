@@ -1,1 +1,1 @@
-export const approvalErrorCodes = [] as const;
+export const approvalErrorCodes = ['REJECTION_COMMENT_REQUIRED'] as const;
