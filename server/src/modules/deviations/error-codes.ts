@@ -1,1 +1,7 @@
-export const deviationErrorCodes = [] as const;
+export const deviationErrorCodes = [
+  'DEVIATION_EXPIRY_NOT_IN_FUTURE',
+  'DEVIATION_APPROVER_REQUIRED',
+  'DEVIATION_APPROVER_NOT_ELIGIBLE',
+  'DEVIATION_ALREADY_RENEWED',
+  'DEVIATION_RENEWAL_SITE_MISMATCH',
+] as const;

@@ -1,1 +1,8 @@
-export const inspectionErrorCodes = [] as const;
+export const inspectionErrorCodes = [
+  'CHECKLIST_NAME_TAKEN',
+  'CHECKLIST_ARCHIVED',
+  'INSPECTION_INCOMPLETE',
+  'INSPECTION_UNKNOWN_ITEM',
+  'INSPECTION_SCHEDULE_EXISTS',
+  'INSPECTOR_NOT_ELIGIBLE',
+] as const;

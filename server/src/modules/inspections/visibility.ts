@@ -12,3 +12,11 @@ export function buildInspectionVisibilityCondition(actor: Actor): Sql {
 export const INSPECTION_COMPLIANCE_PERCENT = sql`
   round(100.0 * ins.pass_count / nullif(ins.pass_count + ins.fail_count, 0), 1)
 `;
+
+/** True when the row aliased `ins` awaits a review that `actor` may give. */
+export function buildInspectionReviewableCondition(actor: Actor): Sql {
+  return sql`(
+    ins.status = 'in_review' AND ins.inspector_id <> ${actor.id}
+    AND ins.site_id = ANY (${listPermittedSiteIds(actor, 'inspections.review')})
+  )`;
+}
