@@ -1,1 +1,6 @@
-export const incidentErrorCodes = [] as const;
+export const incidentErrorCodes = [
+  'INCIDENT_IN_FUTURE',
+  'INJURED_USER_UNKNOWN',
+  'INVESTIGATOR_NOT_PERMITTED',
+  'INCIDENT_CLOSURE_BLOCKED',
+] as const;

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import type { ServiceContext } from '../../context.ts';
-import { insertAuditEvents } from '../audit/queries.ts';
-import { notifyUsers } from '../notifications/notify.ts';
+import { notifyOfIncident, recordIncidentEvent } from './events.ts';
 import { createReopenedText } from './messages.ts';
 
 /** Serializes closing with every change to the incident's tasks. Call it before locking a task. */
@@ -12,7 +11,11 @@ export async function lockIncident(context: ServiceContext, id: string): Promise
 }
 
 /** Returns a closed incident to `investigating`. Has no effect in any other status. */
-export async function reopenInvestigation(context: ServiceContext, id: string): Promise<void> {
+export async function reopenInvestigation(
+  context: ServiceContext,
+  id: string,
+  reason?: string,
+): Promise<void> {
   const incident = await context.database.queryOptionalRow<{
     number: string;
     investigatorId: string;
@@ -22,18 +25,13 @@ export async function reopenInvestigation(context: ServiceContext, id: string): 
     RETURNING number, investigator_id
   `);
   if (!incident) return;
-  const record = { recordType: 'incident', recordId: id } as const;
-  await insertAuditEvents(context, [
-    {
-      ...record,
-      action: 'reopened',
-      changes: [{ field: 'status', from: 'closed', to: 'investigating' }],
-    },
-  ]);
-  await notifyUsers(context, {
-    ...record,
+  await recordIncidentEvent(context, id, {
+    action: 'reopened',
+    changes: [{ field: 'status', from: 'closed', to: 'investigating' }],
+    comment: reason,
+  });
+  await notifyOfIncident(context, id, {
     userIds: [incident.investigatorId],
-    kind: 'safety',
     text: createReopenedText(incident.number),
   });
 }

@@ -1,1 +1,1 @@
-export const observationErrorCodes = [] as const;
+export const observationErrorCodes = ['OBSERVATION_NOT_UNSAFE', 'PHOTO_NOT_ANONYMOUS'] as const;

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { hasSitePermission, requireSitePermission, requireVisibleRow } from '../../access/actor.ts';
+import type { RequestContext, ServiceContext } from '../../context.ts';
+import { ValidationError } from '../../errors/api-error.ts';
+import { resolveCaptureTime } from '../../time/capture-time.ts';
+import { getLocalDate } from '../../time/dates.ts';
+import { insertAuditEvents } from '../audit/queries.ts';
+import { selectSafetyReaderIds } from '../incidents/recipients.ts';
+import type { CorrectiveActionInput } from '../incidents/schemas.ts';
+import { notifyUsers } from '../notifications/notify.ts';
+import { createCorrectiveAction } from '../tasks/corrective-action-service.ts';
+import { attachPhotos } from '../uploads/record-photos.ts';
+import { createActionAddedText, createCommentText, createUnsafeText } from './messages.ts';
+import { insertObservation, selectObservation, type ObservationRecord } from './queries.ts';
+import type { NewObservation, Observation } from './schemas.ts';
+
+export function createRecordReference(id: string) {
+  return { recordType: 'observation', recordId: id } as const;
+}
+
+export async function getObservation(context: RequestContext, id: string): Promise<Observation> {
+  const observation = requireVisibleRow(await selectObservation(context, id), 'observation', id);
+  const canAddAction =
+    observation.kind === 'unsafe' &&
+    hasSitePermission(context.actor, 'actions.assign', observation.site.id);
+  return {
+    ...observation,
+    allowedActions: canAddAction ? ['addCorrectiveAction', 'comment'] : ['comment'],
+  };
+}
+
+/** Stores `observation`. An unsafe one is announced to those who can turn it into an action. */
+export async function storeObservation(
+  context: ServiceContext,
+  observation: ObservationRecord,
+): Promise<void> {
+  const { siteName } = await insertObservation(context, observation);
+  if (observation.kind === 'safe') return;
+  await notifyUsers(context, {
+    ...createRecordReference(observation.id),
+    userIds: await selectSafetyReaderIds(context, 'actions.assign', observation.siteId),
+    kind: 'safety',
+    text: createUnsafeText(observation.category, siteName),
+  });
+}
+
+export async function reportObservation(
+  context: RequestContext,
+  report: NewObservation,
+): Promise<Observation> {
+  const { id = randomUUID() } = report;
+  requireSitePermission(context.actor, 'observations.report', report.siteId);
+  const { time, recordedOffline } = resolveCaptureTime(context, report.capturedAt);
+  await storeObservation(context, {
+    ...report,
+    id,
+    observedOn: getLocalDate(time, context.organization.timezone),
+    observedAt: time,
+    receivedAt: recordedOffline ? context.now : null,
+  });
+  const record = createRecordReference(id);
+  await attachPhotos(context, { ...record, uploadIds: report.photos });
+  await insertAuditEvents(context, [{ ...record, action: 'reported' }]);
+  return getObservation(context, id);
+}
+
+export async function addObservationAction(
+  context: RequestContext,
+  id: string,
+  action: CorrectiveActionInput,
+): Promise<Observation> {
+  const { site, kind, note, photos, reporter } = await getObservation(context, id);
+  requireSitePermission(context.actor, 'actions.assign', site.id);
+  if (kind !== 'unsafe') {
+    throw new ValidationError('OBSERVATION_NOT_UNSAFE', `kind (${kind}) must be unsafe`);
+  }
+  const task = await createCorrectiveAction(context, {
+    ...action,
+    description: action.description ?? note,
+    siteId: site.id,
+    source: 'observation',
+    sourceId: id,
+    photoIds: photos,
+  });
+  const record = createRecordReference(id);
+  const changes = [{ field: 'task', to: `${task.number} ${action.title}` }];
+  await insertAuditEvents(context, [{ ...record, action: 'actionAdded', changes }]);
+  // A reporter who is also the assignee is told by the task.
+  if (reporter && reporter.id !== action.assigneeId) {
+    const text = createActionAddedText(task.number, action.title);
+    await notifyUsers(context, { ...record, userIds: [reporter.id], kind: 'safety', text });
+  }
+  return getObservation(context, id);
+}
+
+export async function commentOnObservation(
+  context: RequestContext,
+  id: string,
+  text: string,
+): Promise<Observation> {
+  const { category, auditEvents } = await getObservation(context, id);
+  const record = createRecordReference(id);
+  await insertAuditEvents(context, [{ ...record, action: 'commented', comment: text }]);
+  await notifyUsers(context, {
+    ...record,
+    userIds: auditEvents.flatMap((event) => event.actor?.id ?? []),
+    kind: 'safety',
+    text: createCommentText(category, context.actor.displayName),
+  });
+  return getObservation(context, id);
+}
