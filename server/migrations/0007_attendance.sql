@@ -25,6 +25,7 @@ CREATE TABLE attendance_records (
 CREATE UNIQUE INDEX attendance_records_one_open ON attendance_records (user_id)
   WHERE clock_out IS NULL AND NOT missed_clock_out;
 CREATE INDEX attendance_records_user_index ON attendance_records (user_id, clock_in);
+CREATE INDEX attendance_records_day_index ON attendance_records (user_id, work_date);
 CREATE INDEX attendance_records_site_index ON attendance_records (site_id, work_date);
 CREATE INDEX attendance_records_unclosed_index ON attendance_records (site_id, clock_in)
   WHERE clock_out IS NULL;
@@ -41,6 +42,9 @@ CREATE TABLE regularization_requests (
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected')),
   approver_id uuid,
   comment text,
+  -- The day's times when the request was decided; null while it is pending.
+  -- The shape is RecordedTimesSchema in src/modules/regularizations/schemas.ts.
+  recorded_times jsonb,
   created_at timestamptz NOT NULL,
   FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id),
   FOREIGN KEY (org_id, approver_id) REFERENCES users (org_id, id),
@@ -48,3 +52,6 @@ CREATE TABLE regularization_requests (
 );
 CREATE UNIQUE INDEX regularization_requests_one_pending
   ON regularization_requests (user_id, work_date) WHERE status = 'pending';
+CREATE INDEX regularization_requests_user_index ON regularization_requests (user_id, work_date);
+CREATE INDEX regularization_requests_pending_index ON regularization_requests (org_id, site_id)
+  WHERE status = 'pending';

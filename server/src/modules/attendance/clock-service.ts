@@ -1,9 +1,9 @@
 import { differenceInHours, subDays } from 'date-fns';
 import { requireSitePermission } from '../../access/actor.ts';
-import type { RequestContext } from '../../context.ts';
+import type { RequestContext, ServiceContext } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/database.ts';
 import { ConflictError, ValidationError } from '../../errors/api-error.ts';
-import { resolveCaptureTime } from '../../time/capture-time.ts';
+import { resolveCaptureTime, type CaptureTime } from '../../time/capture-time.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import { resolveShift } from '../roster/shifts.ts';
 import { assessPosition } from './geofence.ts';
@@ -36,6 +36,14 @@ function createOverlapError(time: Date): ConflictError {
   );
 }
 
+/** Takes an unclosed record out of the open-record index, without inventing a clock-out time. */
+export async function markMissedClockOut(context: ServiceContext, recordId: string): Promise<void> {
+  await updateMissedClockOut(context, recordId);
+  await insertAuditEvents(context, [
+    { recordType: 'attendanceRecord', recordId, action: 'missedClockOut' },
+  ]);
+}
+
 async function clockIn(context: RequestContext, action: ClockAction): Promise<AttendanceRecord> {
   const { organization } = context;
   const { userId, time, evidence } = action;
@@ -44,10 +52,7 @@ async function clockIn(context: RequestContext, action: ClockAction): Promise<At
 
   if (previousRecord?.isInOpenIndex) {
     if (previousRecord.isWithinOpenPeriod) throw createAlreadyClockedInError(userId);
-    await updateMissedClockOut(context, previousRecord.id);
-    await insertAuditEvents({ ...context, actor: null }, [
-      { recordType: 'attendanceRecord', recordId: previousRecord.id, action: 'missedClockOut' },
-    ]);
+    await markMissedClockOut({ ...context, actor: null }, previousRecord.id);
   }
   // Two clock-ins within the hour describe the same arrival, whichever reaches the server first.
   if (nextRecord?.isInOpenIndex && differenceInHours(nextRecord.clockIn, time) < 1) {
@@ -113,20 +118,29 @@ export async function applyClockAction(
   return record;
 }
 
+/** The server time of a clock event. Throws 422 when it is too old to be recorded. */
+export function resolveClockTime(
+  context: RequestContext,
+  capturedAt: string | undefined,
+): CaptureTime {
+  const captureTime = resolveCaptureTime(context, capturedAt);
+  if (captureTime.time < subDays(context.now, MAX_DELAY_DAYS)) {
+    throw new ValidationError(
+      'CLOCK_EVENT_TOO_OLD',
+      `capturedAt (${capturedAt}) is older than maxDelayDays (${MAX_DELAY_DAYS})`,
+      { maxDelayDays: MAX_DELAY_DAYS },
+    );
+  }
+  return captureTime;
+}
+
 export async function recordClockEvent(
   context: RequestContext,
   event: ClockEvent,
 ): Promise<AttendanceRecord> {
   const { actor, now } = context;
   requireSitePermission(actor, 'attendance.clock', event.siteId);
-  const { time, recordedOffline } = resolveCaptureTime(context, event.capturedAt);
-  if (time < subDays(now, MAX_DELAY_DAYS)) {
-    throw new ValidationError(
-      'CLOCK_EVENT_TOO_OLD',
-      `capturedAt (${event.capturedAt}) is older than maxDelayDays (${MAX_DELAY_DAYS})`,
-      { maxDelayDays: MAX_DELAY_DAYS },
-    );
-  }
+  const { time, recordedOffline } = resolveClockTime(context, event.capturedAt);
 
   const state = await lockClockState(context, { userId: actor.id, siteId: event.siteId, time });
   const position = assessPosition(state.site, event);

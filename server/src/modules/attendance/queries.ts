@@ -5,15 +5,16 @@ import { buildSiteReference } from '../../database/fragments.ts';
 import { addDaysToDate, getLocalDate } from '../../time/dates.ts';
 import type { DatedShift } from '../roster/shifts.ts';
 import type { Site } from '../sites/schemas.ts';
+import { getOldestRegularizationDate } from './regularization-window.ts';
 import type { AttendanceRecord, ClockEvidence } from './schemas.ts';
-import { buildCurrentRecordCondition, buildWithinOpenPeriodCondition } from './visibility.ts';
+import { buildMissedClockOutCondition, buildWithinOpenPeriodCondition } from './visibility.ts';
 
 /** The columns of an `AttendanceRecord`, for the row aliased `a`. */
 export function buildRecordColumns({ organization, now }: ServiceContext): Sql {
   return sql`
     a.id, a.user_id, a.site_id, ${buildSiteReference('a.site_id')} AS site, a.work_date AS date,
     a.shift, a.status, a.clock_in, a.clock_out, a.in_evidence, a.out_evidence,
-    a.clock_out IS NULL AND NOT ${buildCurrentRecordCondition(organization, now)} AS missed_clock_out,
+    ${buildMissedClockOutCondition(organization, now)} AS missed_clock_out,
     a.in_evidence #> '{position,lat}' AS in_lat, a.in_evidence #> '{position,lng}' AS in_lng,
     a.in_evidence ->> 'reason' AS offsite_reason
   `;
@@ -129,9 +130,29 @@ export function selectOwnLatestRecord(context: RequestContext) {
   `);
 }
 
-export async function selectOwnRosteredShifts({ database, actor, today }: RequestContext) {
+export async function selectRosteredShifts(
+  { database }: ServiceContext,
+  userId: string,
+  date: string,
+) {
   const row = await database.queryRow<{ rosteredShifts: DatedShift[] }>(sql`
-    SELECT ${buildRosteredShiftList(actor.id, today)} AS rostered_shifts
+    SELECT ${buildRosteredShiftList(userId, date)} AS rostered_shifts
   `);
   return row.rosteredShifts;
+}
+
+/** The latest day with a missed clock-out that the actor can regularize and has not asked to. */
+export async function selectOwnMissedClockOutDate(context: RequestContext) {
+  const { database, organization, actor, now, today } = context;
+  const row = await database.queryRow<{ date: string | null }>(sql`
+    SELECT max(a.work_date) AS date FROM attendance_records a
+    WHERE a.org_id = ${actor.orgId} AND a.user_id = ${actor.id}
+      AND a.work_date >= ${getOldestRegularizationDate(today)}
+      AND ${buildMissedClockOutCondition(organization, now)}
+      AND NOT EXISTS (
+        SELECT FROM regularization_requests rr
+        WHERE rr.user_id = a.user_id AND rr.work_date = a.work_date AND rr.status = 'pending'
+      )
+  `);
+  return row.date;
 }

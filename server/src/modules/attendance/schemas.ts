@@ -5,6 +5,7 @@ import {
   IdSchema,
   LatitudeSchema,
   LongitudeSchema,
+  MAX_CREW_SIZE,
   SiteReferenceSchema,
   TextSchema,
   TimestampSchema,
@@ -85,6 +86,9 @@ export const AttendanceStateSchema = z
     lastRecord: createNullableSchema(AttendanceRecordSchema).openapi({
       description: 'The latest record of the last 30 days, when none is open',
     }),
+    missedClockOutDate: DateSchema.nullable().openapi({
+      description: 'The latest day with a missed clock-out and no pending regularization',
+    }),
     shift: createNullableSchema(
       z
         .object({
@@ -98,3 +102,29 @@ export const AttendanceStateSchema = z
   })
   .openapi('AttendanceState');
 export type AttendanceState = z.infer<typeof AttendanceStateSchema>;
+
+export const CrewClockEventSchema = z
+  .object({
+    direction: ClockDirectionSchema,
+    siteId: IdSchema,
+    userIds: z.array(IdSchema).min(1).max(MAX_CREW_SIZE),
+    capturedAt: TimestampSchema.optional(),
+  })
+  .openapi('CrewClockEvent');
+export type CrewClockEvent = z.infer<typeof CrewClockEventSchema>;
+
+export const CrewClockSkipCodeSchema = z
+  .enum(['ALREADY_CLOCKED_IN', 'NOT_CLOCKED_IN', 'CLOCK_OUT_BEFORE_CLOCK_IN', 'ATTENDANCE_OVERLAP'])
+  .openapi('CrewClockSkipCode');
+
+export const CrewClockResultSchema = z
+  .object({
+    records: z.array(AttendanceRecordSchema),
+    skipped: z.array(
+      z
+        .object({ user: UserReferenceSchema, code: CrewClockSkipCodeSchema })
+        .openapi('CrewClockSkip'),
+    ),
+  })
+  .openapi('CrewClockResult');
+export type CrewClockResult = z.infer<typeof CrewClockResultSchema>;

@@ -1,12 +1,16 @@
 import type { RequestContext } from '../../context.ts';
 import { findRosteredShift, getShiftPeriod, type ShiftPeriod } from '../roster/shifts.ts';
-import { selectOwnLatestRecord, selectOwnRosteredShifts } from './queries.ts';
+import {
+  selectOwnLatestRecord,
+  selectOwnMissedClockOutDate,
+  selectRosteredShifts,
+} from './queries.ts';
 import type { AttendanceState } from './schemas.ts';
 
 /** The actor's shift that is running or about to start, or else the one rostered for today. */
 async function findOwnShift(context: RequestContext): Promise<ShiftPeriod | undefined> {
-  const { organization, now, today } = context;
-  const rosteredShifts = await selectOwnRosteredShifts(context);
+  const { organization, actor, now, today } = context;
+  const rosteredShifts = await selectRosteredShifts(context, actor.id, today);
   const todayShift = rosteredShifts.find((rosteredShift) => rosteredShift.date === today);
   return (
     findRosteredShift(organization, rosteredShifts, now) ??
@@ -23,6 +27,7 @@ export async function getAttendanceState(context: RequestContext): Promise<Atten
   return {
     openRecord: isOpen ? record : null,
     lastRecord: isOpen ? null : record,
+    missedClockOutDate: await selectOwnMissedClockOutDate(context),
     shift: period
       ? { ...period, startsAt: period.startsAt.toISOString(), endsAt: period.endsAt.toISOString() }
       : null,

@@ -1,7 +1,9 @@
 import { subHours } from 'date-fns';
 import sql, { type Sql } from 'sql-template-tag';
+import { hasSitePermission, listPermittedSiteIds, type Actor } from '../../access/actor.ts';
 import type { Organization } from '../organizations/schemas.ts';
 import { getLocalDate } from '../../time/dates.ts';
+import type { AttendanceRecord, ClockEvidence } from './schemas.ts';
 
 /**
  * True when the `attendance_records` row aliased `a`, if it has no clock-out, still counts as on
@@ -20,4 +22,43 @@ export function buildCurrentRecordCondition(organization: Organization, time: Da
     a.clock_out IS NULL AND NOT a.missed_clock_out
     AND ${buildWithinOpenPeriodCondition(organization, time)}
   )`;
+}
+
+/** True when the `attendance_records` row aliased `a` is a missed clock-out at `time`. */
+export function buildMissedClockOutCondition(organization: Organization, time: Date): Sql {
+  return sql`(a.clock_out IS NULL AND NOT ${buildCurrentRecordCondition(organization, time)})`;
+}
+
+/** True when `actor` may read the `attendance_records` row aliased `a`. */
+export function buildAttendanceVisibilityCondition(actor: Actor): Sql {
+  const siteIds = [
+    ...listPermittedSiteIds(actor, 'attendance.supervise'),
+    ...listPermittedSiteIds(actor, 'regularizations.decide'),
+    ...listPermittedSiteIds(actor, 'headcount.read'),
+  ];
+  return sql`(a.user_id = ${actor.id} OR a.site_id = ANY (${siteIds}))`;
+}
+
+function redactEvidence(evidence: ClockEvidence | null): ClockEvidence | null {
+  return evidence && { ...evidence, position: null, reason: null };
+}
+
+/** Removes positions and their reasons unless `actor` is the user or decides for the site. */
+export function redactAttendanceRecord<Row extends AttendanceRecord>(
+  actor: Actor,
+  record: Row,
+): Row {
+  const canReadPosition =
+    record.userId === actor.id ||
+    hasSitePermission(actor, 'attendance.supervise', record.siteId) ||
+    hasSitePermission(actor, 'regularizations.decide', record.siteId);
+  if (canReadPosition) return record;
+  return {
+    ...record,
+    inLat: null,
+    inLng: null,
+    offsiteReason: null,
+    inEvidence: redactEvidence(record.inEvidence),
+    outEvidence: redactEvidence(record.outEvidence),
+  };
 }

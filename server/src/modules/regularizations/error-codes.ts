@@ -1,1 +1,8 @@
-export const regularizationErrorCodes = [] as const;
+export const regularizationErrorCodes = [
+  'REGULARIZATION_TOO_OLD',
+  'REGULARIZATION_DAY_NOT_OVER',
+  'REGULARIZATION_WRONG_DAY',
+  'REGULARIZATION_IN_FUTURE',
+  'REGULARIZATION_TOO_LONG',
+  'REGULARIZATION_ALREADY_PENDING',
+] as const;

@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns';
-import { addDaysToDate, getInstant, getLocalDate } from '../../time/dates.ts';
+import { addDaysToDate, countDaysBetween, getInstant, getLocalDate } from '../../time/dates.ts';
 import { ShiftSchema, type Organization, type Shift } from '../organizations/schemas.ts';
 
 const ROSTERED_EARLY_ARRIVAL_HOURS = 4;
@@ -67,4 +67,10 @@ export function resolveShift(
   const period = findLatestOpenedPeriod(periods, time, UNROSTERED_EARLY_ARRIVAL_HOURS);
   if (!period) throw new Error(`No shift starts before time (${time.toISOString()})`);
   return period;
+}
+
+/** Every date from `from` to `to`, inclusive. */
+export function listDates(from: string, to: string): string[] {
+  const length = countDaysBetween(from, to) + 1;
+  return Array.from({ length }, (_value, dayOffset) => addDaysToDate(from, dayOffset));
 }

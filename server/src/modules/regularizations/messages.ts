@@ -1,0 +1,33 @@
+import type { NotificationText } from '../notifications/notify.ts';
+import { formatDayAndMonth } from '../roster/date-text.ts';
+
+export function createRequestedText(requesterName: string, date: string): NotificationText {
+  return {
+    en: {
+      title: 'Attendance correction to approve',
+      body: `${requesterName} asked to correct ${formatDayAndMonth(date, 'en')}.`,
+    },
+    es: {
+      title: 'Corrección de asistencia por aprobar',
+      body: `${requesterName} pidió corregir el ${formatDayAndMonth(date, 'es')}.`,
+    },
+  };
+}
+
+export function createDecidedText(
+  status: 'approved' | 'rejected',
+  approverName: string,
+  date: string,
+): NotificationText {
+  const spanishStatus = status === 'approved' ? 'aprobada' : 'rechazada';
+  return {
+    en: {
+      title: `Your attendance correction was ${status}`,
+      body: `${formatDayAndMonth(date, 'en')} · ${approverName}`,
+    },
+    es: {
+      title: `Tu corrección de asistencia fue ${spanishStatus}`,
+      body: `${formatDayAndMonth(date, 'es')} · ${approverName}`,
+    },
+  };
+}
