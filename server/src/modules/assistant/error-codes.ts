@@ -1,1 +1,1 @@
-export const assistantErrorCodes = [] as const;
+export const assistantErrorCodes = ['ASSISTANT_UNAVAILABLE'] as const;
