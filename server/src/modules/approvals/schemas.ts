@@ -7,6 +7,8 @@ import {
   UserReferenceSchema,
 } from '../../http/schemas.ts';
 import { LeaveApprovalSummarySchema } from '../leave/approval.ts';
+import { RegularizationApprovalSummarySchema } from '../regularizations/approval.ts';
+import { DeviationApprovalSummarySchema } from '../deviations/approval.ts';
 
 const ApprovalKindSchema = z
   .enum(['leave', 'regularization', 'permit', 'deviation'])
@@ -30,6 +32,10 @@ function createItemSchema<Kind extends ApprovalKind, Summary extends z.ZodType>(
 const ApprovalItemSchema = z
   .discriminatedUnion('kind', [
     createItemSchema('leave', LeaveApprovalSummarySchema).openapi('LeaveApprovalItem'),
+    createItemSchema('regularization', RegularizationApprovalSummarySchema).openapi(
+      'RegularizationApprovalItem',
+    ),
+    createItemSchema('deviation', DeviationApprovalSummarySchema).openapi('DeviationApprovalItem'),
   ])
   .openapi('ApprovalItem');
 export type ApprovalItem = z.infer<typeof ApprovalItemSchema>;

@@ -1,8 +1,14 @@
 import { hasPermission, isModuleEnabled } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
 import { leaveApprovalSource } from '../leave/approval.ts';
+import { regularizationApprovalSource } from '../regularizations/approval.ts';
+import { deviationApprovalSource } from '../deviations/approval.ts';
 
-export const APPROVAL_SOURCES = [{ kind: 'leave', ...leaveApprovalSource }] as const;
+export const APPROVAL_SOURCES = [
+  { kind: 'leave', ...leaveApprovalSource },
+  { kind: 'regularization', ...regularizationApprovalSource },
+  { kind: 'deviation', ...deviationApprovalSource },
+] as const;
 
 export type RegisteredSource = (typeof APPROVAL_SOURCES)[number];
 
