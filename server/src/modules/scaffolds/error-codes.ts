@@ -1,1 +1,5 @@
-export const scaffoldErrorCodes = [] as const;
+export const scaffoldErrorCodes = [
+  'SCAFFOLD_TAG_TAKEN',
+  'SCAFFOLD_REASON_REQUIRED',
+  'SCAFFOLD_DISMANTLED',
+] as const;

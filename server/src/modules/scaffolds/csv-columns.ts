@@ -1,0 +1,46 @@
+import type { RequestContext } from '../../context.ts';
+import type { CsvColumn } from '../../http/csv.ts';
+import type { Language } from '../../http/schemas.ts';
+import { getLocalDateTime } from '../../time/dates.ts';
+import type { Scaffold, ScaffoldState } from './schemas.ts';
+
+const STATE_LABELS: Record<ScaffoldState, Record<Language, string>> = {
+  in_date: { en: 'Green: safe to use', es: 'Verde: uso seguro' },
+  inspection_due: { en: 'Inspection due', es: 'Inspección vencida' },
+  not_inspected: { en: 'Red: not yet inspected', es: 'Roja: sin inspeccionar' },
+  unsafe: { en: 'Red: do not use', es: 'Roja: no usar' },
+  dismantled: { en: 'Dismantled', es: 'Desmontado' },
+};
+
+function formatLocalTime(timestamp: string | null, { organization }: RequestContext) {
+  return (
+    timestamp && getLocalDateTime(new Date(timestamp), organization.timezone).replace('T', ' ')
+  );
+}
+
+export const SCAFFOLD_CSV_COLUMNS: CsvColumn<Scaffold>[] = [
+  { heading: { en: 'Tag', es: 'Tarjeta' }, getValue: (row) => row.tag },
+  { heading: { en: 'Site', es: 'Sitio' }, getValue: (row) => row.site.name },
+  { heading: { en: 'Location', es: 'Ubicación' }, getValue: (row) => row.location },
+  {
+    heading: { en: 'Status', es: 'Estado' },
+    getValue: (row, { actor }) => STATE_LABELS[row.state][actor.language],
+  },
+  { heading: { en: 'Reason', es: 'Motivo' }, getValue: (row) => row.redReason },
+  {
+    heading: { en: 'Last inspected', es: 'Última inspección' },
+    getValue: (row, context) => formatLocalTime(row.lastInspectedAt, context),
+  },
+  {
+    heading: { en: 'Inspector', es: 'Inspector' },
+    getValue: (row) => row.lastInspector?.displayName ?? null,
+  },
+  {
+    heading: { en: 'Next inspection due', es: 'Próxima inspección' },
+    getValue: (row, context) => formatLocalTime(row.dueAt, context),
+  },
+  {
+    heading: { en: 'Dismantled', es: 'Desmontado' },
+    getValue: (row, context) => formatLocalTime(row.dismantledAt, context),
+  },
+];
