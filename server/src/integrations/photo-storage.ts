@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Stores files by a relative `key` that the server builds from validated ids. */
@@ -17,6 +17,9 @@ export function createDirectoryPhotoStorage(uploadDirectory: string): PhotoStora
       await mkdir(path.dirname(filePath), { recursive: true });
       await writeFile(temporaryPath, content, { flush: true });
       await rename(temporaryPath, filePath);
+      // The time of an upload could identify an anonymous reporter, so no file keeps it.
+      await utimes(filePath, 0, 0);
+      await utimes(path.dirname(filePath), 0, 0);
     },
     readFile: (key) => readFile(path.join(uploadDirectory, key)),
     deleteFile: (key) => rm(path.join(uploadDirectory, key), { force: true }),

@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { subDays } from 'date-fns';
 import sql from 'sql-template-tag';
+import { requireSitePermission } from '../../access/actor.ts';
 import { requireSiteMembers } from '../../access/site-members.ts';
 import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
+import { ApiError, ValidationError } from '../../errors/api-error.ts';
 import type { CaptureTime } from '../../time/capture-time.ts';
 import { addDaysToDate } from '../../time/dates.ts';
+import { attachPhotos } from '../uploads/record-photos.ts';
 import { createAssignedText } from './messages.ts';
-import type { TaskPriority, TaskSource } from './schemas.ts';
-import { notifyTaskUsers, recordTaskEvent } from './task-events.ts';
+import { getTask } from './queries.ts';
+import type { Task, TaskCreation, TaskPriority, TaskSource } from './schemas.ts';
+import { notifyTaskUsers, recordTaskEvent, resolveEventTime } from './task-events.ts';
 
 const DEFAULT_DUE_DAYS: Record<TaskPriority, number> = { high: 1, medium: 7, low: 30 };
+const MAX_CAPTURE_AGE_DAYS = 90;
 
 export interface NewTask {
   id?: string;
@@ -28,7 +34,7 @@ export interface NewTask {
 export async function storeTask(
   context: RequestContext,
   task: NewTask,
-  captureTime: CaptureTime = { time: context.now, recordedOffline: false },
+  captureTime?: CaptureTime,
 ): Promise<{ id: string; number: string }> {
   const { database, actor, now, today } = context;
   const { id = randomUUID(), siteId, title, description = '', assigneeId, priority } = task;
@@ -43,11 +49,45 @@ export async function storeTask(
     ) VALUES (
       ${id}, ${actor.orgId}, ${siteId}, ${number}, ${title}, ${description}, ${assigneeId},
       ${actor.id}, ${dueDate}, ${dueDate}, ${priority}, ${task.source}, ${task.sourceId},
-      ${task.corrective}, ${captureTime.time}, ${now}
+      ${task.corrective}, ${captureTime?.time ?? now}, ${now}
     )
   `);
   await recordTaskEvent(context, { recordId: id, action: 'created' }, captureTime);
   const text = createAssignedText(actor.displayName, [{ number, title }]);
   await notifyTaskUsers(context, { taskId: id, userIds: [assigneeId], text });
   return { id, number };
+}
+
+/** Returns the enabled site `siteId`, which defaults to the actor's only enabled site. */
+async function resolveSiteId({ database, actor }: RequestContext, siteId: string | undefined) {
+  if (siteId) requireSitePermission(actor, 'tasks.create', siteId);
+  const [site, otherSite] = await database.queryRows<{ id: string }>(sql`
+    SELECT id FROM sites
+    WHERE org_id = ${actor.orgId} AND id = ANY (${siteId ? [siteId] : actor.siteIds}) AND NOT disabled
+    LIMIT 2
+  `);
+  if (site && !otherSite) return site.id;
+  const details = { field: 'siteId' };
+  if (siteId) throw new ValidationError('SITE_DISABLED', `siteId (${siteId}) is disabled`, details);
+  throw new ApiError(
+    400,
+    'INVALID_INPUT',
+    'siteId is required unless the user has exactly one enabled site',
+    details,
+  );
+}
+
+export async function createTask(context: RequestContext, creation: TaskCreation): Promise<Task> {
+  const { actor, now } = context;
+  const { assigneeId = actor.id, priority = 'medium', corrective = false, photos = [] } = creation;
+  const siteId = await resolveSiteId(context, creation.siteId);
+  if (corrective) requireSitePermission(actor, 'actions.assign', siteId);
+
+  const { id } = await storeTask(
+    context,
+    { ...creation, siteId, assigneeId, priority, corrective, source: 'manual', sourceId: null },
+    resolveEventTime(context, creation.capturedAt, subDays(now, MAX_CAPTURE_AGE_DAYS)),
+  );
+  await attachPhotos(context, { recordType: 'task', recordId: id, uploadIds: photos });
+  return getTask(context, id);
 }

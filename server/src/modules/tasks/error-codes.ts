@@ -1,1 +1,1 @@
-export const taskErrorCodes = [] as const;
+export const taskErrorCodes = ['TASK_REASON_REQUIRED'] as const;

@@ -1,3 +1,166 @@
-import type { Operation } from '../../http/operation.ts';
+import { defineOperation } from '../../http/operation.ts';
+import { EmptySchema, IdParamsSchema } from '../../http/schemas.ts';
+import { reopenTask } from '../../workflows/reopen-task.ts';
+import { reassignTasks, remindAssignees } from './bulk-service.ts';
+import { createTask } from './create-service.ts';
+import { deleteTask, editTask } from './edit-service.ts';
+import { TASK_ACCESS, taskListOperations } from './list-routes.ts';
+import {
+  addTaskComment,
+  addTaskPhotos,
+  completeTask,
+  startTask,
+  verifyTask,
+} from './progress-service.ts';
+import { getTask } from './queries.ts';
+import {
+  TaskBulkResultSchema,
+  TaskCommentSchema,
+  TaskCompletionSchema,
+  TaskCreationSchema,
+  TaskDeletionSchema,
+  TaskEditSchema,
+  TaskPhotosSchema,
+  TaskReassignmentSchema,
+  TaskReminderSchema,
+  TaskReopeningSchema,
+  TaskSchema,
+  TaskStartSchema,
+  TaskVerificationSchema,
+} from './schemas.ts';
 
-export const taskOperations: Operation[] = [];
+export const taskOperations = [
+  ...taskListOperations,
+  defineOperation({
+    operationId: 'createTask',
+    method: 'post',
+    path: '/tasks',
+    summary: 'Create a task',
+    module: 'tasks',
+    permissions: ['tasks.create'],
+    body: TaskCreationSchema,
+    response: TaskSchema,
+    handler: (context, { body }) => createTask(context, body),
+  }),
+  defineOperation({
+    operationId: 'reassignTasks',
+    method: 'post',
+    path: '/tasks/reassign',
+    summary: 'Reassign several tasks to one user',
+    ...TASK_ACCESS,
+    body: TaskReassignmentSchema,
+    response: TaskBulkResultSchema,
+    handler: (context, { body }) => reassignTasks(context, body),
+  }),
+  defineOperation({
+    operationId: 'remindTaskAssignees',
+    method: 'post',
+    path: '/tasks/remind',
+    summary: 'Remind the assignees of several tasks',
+    ...TASK_ACCESS,
+    body: TaskReminderSchema,
+    response: TaskBulkResultSchema,
+    handler: (context, { body }) => remindAssignees(context, body.taskIds),
+  }),
+  defineOperation({
+    operationId: 'getTask',
+    method: 'get',
+    path: '/tasks/{id}',
+    summary: 'Get a task with its timeline',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    response: TaskSchema,
+    handler: (context, { params }) => getTask(context, params.id),
+  }),
+  defineOperation({
+    operationId: 'editTask',
+    method: 'patch',
+    path: '/tasks/{id}',
+    summary: 'Edit or reassign a task; STALE_VERSION has the missed audit events in details.edits',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskEditSchema,
+    response: TaskSchema,
+    handler: (context, { params, body }) => editTask(context, params.id, body),
+  }),
+  defineOperation({
+    operationId: 'deleteTask',
+    method: 'post',
+    path: '/tasks/{id}/delete',
+    summary: 'Delete an open task',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskDeletionSchema,
+    response: EmptySchema,
+    handler: async (context, { params, body }) => {
+      await deleteTask(context, params.id, body.reason);
+      return {};
+    },
+  }),
+  defineOperation({
+    operationId: 'startTask',
+    method: 'post',
+    path: '/tasks/{id}/start',
+    summary: 'Start work on a task',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskStartSchema,
+    response: TaskSchema,
+    handler: (context, { params, body }) => startTask(context, params.id, body.capturedAt),
+  }),
+  defineOperation({
+    operationId: 'completeTask',
+    method: 'post',
+    path: '/tasks/{id}/complete',
+    summary: 'Mark a task done, with an optional note and photos',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskCompletionSchema,
+    response: TaskSchema,
+    handler: (context, { params, body }) => completeTask(context, params.id, body),
+  }),
+  defineOperation({
+    operationId: 'verifyTask',
+    method: 'post',
+    path: '/tasks/{id}/verify',
+    summary: 'Verify a done task',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskVerificationSchema,
+    response: TaskSchema,
+    handler: (context, { params, body }) => verifyTask(context, params.id, body.comment),
+  }),
+  defineOperation({
+    operationId: 'reopenTask',
+    method: 'post',
+    path: '/tasks/{id}/reopen',
+    summary: 'Return a done task to its assignee, and reopen its incident',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskReopeningSchema,
+    response: TaskSchema,
+    handler: (context, { params, body }) => reopenTask(context, params.id, body.comment),
+  }),
+  defineOperation({
+    operationId: 'addTaskComment',
+    method: 'post',
+    path: '/tasks/{id}/comments',
+    summary: 'Comment on a task',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskCommentSchema,
+    response: TaskSchema,
+    handler: (context, { params, body }) => addTaskComment(context, params.id, body),
+  }),
+  defineOperation({
+    operationId: 'addTaskPhotos',
+    method: 'post',
+    path: '/tasks/{id}/photos',
+    summary: 'Add evidence photos to a task',
+    ...TASK_ACCESS,
+    params: IdParamsSchema,
+    body: TaskPhotosSchema,
+    response: TaskSchema,
+    handler: (context, { params, body }) => addTaskPhotos(context, params.id, body),
+  }),
+];

@@ -1,7 +1,19 @@
+import { max } from 'date-fns';
 import type { RequestContext, ServiceContext } from '../../context.ts';
-import type { CaptureTime } from '../../time/capture-time.ts';
+import { resolveCaptureTime, type CaptureTime } from '../../time/capture-time.ts';
 import { insertAuditEvents, type NewAuditEvent } from '../audit/queries.ts';
 import { notifyUsers, type NotificationText } from '../notifications/notify.ts';
+import { createEventText, type TaskEvent, type TaskLabel } from './messages.ts';
+
+/** The capture time of an event, which a wrong phone clock cannot put before `earliestTime`. */
+export function resolveEventTime(
+  context: RequestContext,
+  capturedAt: string | undefined,
+  earliestTime: Date | string,
+): CaptureTime {
+  const { time, recordedOffline } = resolveCaptureTime(context, capturedAt);
+  return { time: max([time, earliestTime]), recordedOffline };
+}
 
 /**
  * Adds an event to a task's timeline at its capture time. An event that was recorded offline also
@@ -29,4 +41,14 @@ export function notifyTaskUsers(
     recordType: 'task',
     recordId: taskId,
   });
+}
+
+export function notifyTaskEvent(
+  context: RequestContext,
+  event: TaskEvent,
+  task: TaskLabel & { id: string },
+  userIds: string[],
+): Promise<void> {
+  const text = createEventText(event, context.actor.displayName, task);
+  return notifyTaskUsers(context, { taskId: task.id, userIds, text });
 }

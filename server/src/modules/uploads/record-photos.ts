@@ -75,3 +75,10 @@ export function buildPhotoIdList(column: string): Sql {
     WHERE photo.record_id = ${raw(column)} ORDER BY photo.position
   )`;
 }
+
+/** Unlinks every photo of a deleted record. The clean-up job removes those that nothing else uses. */
+export async function detachPhotos({ database, actor }: RequestContext, recordId: string) {
+  await database.execute(sql`
+    DELETE FROM record_photos WHERE org_id = ${actor.orgId} AND record_id = ${recordId}
+  `);
+}

@@ -1,0 +1,72 @@
+import sql from 'sql-template-tag';
+import { requireVisibleRow } from '../../access/actor.ts';
+import type { RequestContext } from '../../context.ts';
+import { ApiError, ConflictError } from '../../errors/api-error.ts';
+import { encodePhotoFiles, getPhotoKey, writePhotoFiles, type PhotoSize } from './photo-files.ts';
+import { MAX_PHOTO_BYTES, type PhotoUpload } from './schemas.ts';
+import { buildUploadVisibilityCondition } from './visibility.ts';
+
+/**
+ * Stores a photo under the client's `id`, once. `uploaderId` is null for an anonymous upload.
+ * The image is encoded before the transaction opens, so that it holds no connection meanwhile.
+ */
+export async function storePhoto(
+  context: RequestContext,
+  { id, file }: PhotoUpload,
+  uploaderId: string | null,
+): Promise<{ id: string }> {
+  const { organization, today, dependencies } = context;
+  if (file.size > MAX_PHOTO_BYTES) {
+    throw new ApiError(
+      413,
+      'BODY_TOO_LARGE',
+      `file size (${file.size}) exceeds maxBytes (${MAX_PHOTO_BYTES})`,
+      {
+        field: 'file',
+        maxBytes: MAX_PHOTO_BYTES,
+      },
+    );
+  }
+  const files = await encodePhotoFiles(Buffer.from(await file.arrayBuffer()));
+
+  await dependencies.pool.runTransaction(async (database) => {
+    const insertedRowCount = await database.execute(sql`
+      INSERT INTO uploads (id, org_id, uploader_id, created_on)
+      VALUES (${id}, ${organization.id}, ${uploaderId}, ${today})
+      ON CONFLICT DO NOTHING
+    `);
+    // The row commits after its files are written, so a stored row always has them.
+    if (insertedRowCount > 0) return writePhotoFiles(context, id, files);
+
+    const ownUpload = await database.queryOptionalRow(sql`
+      SELECT id FROM uploads
+      WHERE org_id = ${organization.id} AND id = ${id} AND uploader_id IS NOT DISTINCT FROM ${uploaderId}
+    `);
+    if (!ownUpload) throw new ConflictError('DUPLICATE_ID', `id (${id}) is used by another upload`);
+  });
+  return { id };
+}
+
+export async function getPhoto(
+  context: RequestContext,
+  id: string,
+  size: PhotoSize = 'full',
+): Promise<Response> {
+  const { database, organization, actor, dependencies } = context;
+  const row = await database.queryOptionalRow<{ isVisible: boolean }>(sql`
+    SELECT ${buildUploadVisibilityCondition(actor, organization)} AS is_visible
+    FROM uploads upload WHERE upload.org_id = ${organization.id} AND upload.id = ${id}
+  `);
+  requireVisibleRow(row, 'upload', id);
+  const content = await dependencies.integrations.photoStorage.readFile(
+    getPhotoKey(organization.id, id, size),
+  );
+  return new Response(content, {
+    headers: {
+      'Content-Type': 'image/jpeg',
+      // The content of an id never changes. Vary keeps one user's cached copy from the next user.
+      'Cache-Control': 'private, max-age=604800, immutable',
+      Vary: 'Authorization',
+    },
+  });
+}
