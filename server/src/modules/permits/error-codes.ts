@@ -1,1 +1,9 @@
-export const permitErrorCodes = [] as const;
+export const permitErrorCodes = [
+  'PERMIT_END_BEFORE_START',
+  'PERMIT_END_PASSED',
+  'PERMIT_END_NOT_EXTENDED',
+  'PERMIT_JHA_UNAVAILABLE',
+  'PERMIT_SCAFFOLD_UNAVAILABLE',
+  'PERMIT_NOT_READY',
+  'PERMIT_NOT_WORK_AT_HEIGHT',
+] as const;

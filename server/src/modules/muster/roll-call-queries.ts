@@ -1,0 +1,100 @@
+import sql, { type Sql } from 'sql-template-tag';
+import type { ServiceContext } from '../../context.ts';
+import { buildUserReference } from '../../database/fragments.ts';
+import { PERMIT_WORKER_IDS } from '../permits/visibility.ts';
+import { MusterEntryStatusSchema, type MusterEntry } from './schemas.ts';
+
+/**
+ * What the reports on the `muster_entries` row aliased `e` say, or NULL if it has none. A clock-in
+ * during the muster `m` contradicts an earlier "off site".
+ */
+export const ENTRY_REPORT_STATUS = sql`(CASE
+  WHEN e.check_in_status = 'safe' THEN 'confirmed'
+  WHEN e.check_in_status = 'off_site' AND NOT EXISTS (
+    SELECT FROM attendance_records a
+    WHERE a.user_id = e.person_id AND a.site_id = m.site_id
+      AND a.clock_in BETWEEN e.checked_in_at AND coalesce(m.ended_at, 'infinity')
+  ) THEN 'off_site'
+  WHEN e.self_reported_at > coalesce(e.checked_in_at, '-infinity') THEN 'self_reported'
+  WHEN e.check_in_status IS NOT NULL THEN 'missing'
+END)`;
+
+/** Selects the `user_id` of everyone whom attendance puts on site at some time during `m`. */
+export function buildClockedInQuery({ organization, now }: ServiceContext): Sql {
+  const startDate = sql`(m.started_at AT TIME ZONE ${organization.timezone})::date`;
+  const earliestClockIn = sql`(m.started_at - make_interval(hours => ${organization.openRecordHours}))`;
+  const endTime = sql`coalesce(m.ended_at, ${now})`;
+  const records = sql`
+    SELECT a.user_id FROM attendance_records a
+    WHERE a.site_id = m.site_id
+      AND a.work_date BETWEEN ${earliestClockIn}::date - 2 AND ${endTime}::date + 2
+      AND a.clock_in <= coalesce(m.ended_at, 'infinity')
+      AND (a.clock_out > m.started_at OR (
+        a.clock_out IS NULL AND NOT a.missed_clock_out
+        AND (a.work_date >= ${startDate} OR a.clock_in > ${earliestClockIn})
+      ))
+  `;
+  // Ending a muster stores its list, which then only a delayed clock-in can extend.
+  return sql`
+    ${records} AND m.ended_at IS NULL
+    UNION
+    ${records} AND m.ended_at IS NOT NULL AND a.in_evidence ->> 'recordedOffline' = 'true'
+  `;
+}
+
+/**
+ * Selects the roll call of the muster `m`: its stored entries, plus the clock-ins that have arrived
+ * since. Those are derived on read, so that no race with attendance can leave anyone out.
+ */
+export function buildRollCallQuery(context: ServiceContext): Sql {
+  return sql`
+    SELECT coalesce(e.person_id, clocked_in.user_id) AS person_id,
+      CASE WHEN clocked_in.user_id IS NOT NULL AND e.source IS DISTINCT FROM 'clocked_in'
+        THEN 'late_clock_in' ELSE e.source
+      END AS source,
+      coalesce(${ENTRY_REPORT_STATUS}, CASE
+        WHEN clocked_in.user_id IS NULL AND e.source IN ('missed_clock_out', 'permit_crew', 'rostered')
+        THEN 'unconfirmed' ELSE 'missing'
+      END) AS status,
+      e.visitor_name, e.visitor_company, e.visitor_phone, e.self_reported_at, e.checked_in_at,
+      e.check_in_recorder_id, e.check_in_recorded_offline
+    FROM (SELECT * FROM muster_entries WHERE muster_id = m.id) e
+    FULL JOIN (${buildClockedInQuery(context)}) clocked_in ON clocked_in.user_id = e.person_id
+  `;
+}
+
+/** True when the permit `p` was activated, and not handed back, at some time during `m`. */
+export const PERMIT_IN_USE_CONDITION = sql`(
+  p.org_id = m.org_id AND p.site_id = m.site_id
+  AND p.activated_at <= coalesce(m.ended_at, 'infinity')
+  AND (p.closure_confirmed_at IS NULL OR p.closure_confirmed_at > m.started_at)
+)`;
+
+/** The roll call with the missing first, or only the entry of `personId`. */
+export function selectEntries(context: ServiceContext, musterId: string, personId: string | null) {
+  return context.database.queryRows<MusterEntry>(sql`
+    WITH m AS (SELECT * FROM musters WHERE org_id = ${context.organization.id} AND id = ${musterId}),
+    worker_permits AS (
+      SELECT worker.id, json_agg(json_build_object(
+        'id', p.id, 'number', p.number, 'title', p.title, 'location', p.location,
+        'lat', p.lat, 'lng', p.lng
+      ) ORDER BY p.ends_at DESC, p.id) AS permits
+      FROM m JOIN permits p ON ${PERMIT_IN_USE_CONDITION},
+        unnest(${PERMIT_WORKER_IDS}) AS worker (id)
+      GROUP BY worker.id
+    )
+    SELECT entry.person_id, coalesce(entry.visitor_name, u.display_name) AS display_name,
+      coalesce(entry.visitor_company, u.contractor_company) AS company, u.trade,
+      coalesce(entry.visitor_phone, u.phone) AS phone, entry.source, entry.status,
+      entry.self_reported_at, entry.checked_in_at,
+      ${buildUserReference('entry.check_in_recorder_id')} AS check_in_recorder,
+      entry.check_in_recorded_offline IS TRUE AS check_in_recorded_offline,
+      coalesce(worker_permits.permits, '[]') AS permits
+    FROM m CROSS JOIN LATERAL (${buildRollCallQuery(context)}) entry
+    LEFT JOIN users u ON u.org_id = m.org_id AND u.id = entry.person_id
+    LEFT JOIN worker_permits ON worker_permits.id = entry.person_id
+    WHERE ${personId}::uuid IS NULL OR entry.person_id = ${personId}
+    ORDER BY array_position(${MusterEntryStatusSchema.options}::text[], entry.status),
+      display_name, entry.person_id
+  `);
+}
