@@ -44,10 +44,8 @@ export async function listApprovals(
 ): Promise<ApprovalPage> {
   const sources = listDecidableSources(context);
   if (sources.length === 0) return { items: [], nextCursor: null, counts: [] };
-  const [page, counts] = await Promise.all([
-    selectApprovalRowPage(context, query),
-    selectApprovalCounts(context, query.siteId),
-  ]);
+  const page = await selectApprovalRowPage(context, query);
+  const counts = await selectApprovalCounts(context, query.siteId);
   return {
     items: await attachSummaries(context, page.items),
     nextCursor: page.nextCursor,

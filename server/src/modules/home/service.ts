@@ -1,16 +1,44 @@
 import { hasPermission, isModuleEnabled } from '../../access/actor.ts';
+import type { ModuleId, Permission } from '../../access/permissions.ts';
 import type { RequestContext } from '../../context.ts';
+import { getApprovalHomeSummary } from '../approvals/service.ts';
+import { listDecidableSources } from '../approvals/sources.ts';
 import { getAttendanceState } from '../attendance/state-service.ts';
 import { getProfile } from '../auth/service.ts';
+import { getHeadcountHomeSummary } from '../headcount/home.ts';
+import { getInspectionHomeSummary } from '../inspections/home.ts';
+import { getJhaHomeSummary } from '../jhas/home.ts';
+import { selectLatestNotifications } from '../notifications/queries.ts';
+import { getSetupHomeSummary } from '../organizations/home.ts';
 import type { Home } from './schemas.ts';
 
+/** Loads the parts in turn, so that one request holds one pooled connection at a shift change. */
 export async function getHome(context: RequestContext): Promise<Home> {
   const { database, organization, actor } = context;
-  const canClock =
-    isModuleEnabled(organization, 'attendance') && hasPermission(actor, 'attendance.clock');
-  const [user, attendance] = await Promise.all([
-    getProfile(database, actor.id),
-    canClock ? getAttendanceState(context) : null,
-  ]);
-  return { user, attendance };
+
+  /** Null unless `module` is on and the actor has one of `permissions`, if it names any. */
+  async function loadPart<Part>(
+    getPart: (context: RequestContext) => Promise<Part>,
+    module: ModuleId,
+    permissions: Permission[] = [],
+  ): Promise<Part | null> {
+    const isPermitted =
+      permissions.length === 0 || permissions.some((name) => hasPermission(actor, name));
+    return isPermitted && isModuleEnabled(organization, module) ? getPart(context) : null;
+  }
+
+  const canDecide = listDecidableSources(context).length > 0;
+  return {
+    user: await getProfile(database, actor.id),
+    notifications: await selectLatestNotifications(context),
+    attendance: await loadPart(getAttendanceState, 'attendance', ['attendance.clock']),
+    approvals: canDecide ? await getApprovalHomeSummary(context) : null,
+    headcount: await loadPart(getHeadcountHomeSummary, 'headcount', ['headcount.read']),
+    inspections: await loadPart(getInspectionHomeSummary, 'inspections', [
+      'inspections.run',
+      'inspections.review',
+    ]),
+    jhas: await loadPart(getJhaHomeSummary, 'jhas'),
+    setup: hasPermission(actor, 'admin.manage') ? await getSetupHomeSummary(context) : null,
+  };
 }
