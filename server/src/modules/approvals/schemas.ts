@@ -9,6 +9,7 @@ import {
 import { LeaveApprovalSummarySchema } from '../leave/approval.ts';
 import { RegularizationApprovalSummarySchema } from '../regularizations/approval.ts';
 import { DeviationApprovalSummarySchema } from '../deviations/approval.ts';
+import { PermitApprovalSummarySchema } from '../permits/approval.ts';
 
 const ApprovalKindSchema = z
   .enum(['leave', 'regularization', 'permit', 'deviation'])
@@ -36,6 +37,7 @@ const ApprovalItemSchema = z
       'RegularizationApprovalItem',
     ),
     createItemSchema('deviation', DeviationApprovalSummarySchema).openapi('DeviationApprovalItem'),
+    createItemSchema('permit', PermitApprovalSummarySchema).openapi('PermitApprovalItem'),
   ])
   .openapi('ApprovalItem');
 export type ApprovalItem = z.infer<typeof ApprovalItemSchema>;

@@ -3,11 +3,13 @@ import type { RequestContext } from '../../context.ts';
 import { leaveApprovalSource } from '../leave/approval.ts';
 import { regularizationApprovalSource } from '../regularizations/approval.ts';
 import { deviationApprovalSource } from '../deviations/approval.ts';
+import { permitApprovalSource } from '../permits/approval.ts';
 
 export const APPROVAL_SOURCES = [
   { kind: 'leave', ...leaveApprovalSource },
   { kind: 'regularization', ...regularizationApprovalSource },
   { kind: 'deviation', ...deviationApprovalSource },
+  { kind: 'permit', ...permitApprovalSource },
 ] as const;
 
 export type RegisteredSource = (typeof APPROVAL_SOURCES)[number];

@@ -6,7 +6,15 @@ import { MODULE_IDS } from '../../access/permissions.ts';
 
 const listPartNames = (home) => Object.keys(home).filter((name) => home[name] !== null);
 
-const COMMON_PART_NAMES = ['user', 'notifications', 'attendance', 'jhas'];
+const COMMON_PART_NAMES = [
+  'user',
+  'notifications',
+  'attendance',
+  'jhas',
+  'tasks',
+  'permits',
+  'muster',
+];
 
 describe('GET /home', () => {
   it.each([

@@ -6,8 +6,11 @@ import { ProfileSchema } from '../auth/schemas.ts';
 import { HeadcountHomeSummarySchema } from '../headcount/home.ts';
 import { InspectionHomeSummarySchema } from '../inspections/home.ts';
 import { JhaHomeSummarySchema } from '../jhas/home.ts';
+import { MusterHomeSummarySchema } from '../muster/home.ts';
 import { NotificationDigestSchema } from '../notifications/schemas.ts';
 import { SetupHomeSummarySchema } from '../organizations/home.ts';
+import { PermitHomeSummarySchema } from '../permits/home.ts';
+import { TaskHomeSummarySchema } from '../tasks/home.ts';
 
 export const HomeSchema = z
   .object({
@@ -18,6 +21,9 @@ export const HomeSchema = z
     headcount: createNullableSchema(HeadcountHomeSummarySchema),
     inspections: createNullableSchema(InspectionHomeSummarySchema),
     jhas: createNullableSchema(JhaHomeSummarySchema),
+    tasks: createNullableSchema(TaskHomeSummarySchema),
+    permits: createNullableSchema(PermitHomeSummarySchema),
+    muster: createNullableSchema(MusterHomeSummarySchema),
     setup: createNullableSchema(SetupHomeSummarySchema),
   })
   .openapi('Home', { description: 'A part is null when its module is off or not permitted' });

@@ -8,8 +8,11 @@ import { getProfile } from '../auth/service.ts';
 import { getHeadcountHomeSummary } from '../headcount/home.ts';
 import { getInspectionHomeSummary } from '../inspections/home.ts';
 import { getJhaHomeSummary } from '../jhas/home.ts';
+import { getMusterHomeSummary } from '../muster/home.ts';
 import { selectLatestNotifications } from '../notifications/queries.ts';
 import { getSetupHomeSummary } from '../organizations/home.ts';
+import { getPermitHomeSummary } from '../permits/home.ts';
+import { getTaskHomeSummary } from '../tasks/home.ts';
 import type { Home } from './schemas.ts';
 
 /** Loads the parts in turn, so that one request holds one pooled connection at a shift change. */
@@ -39,6 +42,9 @@ export async function getHome(context: RequestContext): Promise<Home> {
       'inspections.review',
     ]),
     jhas: await loadPart(getJhaHomeSummary, 'jhas'),
+    tasks: await loadPart(getTaskHomeSummary, 'tasks'),
+    permits: await loadPart(getPermitHomeSummary, 'permits'),
+    muster: await loadPart(getMusterHomeSummary, 'muster'),
     setup: hasPermission(actor, 'admin.manage') ? await getSetupHomeSummary(context) : null,
   };
 }
