@@ -89,8 +89,8 @@ export function listRecordSources(context: RequestContext): RecordSource[] {
       number: sql`ins.number`,
       title: sql`ins.template_name`,
       status: sql`ins.status`,
-      date: buildLocalDate(sql`coalesce(ins.submitted_at, ins.created_at)`),
-      order: sql`ins.created_at DESC`,
+      date: buildLocalDate(sql`ins.submitted_at`),
+      order: sql`ins.submitted_at DESC`,
     },
     {
       recordType: 'scaffold',
