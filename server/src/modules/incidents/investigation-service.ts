@@ -165,7 +165,7 @@ export async function addIncidentAction(
   const task = await createCorrectiveAction(context, { ...action, ...source });
   await recordIncidentEvent(context, id, {
     action: 'actionAdded',
-    changes: [{ field: 'task', to: `${task.number} ${action.title}` }],
+    changes: [{ field: 'task', to: `${task.number} · ${action.title}` }],
   });
   return getIncident(context, id);
 }

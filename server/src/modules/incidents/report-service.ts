@@ -99,10 +99,10 @@ export async function addIncidentPhotos(
 export async function commentOnIncident(
   context: RequestContext,
   id: string,
-  text: string,
+  comment: string,
 ): Promise<Incident> {
   const incident = await getIncident(context, id);
-  await recordIncidentEvent(context, id, { action: 'commented', comment: text });
+  await recordIncidentEvent(context, id, { action: 'commented', comment });
   await notifyOfIncident(context, id, {
     userIds: [incident.reporter, incident.investigator].flatMap((user) => user?.id ?? []),
     text: createCommentText(incident, context.actor.displayName),

@@ -158,6 +158,6 @@ export const incidentOperations = [
     params: IdParamsSchema,
     body: IncidentCommentSchema,
     response: IncidentSchema,
-    handler: (context, { params, body }) => commentOnIncident(context, params.id, body.text),
+    handler: (context, { params, body }) => commentOnIncident(context, params.id, body.comment),
   }),
 ];

@@ -140,7 +140,7 @@ export const IncidentClosureSchema = z
   .object({ comment: TextSchema.optional() })
   .openapi('IncidentClosure');
 export const IncidentCommentSchema = z
-  .object({ text: RequiredTextSchema })
+  .object({ comment: RequiredTextSchema })
   .openapi('NewIncidentComment');
 export const IncidentReopeningSchema = z
   .object({ reason: RequiredTextSchema })

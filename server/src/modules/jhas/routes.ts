@@ -98,6 +98,6 @@ export const jhaOperations = [
     params: IdParamsSchema,
     body: NewJhaCommentSchema,
     response: JhaSchema,
-    handler: (context, { params, body }) => commentOnJha(context, params.id, body.text),
+    handler: (context, { params, body }) => commentOnJha(context, params.id, body.comment),
   }),
 ];

@@ -77,7 +77,9 @@ export const JhaSignatureSchema = z
   .openapi('JhaSignature');
 export type JhaSignature = z.infer<typeof JhaSignatureSchema>;
 
-export const NewJhaCommentSchema = z.object({ text: RequiredTextSchema }).openapi('NewJhaComment');
+export const NewJhaCommentSchema = z
+  .object({ comment: RequiredTextSchema })
+  .openapi('NewJhaComment');
 
 export const JhaFilterSchema = z.object({
   siteId: IdSchema.optional(),

@@ -193,10 +193,10 @@ export async function signJha(
 export async function commentOnJha(
   context: RequestContext,
   id: string,
-  text: string,
+  comment: string,
 ): Promise<Jha> {
   const jha = await getJha(context, id);
-  await recordEvent(context, id, { action: 'commented', comment: text });
+  await recordEvent(context, id, { action: 'commented', comment });
   const userIds = [jha.creator.id, ...jha.crew.map((member) => member.id)];
   await notifyOfJha(context, id, userIds, createCommentText(jha, context.actor.displayName));
   return getJha(context, id);

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import sql from 'sql-template-tag';
-import type { RequestContext, ServiceContext } from '../../context.ts';
+import type { RequestContext } from '../../context.ts';
 import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
@@ -83,26 +83,27 @@ export function selectObservation({ database, actor, today }: RequestContext, id
   `);
 }
 
-export type ObservationRecord = NewObservation & {
+type ObservationRecord = NewObservation & {
   id: string;
+  /** Null for an anonymous observation. */
+  reporterId: string | null;
   observedOn: string;
   observedAt: Date | null;
   receivedAt: Date | null;
 };
 
-/** A context without an actor stores an anonymous observation. Returns the name of its site. */
 export function insertObservation(
-  { database, organization, actor }: ServiceContext,
+  { database, organization }: RequestContext,
   observation: ObservationRecord,
 ) {
-  const { id, siteId, kind, category, lat, lng, note } = observation;
+  const { id, siteId, kind, category, lat, lng, note, reporterId } = observation;
   return database.queryRow<{ siteName: string }>(sql`
     INSERT INTO observations (
       id, org_id, site_id, kind, category, lat, lng, note, anonymous, reporter_id,
       observed_on, observed_at, received_at
     ) VALUES (
       ${id}, ${organization.id}, ${siteId}, ${kind}, ${category}, ${lat}, ${lng}, ${note},
-      ${actor === null}, ${actor?.id ?? null},
+      ${reporterId === null}, ${reporterId},
       ${observation.observedOn}, ${observation.observedAt}, ${observation.receivedAt}
     )
     RETURNING (SELECT name FROM sites WHERE sites.id = site_id) AS site_name

@@ -116,6 +116,6 @@ export const observationOperations = [
     params: IdParamsSchema,
     body: NewObservationCommentSchema,
     response: ObservationSchema,
-    handler: (context, { params, body }) => commentOnObservation(context, params.id, body.text),
+    handler: (context, { params, body }) => commentOnObservation(context, params.id, body.comment),
   }),
 ];

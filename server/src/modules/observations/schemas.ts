@@ -70,7 +70,7 @@ export const AnonymousObservationReceiptSchema = z
 export type AnonymousObservationReceipt = z.infer<typeof AnonymousObservationReceiptSchema>;
 
 export const NewObservationCommentSchema = z
-  .object({ text: RequiredTextSchema })
+  .object({ comment: RequiredTextSchema })
   .openapi('NewObservationComment');
 
 export const ObservationFilterSchema = z.object({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hasSitePermission, requireSitePermission, requireVisibleRow } from '../../access/actor.ts';
-import type { RequestContext, ServiceContext } from '../../context.ts';
+import type { RequestContext } from '../../context.ts';
 import { ValidationError } from '../../errors/api-error.ts';
 import { resolveCaptureTime } from '../../time/capture-time.ts';
 import { getLocalDate } from '../../time/dates.ts';
@@ -11,7 +11,7 @@ import { notifyUsers } from '../notifications/notify.ts';
 import { createCorrectiveAction } from '../tasks/corrective-action-service.ts';
 import { attachPhotos } from '../uploads/record-photos.ts';
 import { createActionAddedText, createCommentText, createUnsafeText } from './messages.ts';
-import { insertObservation, selectObservation, type ObservationRecord } from './queries.ts';
+import { insertObservation, selectObservation } from './queries.ts';
 import type { NewObservation, Observation } from './schemas.ts';
 
 export function createRecordReference(id: string) {
@@ -29,19 +29,14 @@ export async function getObservation(context: RequestContext, id: string): Promi
   };
 }
 
-/** Stores `observation`. An unsafe one is announced to those who can turn it into an action. */
-export async function storeObservation(
-  context: ServiceContext,
-  observation: ObservationRecord,
-): Promise<void> {
-  const { siteName } = await insertObservation(context, observation);
-  if (observation.kind === 'safe') return;
-  await notifyUsers(context, {
-    ...createRecordReference(observation.id),
-    userIds: await selectSafetyReaderIds(context, 'actions.assign', observation.siteId),
-    kind: 'safety',
-    text: createUnsafeText(observation.category, siteName),
-  });
+/** An unsafe observation is announced to those who can turn it into an action. */
+export async function prepareUnsafeNotification(
+  context: RequestContext,
+  { siteId, category }: NewObservation,
+  siteName: string,
+) {
+  const userIds = await selectSafetyReaderIds(context, 'actions.assign', siteId);
+  return { userIds, text: createUnsafeText(category, siteName) };
 }
 
 export async function reportObservation(
@@ -51,9 +46,10 @@ export async function reportObservation(
   const { id = randomUUID() } = report;
   requireSitePermission(context.actor, 'observations.report', report.siteId);
   const { time, recordedOffline } = resolveCaptureTime(context, report.capturedAt);
-  await storeObservation(context, {
+  const { siteName } = await insertObservation(context, {
     ...report,
     id,
+    reporterId: context.actor.id,
     observedOn: getLocalDate(time, context.organization.timezone),
     observedAt: time,
     receivedAt: recordedOffline ? context.now : null,
@@ -61,6 +57,10 @@ export async function reportObservation(
   const record = createRecordReference(id);
   await attachPhotos(context, { ...record, uploadIds: report.photos });
   await insertAuditEvents(context, [{ ...record, action: 'reported' }]);
+  if (report.kind === 'unsafe') {
+    const notification = await prepareUnsafeNotification(context, report, siteName);
+    await notifyUsers(context, { ...record, ...notification, kind: 'safety' });
+  }
   return getObservation(context, id);
 }
 
@@ -83,7 +83,7 @@ export async function addObservationAction(
     photoIds: photos,
   });
   const record = createRecordReference(id);
-  const changes = [{ field: 'task', to: `${task.number} ${action.title}` }];
+  const changes = [{ field: 'task', to: `${task.number} · ${action.title}` }];
   await insertAuditEvents(context, [{ ...record, action: 'actionAdded', changes }]);
   // A reporter who is also the assignee is told by the task.
   if (reporter && reporter.id !== action.assigneeId) {
@@ -96,11 +96,11 @@ export async function addObservationAction(
 export async function commentOnObservation(
   context: RequestContext,
   id: string,
-  text: string,
+  comment: string,
 ): Promise<Observation> {
   const { category, auditEvents } = await getObservation(context, id);
   const record = createRecordReference(id);
-  await insertAuditEvents(context, [{ ...record, action: 'commented', comment: text }]);
+  await insertAuditEvents(context, [{ ...record, action: 'commented', comment }]);
   await notifyUsers(context, {
     ...record,
     userIds: auditEvents.flatMap((event) => event.actor?.id ?? []),

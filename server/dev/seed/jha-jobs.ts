@@ -1,0 +1,175 @@
+import type { NewJha } from '../../src/modules/jhas/schemas.ts';
+
+export type JhaJob = Pick<NewJha, 'job' | 'steps'>;
+
+export const JHA_JOBS = {
+  flareSupports: {
+    job: 'Replace flare line supports',
+    steps: [
+      {
+        text: 'Climb the scaffold at pipe rack 4',
+        hazard: 'Fall from height',
+        control: 'Check the green tag and clip on above 1.8 m',
+        controlLevel: 'ppe',
+        riskBefore: { likelihood: 3, severity: 5 },
+        riskAfter: { likelihood: 1, severity: 5 },
+      },
+      {
+        text: 'Take the weight of the line',
+        hazard: 'The line drops or springs',
+        control: 'Rig two certified chain blocks before loosening a bolt',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 3, severity: 4 },
+        riskAfter: { likelihood: 1, severity: 4 },
+      },
+      {
+        text: 'Remove the old supports',
+        hazard: 'Dropped objects',
+        control: 'Tether tools and barricade the area below',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 4, severity: 3 },
+        riskAfter: { likelihood: 2, severity: 2 },
+      },
+      {
+        text: 'Bolt in the new supports',
+        hazard: 'Crushed fingers',
+        control: 'Align with pins, never by hand',
+        controlLevel: 'administrative',
+        riskBefore: { likelihood: 3, severity: 3 },
+        riskAfter: { likelihood: 1, severity: 3 },
+      },
+    ],
+  },
+  welding: {
+    job: 'Weld a patch on the cooling water header',
+    steps: [
+      {
+        text: 'Drain and isolate the header',
+        hazard: 'Stored pressure',
+        control: 'Lock out both block valves and prove at the drain',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 3, severity: 4 },
+        riskAfter: { likelihood: 1, severity: 4 },
+      },
+      {
+        text: 'Prepare the area',
+        hazard: 'Sparks ignite vapour from the drains',
+        control: 'Seal drains within 15 m and test for gas',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 3, severity: 5 },
+        riskAfter: { likelihood: 1, severity: 5 },
+      },
+      {
+        text: 'Grind and weld',
+        hazard: 'Fume, arc flash and burns',
+        control: 'Use local extraction, a welding helmet and gauntlets',
+        controlLevel: 'ppe',
+        riskBefore: { likelihood: 4, severity: 3 },
+        riskAfter: { likelihood: 2, severity: 2 },
+      },
+      {
+        text: 'Leave the site',
+        hazard: 'A smouldering fire',
+        control: 'Keep a fire watch for 60 minutes',
+        controlLevel: 'administrative',
+        riskBefore: { likelihood: 2, severity: 4 },
+        riskAfter: { likelihood: 1, severity: 4 },
+      },
+    ],
+  },
+  vesselEntry: {
+    job: 'Inspect the inside of desalter V-102',
+    steps: [
+      {
+        text: 'Isolate the vessel',
+        hazard: 'Hydrocarbon flows in',
+        control: 'Spade every nozzle',
+        controlLevel: 'elimination',
+        riskBefore: { likelihood: 3, severity: 5 },
+        riskAfter: { likelihood: 1, severity: 5 },
+      },
+      {
+        text: 'Ventilate and test',
+        hazard: 'H₂S or too little oxygen',
+        control: 'Run the air mover and test at three levels',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 4, severity: 5 },
+        riskAfter: { likelihood: 1, severity: 5 },
+      },
+      {
+        text: 'Enter and inspect',
+        hazard: 'Collapse inside the vessel',
+        control: 'Wear a harness and lifeline, with an attendant at the manway',
+        controlLevel: 'administrative',
+        riskBefore: { likelihood: 3, severity: 5 },
+        riskAfter: { likelihood: 1, severity: 4 },
+      },
+    ],
+  },
+  pumpSeal: {
+    job: 'Change the mechanical seal on pump P-204',
+    steps: [
+      {
+        text: 'Isolate the motor',
+        hazard: 'Unexpected start',
+        control: 'Rack out the breaker, lock it and try the start button',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 3, severity: 5 },
+        riskAfter: { likelihood: 1, severity: 5 },
+      },
+      {
+        text: 'Drain the casing',
+        hazard: 'Hot diesel splashes',
+        control: 'Let it cool below 40 °C and drain to the closed system',
+        controlLevel: 'elimination',
+        riskBefore: { likelihood: 3, severity: 3 },
+        riskAfter: { likelihood: 1, severity: 2 },
+      },
+      {
+        text: 'Lift out the bearing housing',
+        hazard: 'Back strain',
+        control: 'Use the monorail hoist',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 4, severity: 2 },
+        riskAfter: { likelihood: 1, severity: 2 },
+      },
+      {
+        text: 'Clean the seal faces',
+        hazard: 'Solvent vapour',
+        control: 'Use the water-based degreaser',
+        controlLevel: 'substitution',
+        riskBefore: { likelihood: 3, severity: 2 },
+        riskAfter: { likelihood: 1, severity: 1 },
+      },
+    ],
+  },
+  loadingHose: {
+    job: 'Replace the hose on loading arm 2',
+    steps: [
+      {
+        text: 'Close the bay',
+        hazard: 'Moving tankers',
+        control: 'Lower the barrier and cone off the lane',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 3, severity: 4 },
+        riskAfter: { likelihood: 1, severity: 4 },
+      },
+      {
+        text: 'Disconnect the hose',
+        hazard: 'Product spills',
+        control: 'Drain to the slop tank over a drip tray',
+        controlLevel: 'engineering',
+        riskBefore: { likelihood: 4, severity: 2 },
+        riskAfter: { likelihood: 2, severity: 1 },
+      },
+      {
+        text: 'Test the new hose',
+        hazard: 'Static discharge',
+        control: 'Check electrical continuity before first use',
+        controlLevel: 'administrative',
+        riskBefore: { likelihood: 2, severity: 5 },
+        riskAfter: { likelihood: 1, severity: 5 },
+      },
+    ],
+  },
+} satisfies Record<string, JhaJob>;
