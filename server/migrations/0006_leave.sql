@@ -47,7 +47,8 @@ CREATE TABLE leave_requests (
 CREATE INDEX leave_requests_user_index ON leave_requests (user_id, start_date);
 CREATE INDEX leave_requests_organization_index ON leave_requests (org_id, start_date, id);
 CREATE INDEX leave_requests_site_index ON leave_requests (site_id, start_date, id);
-CREATE INDEX leave_requests_absence_index ON leave_requests (site_id, end_date)
+CREATE INDEX leave_requests_absence_index ON leave_requests
+  USING gist (site_id, daterange(start_date, end_date, '[]'))
   WHERE status IN ('pending', 'approved');
 CREATE INDEX leave_requests_pending_index ON leave_requests (org_id, site_id)
   WHERE status = 'pending';

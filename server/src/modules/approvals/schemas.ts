@@ -16,7 +16,7 @@ const ApprovalKindSchema = z
   .openapi('ApprovalKind');
 export type ApprovalKind = z.infer<typeof ApprovalKindSchema>;
 
-function createItemSchema<Kind extends ApprovalKind, Summary extends z.ZodType>(
+function createItemSchema<Kind extends ApprovalKind, Summary extends z.ZodType<{ id: string }>>(
   kind: Kind,
   summarySchema: Summary,
 ) {
@@ -30,10 +30,14 @@ function createItemSchema<Kind extends ApprovalKind, Summary extends z.ZodType>(
   });
 }
 
+const RegularizationItemSummarySchema = z
+  .object({ id: IdSchema, ...RegularizationApprovalSummarySchema.shape })
+  .openapi('RegularizationItemSummary');
+
 const ApprovalItemSchema = z
   .discriminatedUnion('kind', [
     createItemSchema('leave', LeaveApprovalSummarySchema).openapi('LeaveApprovalItem'),
-    createItemSchema('regularization', RegularizationApprovalSummarySchema).openapi(
+    createItemSchema('regularization', RegularizationItemSummarySchema).openapi(
       'RegularizationApprovalItem',
     ),
     createItemSchema('deviation', DeviationApprovalSummarySchema).openapi('DeviationApprovalItem'),

@@ -41,7 +41,7 @@ const LIST_COLUMNS = sql`
 /** True when the request aliased `other` is pending or approved and shares a date with `l`. */
 const OVERLAP_CONDITION = sql`
   other.status IN ('pending', 'approved')
-  AND other.start_date <= l.end_date AND other.end_date >= l.start_date
+  AND daterange(other.start_date, other.end_date, '[]') && daterange(l.start_date, l.end_date, '[]')
 `;
 
 export function selectLeaveCost({ database, actor }: RequestContext, query: LeaveCostQuery) {
@@ -173,27 +173,29 @@ export function selectLeaveApprovalSummaries(
   { database, organization }: ServiceContext,
   ids: string[],
 ) {
-  const otherRequests = sql`leave_requests other
-    WHERE other.site_id = l.site_id AND other.user_id <> l.user_id AND ${OVERLAP_CONDITION}
-  `;
   return database.queryRows<LeaveApprovalSummary>(sql`
     SELECT ${PERIOD_COLUMNS}, l.reason, ${REMAINING_DAYS} AS balance_before,
-      ${REMAINING_DAYS} - ${CALCULATED_DAYS} AS balance_after,
-      (SELECT count(DISTINCT other.user_id) FROM ${otherRequests}) AS others_off_count,
-      array_to_json(ARRAY(
+      ${REMAINING_DAYS} - ${CALCULATED_DAYS} AS balance_after, others.*
+    FROM leave_requests l JOIN users u ON u.id = l.user_id, LATERAL (
+      WITH absences AS (
+        SELECT DISTINCT ON (other.user_id) other.user_id, other.start_date, other.end_date, other.status
+        FROM leave_requests other
+        WHERE other.site_id = l.site_id AND other.user_id <> l.user_id AND ${OVERLAP_CONDITION}
+        ORDER BY other.user_id, other.start_date
+      )
+      SELECT (SELECT count(*) FROM absences) AS others_off_count, array_to_json(ARRAY(
         SELECT json_build_object(
-          'user', json_build_object('id', colleague.id, 'displayName', colleague.display_name),
-          'from', absence.start_date, 'to', absence.end_date, 'status', absence.status
+          'user', ${buildUserReference('absence.user_id')}, 'from', absence.start_date,
+          'to', absence.end_date, 'status', absence.status
         )
         FROM (
-          SELECT DISTINCT ON (other.user_id) * FROM ${otherRequests}
-          ORDER BY other.user_id, other.start_date
+          SELECT * FROM absences
+          ORDER BY user_id = ANY (ARRAY(SELECT id FROM users WHERE supervisor_id = u.supervisor_id)) DESC,
+            start_date, user_id
+          LIMIT ${MAX_OTHERS_OFF_COUNT}
         ) absence
-        JOIN users colleague ON colleague.id = absence.user_id
-        ORDER BY colleague.supervisor_id = u.supervisor_id DESC NULLS LAST, colleague.display_name
-        LIMIT ${MAX_OTHERS_OFF_COUNT}
       )) AS others_off
-    FROM leave_requests l JOIN users u ON u.id = l.user_id
+    ) others
     WHERE l.org_id = ${organization.id} AND l.id = ANY (${ids})
   `);
 }
