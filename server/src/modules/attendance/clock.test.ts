@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import { getTimestamp } from '../../../test/test-attendance.ts';
 import { createTestOrganization } from '../../../test/test-organization.ts';
 import { pool } from '../../../test/test-server.ts';
 
 const ONE_KILOMETRE_NORTH = { lat: 10.009 };
-
-/** The UTC timestamp of an Asia/Kolkata time in 2027, given as "MM-DDTHH:mm". */
-const getTimestamp = (localTime) => new Date(`2027-${localTime}:00+05:30`).toISOString();
 
 async function createClockingWorker() {
   const organization = await createTestOrganization();

@@ -1,4 +1,4 @@
-import type { RequestContext } from '../../context.ts';
+import type { RequestContext, ServiceContext } from '../../context.ts';
 import { addDaysToDate } from '../../time/dates.ts';
 import { ShiftSchema } from '../organizations/schemas.ts';
 import { getShiftPeriod, type ShiftPeriod } from '../roster/shifts.ts';
@@ -9,7 +9,7 @@ import type { Headcount, HeadcountGroup, HeadcountUserQuery, SiteHeadcount } fro
 type CurrentShift = ShiftPeriod & { isRunning: boolean };
 
 /** Each shift as it is today, or as it was yesterday if that one is still running. */
-function listCurrentShifts({ organization, now, today }: RequestContext): CurrentShift[] {
+export function listCurrentShifts({ organization, now, today }: ServiceContext): CurrentShift[] {
   return ShiftSchema.options.map((shift) => {
     const previousPeriod = getShiftPeriod(organization, { date: addDaysToDate(today, -1), shift });
     const period =
