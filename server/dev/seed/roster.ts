@@ -17,7 +17,9 @@ const OFFICE_WEEK: RosterShift[] = ['off', 'A', 'A', 'A', 'A', 'A', 'off'];
 function getCrewIndex({ logins, sites }: SeedContext, user: SeedUser, userIndex: number): number {
   if ([user.id, user.supervisorId].includes(logins.supervisor.id)) return 0;
   const isAtRefinery = user.siteIds[0] === sites[0].id;
-  return isAtRefinery ? 1 + (userIndex % (CREW_COUNT - 1)) : userIndex % CREW_COUNT;
+  // Every third user is a contractor, so users join in threes to keep each crew mixed.
+  const groupIndex = Math.floor(userIndex / 3);
+  return isAtRefinery ? 1 + (groupIndex % (CREW_COUNT - 1)) : groupIndex % CREW_COUNT;
 }
 
 export async function seedRoster(seed: SeedContext): Promise<void> {

@@ -50,12 +50,17 @@ async function clockIn(context: RequestContext, action: ClockAction): Promise<At
   const { site, rosteredShifts, previousRecord, nextRecord } = action.state;
   if (site.disabled) throw new ValidationError('SITE_DISABLED', `siteId (${site.id}) is disabled`);
 
+  // A later record takes an unclosed one out of the index, although it was still open at `time`.
+  const isPreviousRecordOpen =
+    previousRecord?.isInOpenIndex || (previousRecord?.isClosed === false && nextRecord !== null);
+  if (isPreviousRecordOpen && previousRecord.isWithinOpenPeriod) {
+    throw createAlreadyClockedInError(userId);
+  }
   if (previousRecord?.isInOpenIndex) {
-    if (previousRecord.isWithinOpenPeriod) throw createAlreadyClockedInError(userId);
     await markMissedClockOut({ ...context, actor: null }, previousRecord.id);
   }
   // Two clock-ins within the hour describe the same arrival, whichever reaches the server first.
-  if (nextRecord?.isInOpenIndex && differenceInHours(nextRecord.clockIn, time) < 1) {
+  if (nextRecord?.isClosed === false && differenceInHours(nextRecord.clockIn, time) < 1) {
     throw createAlreadyClockedInError(userId);
   }
 
@@ -142,7 +147,10 @@ export async function recordClockEvent(
   requireSitePermission(actor, 'attendance.clock', event.siteId);
   const { time, recordedOffline } = resolveClockTime(context, event.capturedAt);
 
-  const state = await lockClockState(context, { userId: actor.id, siteId: event.siteId, time });
+  const stateKey = { userId: actor.id, siteId: event.siteId, time };
+  let state = await lockClockState(context, stateKey);
+  // No constraint rejects a repeat that precedes a later record, so its state must not be stale.
+  if (state.nextRecord) state = await lockClockState(context, stateKey);
   const position = assessPosition(state.site, event);
   if (position.flags.length > 0 && !event.offsiteReason) {
     throw new ValidationError(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import pg from 'pg';
 import sql from 'sql-template-tag';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { getTimestamp } from '../../../test/test-attendance.ts';
 import { createTestOrganization } from '../../../test/test-organization.ts';
 import { pool } from '../../../test/test-server.ts';
@@ -92,6 +93,29 @@ describe('POST /attendance/clock', () => {
 
     expect(await selectRecords()).toHaveLength(1);
     expect((await sendClockEventAt('03-01T14:00', 'out')).status).toBe(200);
+  });
+
+  it('keeps one of three concurrent clock-ins that precede a later record', async () => {
+    const { sendClockEvent, sendClockEventAt, selectRecords } = await createClockingWorker();
+    await sendClockEventAt('03-02T06:00', 'in');
+
+    await Promise.all(
+      ['03-01T06:00', '03-01T06:01', '03-01T06:02'].map((localTime) =>
+        sendClockEvent('in', { capturedAt: getTimestamp(localTime) }),
+      ),
+    );
+
+    expect(await selectRecords()).toHaveLength(2);
+  });
+
+  it('runs 8 statements for a clock-in', async () => {
+    const { sendClockEvent } = await createClockingWorker();
+    const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => querySpy.mockRestore());
+
+    await sendClockEvent('in', {}, { 'Idempotency-Key': randomUUID() });
+
+    expect(querySpy).toHaveBeenCalledTimes(8);
   });
 
   it('returns 409 for a clock-out without a clock-in', async () => {

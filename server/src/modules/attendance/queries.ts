@@ -42,7 +42,7 @@ export interface ClockState {
     startsAtEventTime: boolean;
   } | null;
   /** The first record that starts after the event, which a delayed event can have. */
-  nextRecord: { isInOpenIndex: boolean; clockIn: string } | null;
+  nextRecord: { isClosed: boolean; isInOpenIndex: boolean; clockIn: string } | null;
 }
 
 /**
@@ -71,7 +71,10 @@ export function lockClockState(
         ORDER BY a.clock_in DESC LIMIT 1
       ) AS previous_record,
       (
-        SELECT json_build_object('isInOpenIndex', ${isInOpenIndex}, 'clockIn', a.clock_in)
+        SELECT json_build_object(
+          'isClosed', a.clock_out IS NOT NULL, 'isInOpenIndex', ${isInOpenIndex},
+          'clockIn', a.clock_in
+        )
         FROM attendance_records a WHERE a.user_id = u.id AND a.clock_in > ${time}
         ORDER BY a.clock_in LIMIT 1
       ) AS next_record
