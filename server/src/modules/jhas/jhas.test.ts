@@ -277,6 +277,17 @@ describe('reading JHAs', () => {
     expect((await colleague.get(`/jhas?${query}`)).body.items).toHaveLength(expectedCount);
   });
 
+  it('lists an unsigned JHA on Home', async () => {
+    const { colleague, jha } = await createJhaScenario();
+
+    const { body } = await colleague.get('/home');
+
+    expect(body.jhas).toMatchObject({
+      awaitingSignatureCount: 1,
+      awaitingSignature: [{ id: jha.id }],
+    });
+  });
+
   it('shows a comment in the timeline', async () => {
     const { colleague, path } = await createJhaScenario();
 
