@@ -3,7 +3,8 @@ import type { RequestContext } from '../../context.ts';
 import { createCsvResponse, type CsvColumn } from '../../http/csv.ts';
 import type { Language } from '../../http/schemas.ts';
 import { countDaysBetween, getLocalDateTime } from '../../time/dates.ts';
-import { selectTaskPage, type TaskCollection } from './list-queries.ts';
+import type { TaskCollection } from './list-conditions.ts';
+import { selectTaskPage } from './list-queries.ts';
 import type { TaskRow } from './queries.ts';
 import type { Task, TaskFilter, TaskPriority, TaskSource, TaskStatus } from './schemas.ts';
 

@@ -1,7 +1,7 @@
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
 import { addDaysToDate, getInstant } from '../../time/dates.ts';
-import { buildCollectionCondition } from './list-queries.ts';
+import { buildCollectionCondition } from './list-conditions.ts';
 import type { ActionInsights } from './schemas.ts';
 import { buildTaskOverdueCondition } from './visibility.ts';
 
@@ -14,32 +14,23 @@ const AGEING_BUCKETS = [
   { minDays: 31, maxDays: null },
 ];
 
-interface InsightRow extends Pick<ActionInsights, 'overdueByAssignee' | 'overdueByCompany'> {
+interface OverdueRow extends Pick<ActionInsights, 'overdueByAssignee' | 'overdueByCompany'> {
   /** One count for each of `AGEING_BUCKETS`. */
   ageingCounts: number[];
-  closedCount: number;
-  onTimeCount: number;
 }
 
 function buildBucketCount({ from, to }: { from: string | null; to: string }): Sql {
   return sql`count(*) FILTER (WHERE due_date BETWEEN ${from ?? '-infinity'} AND ${to})`;
 }
 
-export async function getActionInsights(
-  { database, organization, actor, today }: RequestContext,
-  filter: { siteId?: string },
-): Promise<ActionInsights> {
-  const { timezone } = organization;
-  const condition = buildCollectionCondition(actor, 'tracker', filter);
-  const periodStart = getInstant(addDaysToDate(today, 1 - CLOSURE_PERIOD_DAYS), '00:00', timezone);
+async function getOverdueInsights({ database, today }: RequestContext, condition: Sql) {
   const buckets = AGEING_BUCKETS.map((bucket) => ({
     ...bucket,
     from: bucket.maxDays === null ? null : addDaysToDate(today, -bucket.maxDays),
     to: addDaysToDate(today, -bucket.minDays),
   }));
 
-  const { ageingCounts, closedCount, onTimeCount, ...rankings } =
-    await database.queryRow<InsightRow>(sql`
+  const { ageingCounts, ...rankings } = await database.queryRow<OverdueRow>(sql`
     WITH overdue AS (
       SELECT t.assignee_id, t.due_date FROM tasks t
       WHERE ${condition} AND ${buildTaskOverdueCondition(today)}
@@ -48,8 +39,7 @@ export async function getActionInsights(
       FROM (SELECT assignee_id, count(*) AS overdue_count FROM overdue GROUP BY assignee_id) counted
       JOIN users u ON u.id = counted.assignee_id
     )
-    SELECT count(*) AS closed_count,
-      count(*) FILTER (WHERE (t.completed_at AT TIME ZONE ${timezone})::date <= t.due_date) AS on_time_count,
+    SELECT
       (
         SELECT json_build_array(${join(buckets.map(buildBucketCount))}) FROM overdue
       ) AS ageing_counts,
@@ -72,14 +62,37 @@ export async function getActionInsights(
           ORDER BY overdue_count DESC, contractor_company LIMIT ${MAX_RANKING_LENGTH}
         ) ranked
       ) AS overdue_by_company
-    FROM tasks t WHERE ${condition} AND t.completed_at >= ${periodStart}
   `);
+  const ageing = buckets.map((bucket, index) => ({
+    ...bucket,
+    overdueCount: ageingCounts[index] ?? 0,
+  }));
+  return { ageing, ...rankings };
+}
 
-  const onTimePercent =
-    closedCount === 0 ? null : Math.round((1000 * onTimeCount) / closedCount) / 10;
-  return {
-    ageing: buckets.map((bucket, index) => ({ ...bucket, overdueCount: ageingCounts[index] ?? 0 })),
-    closure: { periodDays: CLOSURE_PERIOD_DAYS, closedCount, onTimeCount, onTimePercent },
-    ...rankings,
-  };
+/** An action is on time when it was finished by the end of its current due date. */
+function getClosure({ database, organization, today }: RequestContext, condition: Sql) {
+  const { timezone } = organization;
+  const periodStart = getInstant(addDaysToDate(today, 1 - CLOSURE_PERIOD_DAYS), '00:00', timezone);
+  return database.queryRow<ActionInsights['closure']>(sql`
+    SELECT ${CLOSURE_PERIOD_DAYS}::integer AS period_days, closed_count, on_time_count,
+      round(100.0 * on_time_count / nullif(closed_count, 0), 1) AS on_time_percent
+    FROM (
+      SELECT count(*) AS closed_count,
+        count(*) FILTER (WHERE (t.completed_at AT TIME ZONE ${timezone})::date <= t.due_date) AS on_time_count
+      FROM tasks t WHERE ${condition} AND t.completed_at >= ${periodStart}
+    ) counts
+  `);
+}
+
+export async function getActionInsights(
+  context: RequestContext,
+  filter: { siteId?: string },
+): Promise<ActionInsights> {
+  const condition = buildCollectionCondition(context.actor, 'tracker', filter);
+  const [overdueInsights, closure] = await Promise.all([
+    getOverdueInsights(context, condition),
+    getClosure(context, condition),
+  ]);
+  return { ...overdueInsights, closure };
 }

@@ -1,25 +1,20 @@
 import { z } from '@hono/zod-openapi';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
-import { listPermittedSiteIds, type Actor } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
 import { buildFilter } from '../../database/fragments.ts';
-import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { DateSchema, IdSchema } from '../../http/schemas.ts';
+import {
+  buildAssigneeCondition,
+  buildCollectionCondition,
+  buildStateCondition,
+  buildTaskSearchCondition,
+  type TaskCollection,
+} from './list-conditions.ts';
 import { buildTaskColumns, getWeekEndDate, type TaskRow } from './queries.ts';
-import type {
-  TaskFilter,
-  TaskListItem,
-  TaskScope,
-  TaskState,
-  TaskStatus,
-  TaskSummary,
-} from './schemas.ts';
+import type { TaskFilter, TaskListItem, TaskState, TaskStatus, TaskSummary } from './schemas.ts';
 import { listAllowedActions } from './task-rules.ts';
-import { buildTaskVisibilityCondition } from './visibility.ts';
-
-/** `tasks` holds what the actor can read; `tracker` holds the corrective actions of their sites. */
-export type TaskCollection = 'tasks' | 'tracker';
+import { canReadOnlyOwnTasks } from './visibility.ts';
 
 /** The values of the `stage` column, in list order. */
 const STAGES = ['active', 'done', 'verified'] as const;
@@ -41,54 +36,11 @@ const STAGES_BY_STATE: Record<TaskState, Stage[]> = {
   needs_reassignment: ['active'],
 };
 
+/** A search first reads this many pages of rows in order. */
+const SEARCH_PROBE_PAGE_COUNT = 20;
+
 const SortKeySchema = z.tuple([z.enum(STAGES), DateSchema, IdSchema]);
 type SortKey = z.infer<typeof SortKeySchema>;
-
-function buildAssigneeCondition(actor: Actor, userCondition: Sql): Sql {
-  return sql`t.assignee_id IN (SELECT id FROM users WHERE org_id = ${actor.orgId} AND ${userCondition})`;
-}
-
-function buildScopeCondition(actor: Actor, scope: TaskScope): Sql {
-  return {
-    mine: sql`t.assignee_id = ${actor.id}`,
-    created: sql`t.creator_id = ${actor.id}`,
-    team: buildAssigneeCondition(actor, sql`supervisor_id = ${actor.id}`),
-    all: sql`true`,
-  }[scope];
-}
-
-/** The part of `state` that `STAGES_BY_STATE` does not express. */
-function buildStateCondition({ actor, today }: RequestContext, state: TaskState): Sql {
-  if (state === 'overdue') return sql`t.due_date < ${today}`;
-  if (state === 'on_track') return sql`t.due_date >= ${today}`;
-  if (state === 'needs_reassignment') return buildAssigneeCondition(actor, sql`disabled`);
-  return sql`true`;
-}
-
-/** Selects the rows aliased `t` of `collection` by every filter except `state` and `status`. */
-export function buildCollectionCondition(
-  actor: Actor,
-  collection: TaskCollection,
-  filter: TaskFilter,
-): Sql {
-  const accessCondition =
-    collection === 'tracker'
-      ? sql`t.corrective AND t.site_id = ANY (${listPermittedSiteIds(actor, 'actions.track')})`
-      : buildTaskVisibilityCondition(actor);
-  return sql`
-    t.org_id = ${actor.orgId} AND ${accessCondition}
-    ${buildFilter(filter.scope, (scope) => buildScopeCondition(actor, scope))}
-    ${buildFilter(filter.source, (source) => sql`t.source = ${source}`)}
-    ${buildFilter(filter.priority, (priority) => sql`t.priority = ${priority}`)}
-    ${buildFilter(filter.corrective, (corrective) => sql`t.corrective = ${corrective}`)}
-    ${buildFilter(filter.siteId, (siteId) => sql`t.site_id = ${siteId}`)}
-    ${buildFilter(filter.assigneeId, (assigneeId) => sql`t.assignee_id = ${assigneeId}`)}
-    ${buildFilter(filter.contractorCompany, (company) => buildAssigneeCondition(actor, sql`contractor_company = ${company}`))}
-    ${buildFilter(filter.from, (from) => sql`t.due_date >= ${from}`)}
-    ${buildFilter(filter.to, (to) => sql`t.due_date <= ${to}`)}
-    ${buildFilter(filter.search || undefined, (search) => buildSearchCondition('t', search, 'TSK'))}
-  `;
-}
 
 /** The stages that can hold a row of the page after `sortKey`. */
 function listPageStages({ state, status }: TaskFilter, sortKey: SortKey | undefined): Stage[] {
@@ -97,21 +49,49 @@ function listPageStages({ state, status }: TaskFilter, sortKey: SortKey | undefi
     .filter((stage) => !status || STAGE_BY_STATUS[status] === stage);
 }
 
-/** Verified tasks are history, so the latest comes first. Otherwise the most urgent comes first. */
-function buildStageIdList(
-  stage: Stage,
-  condition: Sql,
-  sortKey: SortKey | undefined,
-  limit: number,
-): Sql {
+interface StageScan {
+  /** Every filter except the search. */
+  condition: Sql;
+  search: string | undefined;
+  /** True when `condition` leaves only the tasks of one user or one team. */
+  hasFewUsers: boolean;
+  sortKey: SortKey | undefined;
+  rowCount: number;
+}
+
+/**
+ * The ids of the first `rowCount` matches in `stage`, as an array. Verified tasks are history, so
+ * the latest comes first; otherwise the most urgent does.
+ *
+ * Reading an index in order is fast when matches are frequent, and reads the whole stage when they
+ * are rare. The planner cannot estimate that for a user or for several words, so this
+ * function chooses the scan.
+ */
+function buildStageIdList(stage: Stage, scan: StageScan): Sql {
+  const { condition, search, hasFewUsers, sortKey, rowCount } = scan;
   const [direction, comparison] = stage === 'verified' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
+  const order = sql`ORDER BY t.due_date ${direction}, t.id ${direction}`;
   const cursorCondition =
     sortKey?.[0] === stage
       ? sql`AND (t.due_date, t.id) ${comparison} (${sortKey[1]}, ${sortKey[2]})`
       : empty;
-  return sql`ARRAY(
-    SELECT t.id FROM tasks t WHERE t.stage = ${stage} AND ${condition} ${cursorCondition}
-    ORDER BY t.due_date ${direction}, t.id ${direction} LIMIT ${limit}
+  const rows = sql`SELECT * FROM tasks t WHERE t.stage = ${stage} AND ${condition} ${cursorCondition}`;
+  const searchCondition = search ? buildTaskSearchCondition(search) : sql`true`;
+  const buildIdList = (source: Sql, rowCondition = sql`true`) =>
+    sql`ARRAY(SELECT t.id FROM (${source}) t WHERE ${rowCondition} ${order} LIMIT ${rowCount})`;
+
+  // OFFSET 0 makes PostgreSQL find every row of the subquery first, and sort afterwards.
+  if (hasFewUsers) return buildIdList(sql`${rows} OFFSET 0`, searchCondition);
+  if (!search) return buildIdList(rows);
+
+  // A frequent term fills the page from the leading rows. Only a rare one needs the trigram index.
+  const leadingMatches = buildIdList(
+    sql`${rows} ${order} LIMIT ${SEARCH_PROBE_PAGE_COUNT * rowCount}`,
+    searchCondition,
+  );
+  return sql`coalesce(
+    (SELECT ids FROM (SELECT ${leadingMatches} AS ids OFFSET 0) probe WHERE cardinality(ids) = ${rowCount}),
+    ${buildIdList(sql`${rows} AND ${searchCondition} OFFSET 0`)}
   )`;
 }
 
@@ -119,7 +99,7 @@ function buildStageIdList(
 export async function selectTaskPage<Row extends TaskRow>(
   context: RequestContext,
   collection: TaskCollection,
-  { cursor, limit, ...filter }: TaskFilter & PageQuery,
+  { cursor, limit, search, ...filter }: TaskFilter & PageQuery,
   extraColumns: Sql[] = [],
 ): Promise<Page<Row>> {
   const { database, actor, today } = context;
@@ -135,11 +115,17 @@ export async function selectTaskPage<Row extends TaskRow>(
     ${buildFilter(filter.state, (state) => buildStateCondition(context, state))}
     ${buildFilter(activeStatus, (status) => sql`t.status = ${status}`)}
   `;
+  const hasFewUsers =
+    canReadOnlyOwnTasks(actor) ||
+    filter.scope === 'mine' ||
+    filter.scope === 'team' ||
+    filter.assigneeId !== undefined;
+  const scan = { condition, search, hasFewUsers, sortKey, rowCount: limit + 1 };
   // One index range a stage lets a due date filter narrow each scan.
-  const idLists = stages.map((stage) => buildStageIdList(stage, condition, sortKey, limit + 1));
+  const idLists = stages.map((stage) => buildStageIdList(stage, scan));
   const rows = await database.queryRows<Row>(sql`
     SELECT ${join([buildTaskColumns(today), ...extraColumns])}
-    FROM unnest((${join(idLists, ' || ')})[1:${limit + 1}]) WITH ORDINALITY AS page (id, row_index)
+    FROM unnest((${join(idLists, ' || ')})[1:${scan.rowCount}]) WITH ORDINALITY AS page (id, row_index)
     JOIN tasks t ON t.id = page.id
     ORDER BY page.row_index
   `);

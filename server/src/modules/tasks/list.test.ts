@@ -105,17 +105,30 @@ describe('GET /tasks', () => {
     ['from=2027-03-07&to=2027-03-02', []],
     ['priority=high', ['Válvula']],
     ['source=incident', []],
-    ['corrective=false', ['Soon']],
     ['contractorCompany=Apex', ['Ancient']],
     ['scope=team', ['Ancient']],
     ['scope=mine', []],
     ['search=3', ['Válvula']],
     ['search=tsk-3', ['Válvula']],
     ['search=%20VALV%20', ['Válvula']],
+    ['search=use%20co', ['Soon']],
+    ['search=ot', []],
     ['search=%25', ['Soon']],
     ['search=', ALL_TITLES],
   ])('filters by %s', async (query, expectedTitles) => {
     expect(await listTitles(tracker.supervisor, `/tasks?${query}`)).toEqual(expectedTitles);
+  });
+
+  it('pages a search that fills a page from the first rows of a section', async () => {
+    const firstPage = await tracker.supervisor.get('/tasks?search=verified&limit=1');
+
+    expect(firstPage.body.items).toMatchObject([{ title: 'Verified last' }]);
+    expect(
+      await listTitles(
+        tracker.supervisor,
+        `/tasks?search=verified&cursor=${firstPage.body.nextCursor}`,
+      ),
+    ).toEqual(['Verified first']);
   });
 
   it('filters by assignee', async () => {
@@ -177,7 +190,7 @@ describe('action tracker', () => {
   });
 
   it('applies the filters of the list to the summary', async () => {
-    const { body } = await tracker.supervisor.get('/tasks/summary?corrective=false');
+    const { body } = await tracker.supervisor.get('/tasks/summary?search=soon');
 
     expect(body).toMatchObject({ overdueCount: 0, thisWeekCount: 1, toVerifyCount: 0 });
   });

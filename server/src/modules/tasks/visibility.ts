@@ -1,16 +1,24 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { hasPermission, type Actor } from '../../access/actor.ts';
 
+function canReadSiteTasks(actor: Actor): boolean {
+  return hasPermission(actor, 'safetyRecords.read') || hasPermission(actor, 'tasks.manage');
+}
+
+function canReadSiteActions(actor: Actor): boolean {
+  return hasPermission(actor, 'actions.track') || hasPermission(actor, 'actions.assign');
+}
+
+export function canReadOnlyOwnTasks(actor: Actor): boolean {
+  return !canReadSiteTasks(actor) && !canReadSiteActions(actor);
+}
+
 /** True when `actor` may read the `tasks` row aliased `t`. */
 export function buildTaskVisibilityCondition(actor: Actor): Sql {
   const isInvolved = sql`t.assignee_id = ${actor.id} OR t.creator_id = ${actor.id}`;
   const isAtOwnSite = sql`t.site_id = ANY (${actor.siteIds})`;
-  if (hasPermission(actor, 'safetyRecords.read') || hasPermission(actor, 'tasks.manage')) {
-    return sql`(${isAtOwnSite} OR ${isInvolved})`;
-  }
-  if (hasPermission(actor, 'actions.track') || hasPermission(actor, 'actions.assign')) {
-    return sql`((t.corrective AND ${isAtOwnSite}) OR ${isInvolved})`;
-  }
+  if (canReadSiteTasks(actor)) return sql`(${isAtOwnSite} OR ${isInvolved})`;
+  if (canReadSiteActions(actor)) return sql`((t.corrective AND ${isAtOwnSite}) OR ${isInvolved})`;
   return sql`(${isInvolved})`;
 }
 
