@@ -1,1 +1,12 @@
-export const userImportErrorCodes = [] as const;
+export const userImportErrorCodes = [
+  'IMPORT_FILE_NOT_UTF8',
+  'IMPORT_FILE_UNREADABLE',
+  'IMPORT_CSV_MALFORMED',
+  'IMPORT_HEADER_MISSING',
+  'IMPORT_DUPLICATE_COLUMN',
+  'IMPORT_NO_ROWS',
+  'IMPORT_TOO_MANY_ROWS',
+  'IMPORT_HAS_REFUSED_ROWS',
+  'IMPORT_PREVIEW_STALE',
+  'IMPORT_ALREADY_RUNNING',
+] as const;
