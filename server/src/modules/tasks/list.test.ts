@@ -131,6 +131,14 @@ describe('GET /tasks', () => {
     ).toEqual(['Verified first']);
   });
 
+  it('finds a rare term beyond the leading rows', async () => {
+    const { supervisor, createTask } = await createTaskFixture();
+    await Promise.all(Array.from({ length: 41 }, () => createTask({ priority: 'high' })));
+    await createTask({ title: 'Paint kerb', priority: 'low' });
+
+    expect(await listTitles(supervisor, '/tasks?search=kerb&limit=1')).toEqual(['Paint kerb']);
+  });
+
   it('filters by assignee', async () => {
     const { supervisor, contractor } = tracker;
 
@@ -234,6 +242,25 @@ describe('action tracker', () => {
     expect(
       (await supervisor.get('/corrective-actions/insights')).body.closure.onTimePercent,
     ).toBeNull();
+  });
+});
+
+describe('tasks on Home', () => {
+  it("counts the user's unfinished tasks and lists the most urgent first", async () => {
+    expect((await tracker.worker.get('/home')).body.tasks).toMatchObject({
+      openCount: 3,
+      overdueCount: 1,
+      dueTodayCount: 1,
+      overdueActionCount: 0,
+      nextTasks: [{ title: 'Late', overdue: true }, { title: 'Válvula' }, { title: 'Soon' }],
+    });
+  });
+
+  it('counts the work that a supervisor verifies and tracks', async () => {
+    expect((await tracker.supervisor.get('/home')).body.tasks).toMatchObject({
+      toVerifyCount: 1,
+      overdueActionCount: 2,
+    });
   });
 });
 

@@ -1,6 +1,12 @@
 import { defineFileOperation, defineOperation } from '../../http/operation.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
-import { MAX_PHOTO_BYTES, PhotoQuerySchema, PhotoUploadSchema, UploadSchema } from './schemas.ts';
+import {
+  AnonymousPhotoUploadSchema,
+  MAX_PHOTO_BYTES,
+  PhotoQuerySchema,
+  PhotoUploadSchema,
+  UploadSchema,
+} from './schemas.ts';
 import { getPhoto, storePhoto } from './service.ts';
 
 /** Leaves room for the multipart boundaries and the `id` field. */
@@ -28,7 +34,7 @@ export const uploadOperations = [
     isAnonymous: true,
     maxMultipartBytes: MAX_UPLOAD_BODY_BYTES,
     managesTransaction: true,
-    body: PhotoUploadSchema,
+    body: AnonymousPhotoUploadSchema,
     response: UploadSchema,
     handler: (context, { body }) => storePhoto(context, body, null),
   }),

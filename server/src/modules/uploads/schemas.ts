@@ -12,6 +12,16 @@ export const PhotoUploadSchema = z
   .openapi('PhotoUpload');
 export type PhotoUpload = z.infer<typeof PhotoUploadSchema>;
 
+export const AnonymousPhotoUploadSchema = z
+  .object({
+    ...PhotoUploadSchema.shape,
+    id: z
+      .uuidv4()
+      .toLowerCase()
+      .openapi({ description: 'Version 4, since other versions encode a time' }),
+  })
+  .openapi('AnonymousPhotoUpload');
+
 export const UploadSchema = z.object({ id: IdSchema }).openapi('Upload');
 
 export const PhotoQuerySchema = z.object({

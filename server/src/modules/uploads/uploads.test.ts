@@ -158,6 +158,32 @@ describe('POST /uploads/anonymous', () => {
     expect(organization.logLines).toEqual([]);
   });
 
+  it('returns 400 for an id that encodes a time', async () => {
+    const { worker } = await createTaskFixture();
+
+    expect(
+      (await uploadFile(worker, { route, id: '01a2b3c4-d5e6-7f00-8000-000000000001' })).status,
+    ).toBe(400);
+  });
+
+  it('serves the photo only to the readers of its observation', async () => {
+    const { organization, supervisor, worker } = await createTaskFixture();
+    const upload = await uploadFile(worker, { route });
+    const { id: siteId, lat, lng } = organization.site;
+    await worker.post('/observations/anonymous', {
+      siteId,
+      lat,
+      lng,
+      kind: 'unsafe',
+      category: 'housekeeping',
+      photos: [upload.id],
+    });
+
+    const responses = [await supervisor.get(upload.path), await worker.get(upload.path)];
+
+    expect(responses.map((response) => response.status)).toEqual([200, 403]);
+  });
+
   it('gives the file no modification time', async () => {
     const { organization, worker } = await createTaskFixture();
 
