@@ -18,23 +18,22 @@ export const CONTROL_LEVELS = [
 const ModelReplySchema = z.object({
   text: z.string().describe('The reply, as plain text'),
   citedRecordIds: z.array(z.string()).describe('The id of each record that the reply relies on'),
-  draft: z
-    .union([
-      z.object({ type: z.literal('incidentDescription'), description: z.string() }),
-      z.object({
-        type: z.literal('jhaSteps'),
-        job: z.string(),
-        steps: z.array(
-          z.object({
-            text: z.string(),
-            hazard: z.string(),
-            control: z.string(),
-            controlLevel: z.enum(CONTROL_LEVELS),
-          }),
-        ),
-      }),
-    ])
-    .nullable(),
+  draft: z.union([
+    z.object({ type: z.literal('incidentDescription'), description: z.string() }),
+    z.object({
+      type: z.literal('jhaSteps'),
+      job: z.string(),
+      steps: z.array(
+        z.object({
+          text: z.string(),
+          hazard: z.string(),
+          control: z.string(),
+          controlLevel: z.enum(CONTROL_LEVELS),
+        }),
+      ),
+    }),
+    z.null(),
+  ]),
 });
 export type ModelReply = z.infer<typeof ModelReplySchema>;
 

@@ -7,6 +7,7 @@ import {
   TimestampSchema,
   UserReferenceSchema,
 } from '../../http/schemas.ts';
+import { ApprovalResultSchema } from '../approvals/schemas.ts';
 import { SafetyDashboardSchema, SECTIONS_DESCRIPTION } from './schemas.ts';
 
 const UserFiguresSchema = z
@@ -37,13 +38,10 @@ export const ApprovalAgeSchema = z
   .openapi('DashboardApprovalAge');
 export type ApprovalAge = z.infer<typeof ApprovalAgeSchema>;
 
-const ApprovalTypeSchema = z
-  .enum(['leaveRequest', 'regularizationRequest', 'permit', 'deviation'])
-  .openapi('DashboardApprovalType');
-export type ApprovalType = z.infer<typeof ApprovalTypeSchema>;
+const ApprovalKindSchema = ApprovalResultSchema.shape.kind;
 
 const SiteWithoutApproverSchema = z
-  .object({ site: SiteReferenceSchema, approvalTypes: z.array(ApprovalTypeSchema) })
+  .object({ site: SiteReferenceSchema, approvalKinds: z.array(ApprovalKindSchema) })
   .openapi('DashboardSiteWithoutApprover');
 export type SiteWithoutApprover = z.infer<typeof SiteWithoutApproverSchema>;
 
@@ -99,7 +97,7 @@ export type PendingApprovalQuery = z.infer<typeof PendingApprovalQuerySchema>;
 const PendingApprovalSchema = z
   .object({
     id: IdSchema,
-    type: ApprovalTypeSchema,
+    kind: ApprovalKindSchema,
     requester: UserReferenceSchema,
     approver: createNullableSchema(UserReferenceSchema),
     site: SiteReferenceSchema,

@@ -73,7 +73,7 @@ describe('GET /dashboards/admin', () => {
     const { sitesWithoutApprover } = (await getDashboard('admin')).attention;
 
     expect(sitesWithoutApprover).toEqual([
-      { site: { id: organization.site.id, name: 'Main site' }, approvalTypes: ['deviation'] },
+      { site: { id: organization.site.id, name: 'Main site' }, approvalKinds: ['deviation'] },
     ]);
   });
 

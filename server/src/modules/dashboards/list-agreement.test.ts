@@ -82,8 +82,8 @@ const FIGURES_BY_DASHBOARD = {
       [current.ltif.caseCount, '/incidents', { ...period, injuryClass: 'lost_time' }],
     ],
     actions: ({ actions }) => [
-      [actions.onTrackCount, '/tasks', { corrective: true, state: 'on_track' }],
-      [actions.overdueCount, '/tasks', { corrective: true, state: 'overdue' }],
+      [actions.onTrackCount, '/dashboards/safety/actions', { overdue: false }],
+      [actions.overdueCount, '/dashboards/safety/actions', { overdue: true }],
     ],
     inspections: ({ inspections, period, previousPeriod }) => [
       [inspections.current.inspectionCount, '/inspections', period],
@@ -181,3 +181,13 @@ describe.each([
     });
   },
 );
+
+it("gives a manager the action tracker's figures", async () => {
+  const setup = await setUpDashboard('manager');
+  await insertSiteHistory(setup, setup.organization.site);
+
+  const { actions } = await setup.getDashboard('safety');
+  const { body: summary } = await setup.reader.get('/corrective-actions/summary');
+
+  expect(summary).toMatchObject(actions);
+});

@@ -1,4 +1,5 @@
 import { defineOperation } from '../../http/operation.ts';
+import { selectOpenActions } from './action-queries.ts';
 import {
   AdminDashboardSchema,
   AttendanceEntryPageSchema,
@@ -13,6 +14,8 @@ import { getProcessSafetyDashboard } from './process-safety-service.ts';
 import { getSafetyDashboard } from './safety-service.ts';
 import {
   DashboardQuerySchema,
+  OpenActionPageSchema,
+  OpenActionQuerySchema,
   ProcessSafetyDashboardSchema,
   SafetyDashboardSchema,
 } from './schemas.ts';
@@ -29,6 +32,17 @@ export const dashboardOperations = [
     query: DashboardQuerySchema,
     response: SafetyDashboardSchema,
     handler: (context, { query }) => getSafetyDashboard(createScope(context, query)),
+  }),
+  defineOperation({
+    operationId: 'listDashboardOpenActions',
+    method: 'get',
+    path: '/dashboards/safety/actions',
+    summary: 'List the open corrective actions behind the action figures, by due date',
+    module: 'actionTracker',
+    permissions: ['dashboards.read'],
+    query: OpenActionQuerySchema,
+    response: OpenActionPageSchema,
+    handler: (context, { query }) => selectOpenActions(createScope(context, query), query),
   }),
   defineOperation({
     operationId: 'getProcessSafetyDashboard',

@@ -7,14 +7,7 @@ import {
   buildPermitActiveCondition,
   buildPermitVisibilityCondition,
 } from '../permits/visibility.ts';
-import { buildTaskOverdueCondition, buildTaskVisibilityCondition } from '../tasks/visibility.ts';
-import type {
-  ActionFigures,
-  ActivePermitFigures,
-  Compliance,
-  DateRange,
-  ObservationCounts,
-} from './schemas.ts';
+import type { ActivePermitFigures, Compliance, DateRange, ObservationCounts } from './schemas.ts';
 import { buildScopeCondition, buildTimeRangeCondition, type DashboardScope } from './scope.ts';
 
 const MIN_SERIOUS_SEVERITY = 4;
@@ -29,17 +22,6 @@ export function selectIncidentCountsByMonth(scope: DashboardScope, range: DateRa
     WHERE ${buildScopeCondition(scope, 'i')} AND ${buildIncidentVisibilityCondition(actor)}
       AND ${buildTimeRangeCondition(scope, 'i.occurred_at', range)}
     GROUP BY month
-  `);
-}
-
-export function selectActionFigures(scope: DashboardScope) {
-  const isOverdue = buildTaskOverdueCondition(scope.today);
-  return scope.database.queryRow<ActionFigures>(sql`
-    SELECT count(*) FILTER (WHERE NOT ${isOverdue}) AS on_track_count,
-      count(*) FILTER (WHERE ${isOverdue}) AS overdue_count
-    FROM tasks t
-    WHERE ${buildScopeCondition(scope, 't')} AND ${buildTaskVisibilityCondition(scope.actor)}
-      AND t.corrective AND t.stage = 'active'
   `);
 }
 

@@ -1,3 +1,4 @@
+import { selectActionFigures } from './action-queries.ts';
 import {
   selectClockedHours,
   selectInjuryCaseCounts,
@@ -6,7 +7,6 @@ import {
 import { calculateInjuryRates } from './injury-rates.ts';
 import { splitIntoMonths } from './periods.ts';
 import {
-  selectActionFigures,
   selectActivePermitFigures,
   selectCompliance,
   selectIncidentCountsByMonth,
@@ -60,7 +60,7 @@ export async function getSafetyDashboard(scope: DashboardScope): Promise<SafetyD
     await Promise.all([
       loadSection(scope, 'incidents', getInjuryFigures),
       loadSection(scope, 'incidents', getIncidentFigures),
-      loadSection(scope, 'actionTracker', selectActionFigures),
+      loadSection(scope, 'tasks', () => loadSection(scope, 'actionTracker', selectActionFigures)),
       loadSection(scope, 'inspections', () => loadBothPeriods(scope, selectCompliance)),
       loadSection(scope, 'permits', selectActivePermitFigures),
       loadSection(scope, 'observations', () => loadBothPeriods(scope, selectObservationCounts)),

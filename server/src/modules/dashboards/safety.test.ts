@@ -60,6 +60,16 @@ describe('dashboard access', () => {
 
     expect(await getDashboard('safety')).toMatchObject({ incidents: null, injuries: null });
   });
+
+  it.each(['tasks', 'actionTracker'])(
+    'leaves out the actions while %s is disabled',
+    async (moduleId) => {
+      const { organization, getDashboard } = await setUpDashboard('manager');
+      await organization.disableModule(moduleId);
+
+      expect((await getDashboard('safety')).actions).toBeNull();
+    },
+  );
 });
 
 describe('GET /dashboards/safety', () => {
@@ -117,6 +127,19 @@ describe('GET /dashboards/safety', () => {
     const { activePermits } = await getDashboard('safety');
 
     expect(activePermits).toEqual({ count: 2, suspendedCount: 0, endingWithinHourCount: 1 });
+  });
+});
+
+describe('GET /dashboards/safety/actions', () => {
+  it('pages by due date', async () => {
+    const { fixtures, getDashboard } = await setUpDashboard('admin');
+    const laterAction = await fixtures.insertTask({ due_date: '2027-03-05' });
+    await fixtures.insertTask({ due_date: '2027-02-01' });
+
+    const { nextCursor } = await getDashboard('safety/actions', { limit: 1 });
+    const page = await getDashboard('safety/actions', { cursor: nextCursor });
+
+    expect(page).toMatchObject({ items: [{ id: laterAction.id }], nextCursor: null });
   });
 });
 

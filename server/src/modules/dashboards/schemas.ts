@@ -1,13 +1,16 @@
 import { z } from '@hono/zod-openapi';
+import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import {
   createNullableSchema,
   DateSchema,
   IdSchema,
+  QueryBooleanSchema,
   SiteReferenceSchema,
   TimestampSchema,
 } from '../../http/schemas.ts';
 import { DeviationSchema } from '../deviations/schemas.ts';
 import { PermitTypeSchema } from '../permits/schemas.ts';
+import { TaskListItemSchema } from '../tasks/schemas.ts';
 
 const PeriodNameSchema = z
   .enum(['last30Days', 'last3Months', 'last6Months', 'last12Months', 'yearToDate'])
@@ -87,6 +90,16 @@ const ActionFiguresSchema = z
   .object({ onTrackCount: z.int(), overdueCount: z.int() })
   .openapi('DashboardActions', { description: 'Open corrective actions now, in any period' });
 export type ActionFigures = z.infer<typeof ActionFiguresSchema>;
+
+export const OpenActionQuerySchema = PageQuerySchema.extend({
+  siteId: IdSchema.optional(),
+  overdue: QueryBooleanSchema.optional(),
+});
+export type OpenActionQuery = z.infer<typeof OpenActionQuerySchema>;
+
+export const OpenActionPageSchema = createPageSchema(
+  TaskListItemSchema.omit({ allowedActions: true }).openapi('DashboardOpenAction'),
+).openapi('DashboardOpenActionPage');
 
 const ComplianceSchema = z
   .object({
