@@ -6,7 +6,7 @@ import { addDaysToDate } from '../../time/dates.ts';
 import { ShiftSchema } from '../organizations/schemas.ts';
 import { PERMIT_WORKER_IDS } from '../permits/visibility.ts';
 import { getShiftPeriod, type ShiftPeriod } from '../roster/shifts.ts';
-import { buildClockedInQuery, PERMIT_IN_USE_CONDITION } from './roll-call-queries.ts';
+import { buildClockedInQuery, buildPermitInUseCondition } from './roll-call-queries.ts';
 import type { NewMusterCheckIn, NewMusterVisitor } from './schemas.ts';
 
 /** How long a missed clock-out still counts, once its record has stopped being current. */
@@ -39,14 +39,15 @@ export async function insertInitialEntries(context: RequestContext, musterId: st
       FROM (${buildClockedInQuery(context)}) clocked_in
       UNION ALL
       SELECT a.user_id, 'missed_clock_out', 2 FROM attendance_records a
-      WHERE a.site_id = m.site_id AND a.clock_out IS NULL AND a.clock_in > ${earliestClockIn}
+      WHERE a.site_id = m.site_id AND a.clock_out IS NULL
+        AND a.clock_in BETWEEN ${earliestClockIn} AND ${now}
         AND NOT EXISTS (
           SELECT FROM attendance_records later
           WHERE later.user_id = a.user_id AND later.clock_in > a.clock_in
         )
       UNION ALL
       SELECT unnest(${PERMIT_WORKER_IDS}), 'permit_crew', 3 FROM permits p
-      WHERE ${PERMIT_IN_USE_CONDITION} AND p.closure_confirmed_at IS NULL
+      WHERE ${buildPermitInUseCondition(now)}
       UNION ALL
       SELECT r.user_id, 'rostered', 4
       FROM json_to_recordset(${JSON.stringify(listCurrentShifts(context))})

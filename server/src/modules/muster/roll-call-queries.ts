@@ -28,7 +28,7 @@ export function buildClockedInQuery({ organization, now }: ServiceContext): Sql 
     SELECT a.user_id FROM attendance_records a
     WHERE a.site_id = m.site_id
       AND a.work_date BETWEEN ${earliestClockIn}::date - 2 AND ${endTime}::date + 2
-      AND a.clock_in <= coalesce(m.ended_at, 'infinity')
+      AND a.clock_in <= ${endTime}
       AND (a.clock_out > m.started_at OR (
         a.clock_out IS NULL AND NOT a.missed_clock_out
         AND (a.work_date >= ${startDate} OR a.clock_in > ${earliestClockIn})
@@ -64,11 +64,12 @@ export function buildRollCallQuery(context: ServiceContext): Sql {
 }
 
 /** True when the permit `p` was activated, and not handed back, at some time during `m`. */
-export const PERMIT_IN_USE_CONDITION = sql`(
-  p.org_id = m.org_id AND p.site_id = m.site_id
-  AND p.activated_at <= coalesce(m.ended_at, 'infinity')
-  AND (p.closure_confirmed_at IS NULL OR p.closure_confirmed_at > m.started_at)
-)`;
+export function buildPermitInUseCondition(now: Date): Sql {
+  return sql`(
+    p.org_id = m.org_id AND p.site_id = m.site_id AND p.activated_at <= coalesce(m.ended_at, ${now})
+    AND (p.closure_confirmed_at IS NULL OR p.closure_confirmed_at > m.started_at)
+  )`;
+}
 
 /** The roll call with the missing first, or only the entry of `personId`. */
 export function selectEntries(context: ServiceContext, musterId: string, personId: string | null) {
@@ -79,7 +80,7 @@ export function selectEntries(context: ServiceContext, musterId: string, personI
         'id', p.id, 'number', p.number, 'title', p.title, 'location', p.location,
         'lat', p.lat, 'lng', p.lng
       ) ORDER BY p.ends_at DESC, p.id) AS permits
-      FROM m JOIN permits p ON ${PERMIT_IN_USE_CONDITION},
+      FROM m JOIN permits p ON ${buildPermitInUseCondition(context.now)},
         unnest(${PERMIT_WORKER_IDS}) AS worker (id)
       GROUP BY worker.id
     )
