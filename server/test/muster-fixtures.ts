@@ -43,7 +43,8 @@ export async function createMusterFixtures() {
       reportSafe: (user, fields = {}) => user.post(`${path}/report-safe`, fields),
       checkIn: (person, status, fields, user = supervisor) =>
         user.post(`${path}/check-ins`, { personIds: [person.id], status, ...fields }),
-      end: (fields) => supervisor.post(`${path}/end`, { acknowledgedUnaccountedCount: 0, ...fields }),
+      end: (fields) =>
+        supervisor.post(`${path}/end`, { acknowledgedUnaccountedCount: 0, ...fields }),
     };
   }
 

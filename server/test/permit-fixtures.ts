@@ -46,7 +46,8 @@ export async function createPermitFixtures() {
       crewIds: [crewMember.id],
       ...fields,
     });
-  const getPermit = (permit, user = supervisor) => requireSuccess(user.get(`/permits/${permit.id}`));
+  const getPermit = (permit, user = supervisor) =>
+    requireSuccess(user.get(`/permits/${permit.id}`));
   const decidePermit = (permit, decision, user = supervisor) =>
     user.post(`/approvals/${permit.id}/decision`, { decision: 'approve', ...decision });
   const activatePermit = (permit) => requester.post(`/permits/${permit.id}/activate`);
@@ -123,7 +124,8 @@ export async function createPermitFixtures() {
     supervisor,
     officer,
     setTime: (time) => organization.setTime(getTimestamp(time)),
-    listTitles: async (user) => (await organization.listNotifications(user)).map(({ title }) => title),
+    listTitles: async (user) =>
+      (await organization.listNotifications(user)).map(({ title }) => title),
     tagScaffoldRed: (id) =>
       officer.post(`/scaffolds/${id}/inspect`, { result: 'red', reason: 'Ties removed' }),
     requestPermit,

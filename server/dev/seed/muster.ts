@@ -1,5 +1,9 @@
 import { addMinutes, addSeconds } from 'date-fns';
-import { addVisitor, recordCheckIn, reportSafe } from '../../src/modules/muster/check-in-service.ts';
+import {
+  addVisitor,
+  recordCheckIn,
+  reportSafe,
+} from '../../src/modules/muster/check-in-service.ts';
 import { endMuster, startMuster } from '../../src/modules/muster/muster-service.ts';
 import type { MusterEntry, NewMuster } from '../../src/modules/muster/schemas.ts';
 import { addDaysToDate, getInstant } from '../../src/time/dates.ts';
@@ -68,7 +72,11 @@ async function seedMuster(seed: SeedContext, musterCase: MusterCase): Promise<vo
 
   const reporters = seed.users.filter((user) => onSiteIds.includes(user.id));
   for (const [index, user] of reporters.slice(0, SELF_REPORT_COUNT).entries()) {
-    await reportSafe(createActorContext(seed, user, addSeconds(startedAt, 90 + 20 * index)), id, {});
+    await reportSafe(
+      createActorContext(seed, user, addSeconds(startedAt, 90 + 20 * index)),
+      id,
+      {},
+    );
   }
   if (visitor) await addVisitor(createContext(3), id, { ...visitor, safe: true });
   for (let batchIndex = 0; batchIndex < CHECK_IN_BATCH_COUNT; batchIndex++) {

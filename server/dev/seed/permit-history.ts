@@ -8,11 +8,17 @@ import {
 } from '../../src/modules/permits/readiness.ts';
 import { addDaysToDate, getInstant } from '../../src/time/dates.ts';
 import { insertRows } from '../insert-rows.ts';
-import { getJobFields, PASSING_HEIGHT_CHECKS, PERMIT_JOBS, SAFE_GAS_READINGS } from './permit-jobs.ts';
+import {
+  getJobFields,
+  PASSING_HEIGHT_CHECKS,
+  PERMIT_JOBS,
+  SAFE_GAS_READINGS,
+} from './permit-jobs.ts';
 import { HISTORY_DAYS, listSiteUsers, type SeedContext, type SeedUser } from './seed-context.ts';
 
 const LAST_DAYS_AGO = 3;
-const REJECTION_COMMENT = 'The line is not isolated yet. Ask again once operations have locked it out.';
+const REJECTION_COMMENT =
+  'The line is not isolated yet. Ask again once operations have locked it out.';
 
 /** In insertion order. */
 const TABLE_NAMES = [
@@ -30,7 +36,9 @@ function generatePastPermit(seed: SeedContext, date: string) {
   const workers = listSiteUsers(seed, job.siteId, 'worker');
   const isByLogin = !job.additionalTypes.length && faker.datatype.boolean(0.1);
   const candidates = workers.filter((user) => user === logins.worker || user === logins.contractor);
-  const requester = faker.helpers.arrayElement(isByLogin && candidates.length ? candidates : workers);
+  const requester = faker.helpers.arrayElement(
+    isByLogin && candidates.length ? candidates : workers,
+  );
   const colleagues = workers.filter((user) => user !== requester);
   const startTime = faker.helpers.arrayElement(['07:00', '08:00', '09:00', '14:30']);
   const start = getInstant(date, startTime, seed.organization.timezone);

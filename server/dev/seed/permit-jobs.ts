@@ -49,7 +49,7 @@ export const PERMIT_JOBS = {
   },
   pipeWeld: {
     type: 'hot_work',
-    title: 'Weld a new drain on the cooling water line',
+    title: 'Weld a patch on the cooling water header',
     location: 'Pipe rack 4, ground level',
     hazards: HOT_WORK_HAZARDS,
     offsetM: [40, 70],

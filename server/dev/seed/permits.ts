@@ -85,7 +85,9 @@ async function listAvailableWorkers(seed: SeedContext): Promise<SeedUser[]> {
   return seed.sites
     .flatMap((site) => listSiteUsers(seed, site.id, 'worker'))
     .filter((user) => !Object.values(seed.logins).includes(user))
-    .sort((first, second) => Number(clockedInIds.has(second.id)) - Number(clockedInIds.has(first.id)));
+    .sort(
+      (first, second) => Number(clockedInIds.has(second.id)) - Number(clockedInIds.has(first.id)),
+    );
 }
 
 /** Removes the first worker of the site from `workers`, so that nobody is on two permits. */

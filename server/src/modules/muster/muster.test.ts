@@ -31,19 +31,26 @@ describe('POST /musters', () => {
     ['A', 'unconfirmed'],
     ['B', undefined],
     ['off', undefined],
-  ])('classifies a user rostered %s with no clock event at 09:15', async (shift, expectedStatus) => {
-    const site = await createMusterFixtures();
-    await site.insertRosterEntry(site.crewMember, shift);
+  ])(
+    'classifies a user rostered %s with no clock event at 09:15',
+    async (shift, expectedStatus) => {
+      const site = await createMusterFixtures();
+      await site.insertRosterEntry(site.crewMember, shift);
 
-    const { body } = await site.startMuster();
+      const { body } = await site.startMuster();
 
-    expect(getStatuses(body).Lucia).toBe(expectedStatus);
-  });
+      expect(getStatuses(body).Lucia).toBe(expectedStatus);
+    },
+  );
 
   it('omits a rostered user who has clocked out', async () => {
     const site = await createMusterFixtures();
     await site.insertRosterEntry(site.crewMember, 'A');
-    await site.insertAttendanceRecord(site.crewMember, getTimestamp('05:55'), getTimestamp('08:00'));
+    await site.insertAttendanceRecord(
+      site.crewMember,
+      getTimestamp('05:55'),
+      getTimestamp('08:00'),
+    );
 
     expect(getStatuses((await site.startMuster()).body)).toEqual({ Ravi: 'missing' });
   });
@@ -110,7 +117,9 @@ describe('ending a muster', () => {
       startedAt: getTimestamp('09:15'),
       allClearAt: getTimestamp('09:21'),
       endedAt: getTimestamp('09:25'),
-      entries: [{ checkedInAt: getTimestamp('09:21'), checkInRecorder: { id: site.supervisor.id } }],
+      entries: [
+        { checkedInAt: getTimestamp('09:21'), checkInRecorder: { id: site.supervisor.id } },
+      ],
     });
   });
 
