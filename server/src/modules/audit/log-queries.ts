@@ -18,7 +18,7 @@ const RECORD_LABELS: Record<RecordType, Sql> = {
   site: buildLabel('sites', 'r.name'),
   role: buildLabel('roles', 'r.name'),
   user: buildLabel('users', 'r.display_name'),
-  roster: sql`coalesce(${buildLabel('sites', 'r.name')}, ${buildLabel('users', 'r.display_name')})`,
+  roster: buildLabel('roster_entries', OWNER_NAME),
   leaveType: buildLabel('leave_types', 'r.name'),
   leaveRequest: buildLabel('leave_requests', OWNER_NAME),
   attendanceRecord: buildLabel('attendance_records', OWNER_NAME),
@@ -32,7 +32,7 @@ const RECORD_LABELS: Record<RecordType, Sql> = {
   scaffold: buildLabel('scaffolds', 'r.tag'),
   deviation: buildLabel('deviations', "r.number || ' · ' || r.standard"),
   permit: buildLabel('permits', "r.number || ' · ' || r.title"),
-  muster: sql`NULL`,
+  muster: buildLabel('musters', 'r.number'),
 };
 
 const RECORD_LABEL = sql`CASE e.record_type ${join(

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 200;
 
 /** Yields `items` in slices, and lets other requests run between slices. */
 export async function* iterateBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {
