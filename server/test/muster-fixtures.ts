@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createPermitFixtures, getTimestamp, requireSuccess } from './permit-fixtures.ts';
 
 /** The status of each entry of `muster`, by display name. */
@@ -35,6 +36,25 @@ export async function createMusterFixtures() {
     ]);
   }
 
+  async function insertApprovedLeave(user) {
+    const leaveTypeId = randomUUID();
+    await organization.insertRows('leave_types', [{ id: leaveTypeId, name: 'Study leave' }]);
+    await organization.insertRows('leave_requests', [
+      {
+        user_id: user.id,
+        site_id: siteId,
+        leave_type_id: leaveTypeId,
+        start_date: '2027-03-01',
+        end_date: '2027-03-01',
+        half_day: false,
+        days: 1,
+        reason: 'Exam',
+        status: 'approved',
+        created_at: getTimestamp('00:00'),
+      },
+    ]);
+  }
+
   async function createRunningMuster() {
     const path = `/musters/${(await requireSuccess(startMuster())).id}`;
     return {
@@ -55,6 +75,7 @@ export async function createMusterFixtures() {
     sendClockEvent,
     insertAttendanceRecord,
     insertRosterEntry,
+    insertApprovedLeave,
     createRunningMuster,
   };
 }

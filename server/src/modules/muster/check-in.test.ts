@@ -167,6 +167,20 @@ describe('the all-clear', () => {
     expect(getStatuses(await muster.get()).Lucia).toBe('missing');
   });
 
+  it('is revoked, with a notification, by a mark of missing that arrives after the end', async () => {
+    const { site, muster } = await createClearedMuster();
+    await muster.end();
+    site.setTime('09:45');
+
+    const capturedAt = getTimestamp('09:33');
+    const { body } = await muster.checkIn(site.requester, 'missing', { capturedAt }, site.officer);
+
+    expect(body.allClearAt).toBeNull();
+    expect(await site.listTitles(site.supervisor)).toEqual([
+      'Someone was reported missing in MUS-0001',
+    ]);
+  });
+
   it('waits for a visitor until they are confirmed', async () => {
     const { site, muster } = await createClearedMuster();
     const visitor = { id: randomUUID(), name: 'Auditor', safe: false };

@@ -55,6 +55,14 @@ describe('POST /musters', () => {
     expect(getStatuses((await site.startMuster()).body)).toEqual({ Ravi: 'missing' });
   });
 
+  it('omits a rostered user who is on approved leave', async () => {
+    const site = await createMusterFixtures();
+    await site.insertRosterEntry(site.crewMember, 'A');
+    await site.insertApprovedLeave(site.crewMember);
+
+    expect(getStatuses((await site.startMuster()).body)).toEqual({ Ravi: 'missing' });
+  });
+
   it('lists the crew of a live permit with its location, even without a clock-in', async () => {
     const site = await createMusterFixtures();
     await site.createActivePermit();

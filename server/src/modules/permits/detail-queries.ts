@@ -12,7 +12,7 @@ import type { StoredPermit } from './schemas.ts';
 import {
   buildPermitActiveCondition,
   buildPermitExpiredCondition,
-  buildPermitStatus,
+  buildPermitOpenCondition,
   buildPermitVisibilityCondition,
   PERMIT_WORKER_IDS,
 } from './visibility.ts';
@@ -28,10 +28,6 @@ function buildUserList(idQuery: Sql): Sql {
     ), '[]')
     FROM users u WHERE u.id = ANY (ARRAY(${idQuery}))
   )`;
-}
-
-function buildOpenCondition(now: Date): Sql {
-  return sql`${buildPermitStatus(now)} IN ('requested', 'approved', 'active')`;
 }
 
 /** The `PermitJha` of the permit `p`, or NULL. */
@@ -73,7 +69,7 @@ export function buildNearbyPermitList({ actor, now }: RequestContext): Sql {
         + cosd(p.lat) * cosd(other.lat) * sind((other.lng - p.lng) / 2) ^ 2
       ))) AS distance_m
     ) haversine
-    WHERE ${buildOpenCondition(now)}
+    WHERE ${buildPermitOpenCondition(now)}
       AND other.org_id = p.org_id AND other.site_id = p.site_id AND other.id <> p.id
       AND other.status IN ('approved', 'active') AND other.ends_at > ${now}
       AND other.starts_at < p.ends_at AND other.ends_at > p.starts_at
@@ -84,7 +80,7 @@ export function buildNearbyPermitList({ actor, now }: RequestContext): Sql {
 function buildCrewNotClockedInList({ organization, now }: RequestContext): Sql {
   return buildUserList(sql`
     SELECT worker.id FROM unnest(${PERMIT_WORKER_IDS}) AS worker (id)
-    WHERE ${isModuleEnabled(organization, 'attendance')} AND ${buildOpenCondition(now)}
+    WHERE ${isModuleEnabled(organization, 'attendance')} AND ${buildPermitOpenCondition(now)}
       AND NOT EXISTS (
         SELECT FROM attendance_records a
         WHERE a.user_id = worker.id AND a.site_id = p.site_id

@@ -12,6 +12,7 @@ import {
   buildAwaitingClosureConfirmationCondition,
   buildPermitActiveCondition,
   buildPermitExpiredCondition,
+  buildPermitOpenCondition,
   buildPermitParticipantCondition,
   buildPermitStatus,
   buildPermitTypeCondition,
@@ -67,7 +68,7 @@ export async function selectPermitPage(
       ${buildFilter(query.status, (status) => buildStatusCondition(status, now))}
       ${buildFilter(query.state, (state) => buildStateCondition(state, now))}
       ${buildFilter(query.type, buildPermitTypeCondition)}
-      ${buildFilter(query.heightCheckState, (state) => sql`${HEIGHT_CHECK_STATE} = ${state}`)}
+      ${buildFilter(query.heightCheckState, (state) => sql`${buildPermitOpenCondition(now)} AND ${HEIGHT_CHECK_STATE} = ${state}`)}
       ${buildFilter(query.jhaId, (jhaId) => sql`p.jha_id = ${jhaId}`)}
       ${buildFilter(
         query.scaffoldId,

@@ -125,7 +125,9 @@ export const PermitFiltersSchema = z.object({
     })
     .optional(),
   type: PermitTypeSchema.optional(),
-  heightCheckState: HeightCheckStateSchema.optional(),
+  heightCheckState: HeightCheckStateSchema.optional().openapi({
+    param: { description: 'Matches only permits that are requested, approved or active' },
+  }),
   mine: QueryBooleanSchema.optional(),
   jhaId: IdSchema.optional(),
   scaffoldId: IdSchema.optional(),

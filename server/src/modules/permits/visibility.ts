@@ -29,6 +29,11 @@ export function buildPermitStatus(now: Date): Sql {
   return sql`(CASE WHEN ${buildPermitExpiredCondition(now)} THEN 'closed' ELSE p.status END)`;
 }
 
+/** True when `p` is neither closed nor rejected at `now`. */
+export function buildPermitOpenCondition(now: Date): Sql {
+  return sql`(p.status IN ('requested', 'approved', 'active') AND p.ends_at > ${now})`;
+}
+
 /** True when `p` is active at `now`, suspended or not. */
 export function buildPermitActiveCondition(now: Date): Sql {
   return sql`(p.status = 'active' AND p.ends_at > ${now})`;
