@@ -9,7 +9,7 @@ import {
   PasswordChangeSchema,
   ProfileChangesSchema,
   ProfileSchema,
-  SignInResultSchema,
+  SignInResponseSchema,
 } from './schemas.ts';
 import { changeLanguage, changePassword, getProfile, signIn } from './service.ts';
 import { endSession, listSessions } from './session-service.ts';
@@ -21,7 +21,7 @@ export const authOperations: Operation[] = [
     path: '/auth/login',
     summary: 'Exchange a username and password for a session token',
     body: CredentialsSchema,
-    response: SignInResultSchema,
+    response: SignInResponseSchema,
     access: null,
     async handleRequest(c) {
       const credentials = parseInput(CredentialsSchema, await readBody(c, false));

@@ -49,10 +49,10 @@ export const ProfileChangesSchema = z
   .object({ language: LanguageSchema })
   .openapi('ProfileChanges');
 
-export const SignInResultSchema = z
+export const SignInResponseSchema = z
   .object({ token: z.string(), user: ProfileSchema })
-  .openapi('SignInResult');
-export type SignInResult = z.infer<typeof SignInResultSchema>;
+  .openapi('SignInResponse');
+export type SignInResponse = z.infer<typeof SignInResponseSchema>;
 
 export const PasswordChangeSchema = z
   .object({ currentPassword: PasswordSchema, newPassword: PasswordSchema })

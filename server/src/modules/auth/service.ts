@@ -17,7 +17,7 @@ import {
   updateOwnLanguage,
   updatePasswordHash,
 } from './queries.ts';
-import type { Credentials, PasswordChange, Profile, SignInResult } from './schemas.ts';
+import type { Credentials, PasswordChange, Profile, SignInResponse } from './schemas.ts';
 import { createSessionToken } from './session-service.ts';
 import { throttleSignIn } from './throttle.ts';
 
@@ -46,7 +46,7 @@ export async function signIn(
   { pool, getCurrentTime }: Dependencies,
   credentials: Credentials,
   address: string,
-): Promise<SignInResult> {
+): Promise<SignInResponse> {
   const now = getCurrentTime();
   const username = normalizeUsername(credentials.username);
   const account = await throttleSignIn(pool, { username, address }, async () => {
