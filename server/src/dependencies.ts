@@ -4,7 +4,7 @@ import type { AssistantModel } from './integrations/assistant-model.ts';
 import type { PhotoStorage } from './integrations/photo-storage.ts';
 import type { PushSender } from './integrations/push-sender.ts';
 
-export interface Integrations {
+interface Integrations {
   photoStorage: PhotoStorage;
   /** Null when no push relay is configured. */
   pushSender: PushSender | null;

@@ -1,4 +1,5 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import { addDaysToDate, getInstant } from '../time/dates.ts';
 
 /** `AND <condition>` when the filter `value` was given, otherwise nothing. */
 export function buildFilter<Value>(
@@ -6,6 +7,20 @@ export function buildFilter<Value>(
   buildCondition: (value: Value) => Sql,
 ): Sql {
   return value === undefined ? empty : sql`AND (${buildCondition(value)})`;
+}
+
+/** Limits the timestamp `column` to the inclusive dates `from` and `to` in `timezone`. */
+export function buildLocalDateFilter(
+  column: string,
+  { from, to }: { from?: string; to?: string },
+  timezone: string,
+): Sql {
+  const timestamp = raw(column);
+  const getDayStart = (date: string) => getInstant(date, '00:00', timezone);
+  return sql`
+    ${buildFilter(from, (date) => sql`${timestamp} >= ${getDayStart(date)}`)}
+    ${buildFilter(to, (date) => sql`${timestamp} < ${getDayStart(addDaysToDate(date, 1))}`)}
+  `;
 }
 
 /** A `{ id, displayName }` JSON object for the user id in `column`, or NULL. */

@@ -2,7 +2,7 @@ import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { ErrorCode } from './catalogue.ts';
 
 /** Values that the app interpolates into its own wording. `field` names the input at fault. */
-export type ErrorDetails = Record<string, unknown>;
+type ErrorDetails = Record<string, unknown>;
 
 export class ApiError extends Error {
   constructor(

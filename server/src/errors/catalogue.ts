@@ -13,7 +13,6 @@ import { organizationErrorCodes } from '../modules/organizations/error-codes.ts'
 import { permitErrorCodes } from '../modules/permits/error-codes.ts';
 import { regularizationErrorCodes } from '../modules/regularizations/error-codes.ts';
 import { roleErrorCodes } from '../modules/roles/error-codes.ts';
-import { rosterErrorCodes } from '../modules/roster/error-codes.ts';
 import { scaffoldErrorCodes } from '../modules/scaffolds/error-codes.ts';
 import { siteErrorCodes } from '../modules/sites/error-codes.ts';
 import { taskErrorCodes } from '../modules/tasks/error-codes.ts';
@@ -40,7 +39,6 @@ export const ERROR_CODES = [
   ...permitErrorCodes,
   ...regularizationErrorCodes,
   ...roleErrorCodes,
-  ...rosterErrorCodes,
   ...scaffoldErrorCodes,
   ...siteErrorCodes,
   ...taskErrorCodes,

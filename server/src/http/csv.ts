@@ -1,10 +1,29 @@
 import { pipeline, Readable } from 'node:stream';
-import { stringify } from 'csv-stringify';
+import { stringify, type Options } from 'csv-stringify';
 import type { RequestContext } from '../context.ts';
+import { getLocalDateTime } from '../time/dates.ts';
 import type { Language } from './schemas.ts';
 import type { Page, PageQuery } from './pagination.ts';
 
 const EXPORT_PAGE_SIZE = 1000;
+
+export const CSV_OPTIONS: Options = {
+  bom: true,
+  escape_formulas: true,
+  record_delimiter: 'windows',
+  // Without this, a value with a lone CR or LF is not quoted when the delimiter is CRLF.
+  quoted_match: /[\r\n]/,
+  cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
+};
+
+/** `timestamp` as YYYY-MM-DD HH:mm in the organization's timezone, which spreadsheets parse. */
+export function formatCsvTime(
+  timestamp: string | null | undefined,
+  { organization }: RequestContext,
+): string | null {
+  if (!timestamp) return null;
+  return getLocalDateTime(new Date(timestamp), organization.timezone).replace('T', ' ');
+}
 
 export interface CsvColumn<Row> {
   heading: Record<Language, string>;
@@ -31,14 +50,7 @@ export async function createCsvResponse<Row>(
     }
   }
 
-  const csvStream = stringify({
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    // Without this, a value with a lone CR or LF is not quoted when the delimiter is CRLF.
-    quoted_match: /[\r\n]/,
-    cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
-  });
+  const csvStream = stringify(CSV_OPTIONS);
   pipeline(generateRecords, csvStream, (error) => {
     if (error) context.logger.warn({ err: error }, 'CSV export ended early');
   });

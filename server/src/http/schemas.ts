@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { MODULE_IDS, PERMISSIONS } from '../access/permissions.ts';
 
 export const MAX_NAME_LENGTH = 200;
-export const MAX_TEXT_LENGTH = 10_000;
+const MAX_TEXT_LENGTH = 10_000;
 export const MAX_PHOTO_COUNT = 20;
 export const MAX_CREW_SIZE = 200;
 
@@ -38,6 +38,7 @@ export const LatitudeSchema = z.number().min(-90).max(90);
 export const LongitudeSchema = z.number().min(-180).max(180);
 export const PhotoIdsSchema = z.array(IdSchema).max(MAX_PHOTO_COUNT);
 export const QueryBooleanSchema = z.stringbool().openapi({ type: 'boolean' });
+export const NewCommentSchema = z.object({ comment: RequiredTextSchema });
 export const EmptySchema = z.object({}).openapi('Empty');
 
 export const LanguageSchema = z.enum(['en', 'es']).openapi('Language');

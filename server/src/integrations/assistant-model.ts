@@ -2,18 +2,11 @@ import OpenAI from 'openai';
 import { zodTextFormat } from 'openai/helpers/zod';
 import { z } from 'zod';
 import type { Environment } from '../environment.ts';
+import { JhaControlLevelSchema } from '../modules/jhas/schemas.ts';
 
 /** Leaves time for the context queries and the network inside the app's 20 s timeout. */
 const MODEL_TIMEOUT_MS = 16_000;
 const MAX_OUTPUT_TOKENS = 4000;
-
-export const CONTROL_LEVELS = [
-  'elimination',
-  'substitution',
-  'engineering',
-  'administrative',
-  'ppe',
-] as const;
 
 const ModelReplySchema = z.object({
   text: z.string().describe('The reply, as plain text'),
@@ -28,7 +21,7 @@ const ModelReplySchema = z.object({
           text: z.string(),
           hazard: z.string(),
           control: z.string(),
-          controlLevel: z.enum(CONTROL_LEVELS),
+          controlLevel: z.enum(JhaControlLevelSchema.options),
         }),
       ),
     }),

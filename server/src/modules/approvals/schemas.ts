@@ -11,7 +11,7 @@ import { RegularizationApprovalSummarySchema } from '../regularizations/approval
 import { DeviationApprovalSummarySchema } from '../deviations/approval.ts';
 import { PermitApprovalSummarySchema } from '../permits/approval.ts';
 
-const ApprovalKindSchema = z
+export const ApprovalKindSchema = z
   .enum(['leave', 'regularization', 'permit', 'deviation'])
   .openapi('ApprovalKind');
 export type ApprovalKind = z.infer<typeof ApprovalKindSchema>;
@@ -30,14 +30,10 @@ function createItemSchema<Kind extends ApprovalKind, Summary extends z.ZodType<{
   });
 }
 
-const RegularizationItemSummarySchema = z
-  .object({ id: IdSchema, ...RegularizationApprovalSummarySchema.shape })
-  .openapi('RegularizationItemSummary');
-
 const ApprovalItemSchema = z
   .discriminatedUnion('kind', [
     createItemSchema('leave', LeaveApprovalSummarySchema).openapi('LeaveApprovalItem'),
-    createItemSchema('regularization', RegularizationItemSummarySchema).openapi(
+    createItemSchema('regularization', RegularizationApprovalSummarySchema).openapi(
       'RegularizationApprovalItem',
     ),
     createItemSchema('deviation', DeviationApprovalSummarySchema).openapi('DeviationApprovalItem'),

@@ -14,7 +14,7 @@ const STOP_WORDS = new Set(
 );
 
 /** The words of `text` in lower case, without accents or punctuation. */
-export function splitWords(text: string): string[] {
+function splitWords(text: string): string[] {
   const normalizedText = text.normalize('NFD').replaceAll(/\p{M}/gu, '').toLowerCase();
   return normalizedText.match(/[\p{L}\p{N}]+(?:-[\p{L}\p{N}]+)*/gu) ?? [];
 }

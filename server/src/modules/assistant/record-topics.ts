@@ -10,7 +10,7 @@ import { buildTaskOverdueCondition } from '../tasks/visibility.ts';
 const MAX_FIELD_LENGTH = 500;
 
 /** What the assistant reads of one record type, beyond its `RecordSource`. */
-export interface RecordTopic {
+interface RecordTopic {
   /** English and Spanish word prefixes with which a question asks about this type. */
   terms: string[];
   /** A JSON object. It holds no injury details, and nothing about an observation's reporter. */

@@ -7,7 +7,7 @@ import {
   RequiredTextSchema,
   TimestampSchema,
 } from '../../http/schemas.ts';
-import { CONTROL_LEVELS } from '../../integrations/assistant-model.ts';
+import { JhaControlLevelSchema } from '../jhas/schemas.ts';
 import { RecordSummarySchema } from '../search/schemas.ts';
 
 const MAX_DRAFT_STEP_COUNT = 100;
@@ -24,7 +24,7 @@ const JhaDraftStepSchema = z
     text: RequiredTextSchema,
     hazard: RequiredTextSchema,
     control: RequiredTextSchema,
-    controlLevel: z.enum(CONTROL_LEVELS).openapi('AssistantControlLevel'),
+    controlLevel: JhaControlLevelSchema,
   })
   .openapi('AssistantJhaDraftStep');
 

@@ -1,5 +1,5 @@
+import { formatDayAndMonth } from '../../time/date-text.ts';
 import type { NotificationText } from '../notifications/notify.ts';
-import { formatDayAndMonth } from '../roster/date-text.ts';
 import type { ClockEvent } from './schemas.ts';
 
 /** `localDateTime` is YYYY-MM-DDTHH:mm in the organization's timezone. */

@@ -9,7 +9,7 @@ export function getOldestRegularizationDate(today: string): string {
   return addDaysToDate(today, -MAX_REGULARIZATION_AGE_DAYS);
 }
 
-export function isOpenRecord(record: AttendanceRecord): boolean {
+function isOpenRecord(record: AttendanceRecord): boolean {
   return record.clockOut === null && !record.missedClockOut;
 }
 

@@ -13,7 +13,7 @@ import {
 } from '../../http/schemas.ts';
 import { ShiftSchema } from '../organizations/schemas.ts';
 
-export const ClockDirectionSchema = z.enum(['in', 'out']).openapi('ClockDirection');
+const ClockDirectionSchema = z.enum(['in', 'out']).openapi('ClockDirection');
 
 export const ClockEventSchema = z
   .object({

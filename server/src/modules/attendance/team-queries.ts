@@ -32,7 +32,7 @@ const TEAM_MEMBER_JSON = sql`json_build_object(
   'contractorCompany', u.contractor_company, 'phone', u.phone
 )`;
 
-export interface TeamSelection {
+interface TeamSelection {
   siteIds: string[];
   scope: TeamScope;
   from: string;
@@ -40,7 +40,7 @@ export interface TeamSelection {
   search?: string;
 }
 
-export interface TeamDaySelection extends TeamSelection {
+interface TeamDaySelection extends TeamSelection {
   shift?: Shift;
 }
 

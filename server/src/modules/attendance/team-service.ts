@@ -1,7 +1,7 @@
+import { resolveSiteIds } from '../../access/site-scope.ts';
 import type { RequestContext } from '../../context.ts';
 import { selectDefaultScope } from '../roster/scope.ts';
 import { resolveShift } from '../roster/shifts.ts';
-import { resolveSiteIds } from '../roster/site-access.ts';
 import type { TeamDay, TeamDayQuery } from './day-schemas.ts';
 import { attachDayRecords } from './history-service.ts';
 import { selectTeamDayCounts, selectTeamDayPage } from './team-queries.ts';

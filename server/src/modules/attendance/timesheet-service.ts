@@ -1,7 +1,6 @@
 import type { RequestContext } from '../../context.ts';
-import { createCsvResponse, type CsvColumn } from '../../http/csv.ts';
+import { createCsvResponse, formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import type { Language } from '../../http/schemas.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
 import type { AttendanceDayStatus, TeamMemberDay, TimesheetQuery } from './day-schemas.ts';
 import { getMonthRange, listAttendanceDays } from './history-service.ts';
 import { selectTeamMemberPage } from './team-queries.ts';
@@ -24,11 +23,6 @@ const YES_TEXT = { en: 'Yes', es: 'Sí' };
 
 function joinDistinct(values: (string | undefined)[]): string {
   return [...new Set(values.filter((value) => value !== undefined))].join('; ');
-}
-
-function formatTime(timestamp: string | null | undefined, { organization }: RequestContext) {
-  if (!timestamp) return null;
-  return getLocalDateTime(new Date(timestamp), organization.timezone).replace('T', ' ');
 }
 
 function createFlagColumn(
@@ -63,11 +57,11 @@ const COLUMNS: Column[] = [
   },
   {
     heading: { en: 'First clock-in', es: 'Primera entrada' },
-    getValue: (day, context) => formatTime(day.records[0]?.clockIn, context),
+    getValue: (day, context) => formatCsvTime(day.records[0]?.clockIn, context),
   },
   {
     heading: { en: 'Last clock-out', es: 'Última salida' },
-    getValue: (day, context) => formatTime(day.records.at(-1)?.clockOut, context),
+    getValue: (day, context) => formatCsvTime(day.records.at(-1)?.clockOut, context),
   },
   {
     heading: { en: 'Hours', es: 'Horas' },

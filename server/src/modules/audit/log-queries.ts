@@ -1,8 +1,7 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { ServiceContext } from '../../context.ts';
-import { buildFilter, buildUserReference } from '../../database/fragments.ts';
+import { buildFilter, buildLocalDateFilter, buildUserReference } from '../../database/fragments.ts';
 import type { RecordType } from '../../http/schemas.ts';
-import { addDaysToDate, getInstant } from '../../time/dates.ts';
 import type { AuditLogEntry, AuditLogQuery } from './log-schemas.ts';
 
 function buildLabel(tableName: string, expression: string): Sql {
@@ -45,7 +44,6 @@ export function selectAuditLog(
   { actorId, recordType, recordId, from, to, limit }: AuditLogQuery,
   before?: [string, number],
 ) {
-  const getDayStart = (date: string) => getInstant(date, '00:00', organization.timezone);
   return database.queryRows<AuditLogEntry>(sql`
     SELECT e.id, e.action, ${buildUserReference('e.actor_id')} AS actor, e.changes, e.comment,
       e.created_at AS at, e.record_type, e.record_id, ${RECORD_LABEL} AS record_label
@@ -54,8 +52,7 @@ export function selectAuditLog(
       ${buildFilter(actorId, (id) => sql`e.actor_id = ${id}`)}
       ${buildFilter(recordType, (type) => sql`e.record_type = ${type}`)}
       ${buildFilter(recordId, (id) => sql`e.record_id = ${id}`)}
-      ${buildFilter(from, (date) => sql`e.created_at >= ${getDayStart(date)}`)}
-      ${buildFilter(to, (date) => sql`e.created_at < ${getDayStart(addDaysToDate(date, 1))}`)}
+      ${buildLocalDateFilter('e.created_at', { from, to }, organization.timezone)}
       ${buildFilter(before, ([at, id]) => sql`(e.created_at, e.id) < (${at}, ${id})`)}
     ORDER BY e.created_at DESC, e.id DESC LIMIT ${limit + 1}
   `);

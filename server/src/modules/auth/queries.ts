@@ -71,7 +71,7 @@ export function selectProfile(database: Database, userId: string) {
   `);
 }
 
-export interface Account {
+interface Account {
   id: string;
   username: string;
   disabled: boolean;

@@ -16,7 +16,7 @@ import {
   updateSessionLastUsedAt,
 } from './queries.ts';
 
-export interface Session {
+interface Session {
   actor: Actor;
   organization: Organization;
   mustChangePassword: boolean;

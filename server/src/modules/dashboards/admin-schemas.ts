@@ -7,7 +7,7 @@ import {
   TimestampSchema,
   UserReferenceSchema,
 } from '../../http/schemas.ts';
-import { ApprovalResultSchema } from '../approvals/schemas.ts';
+import { ApprovalKindSchema } from '../approvals/schemas.ts';
 import { SafetyDashboardSchema, SECTIONS_DESCRIPTION } from './schemas.ts';
 
 const UserFiguresSchema = z
@@ -37,8 +37,6 @@ export const ApprovalAgeSchema = z
   .enum(['under_1_day', '1_to_3_days', '3_to_7_days', 'over_7_days'])
   .openapi('DashboardApprovalAge');
 export type ApprovalAge = z.infer<typeof ApprovalAgeSchema>;
-
-const ApprovalKindSchema = ApprovalResultSchema.shape.kind;
 
 const SiteWithoutApproverSchema = z
   .object({ site: SiteReferenceSchema, approvalKinds: z.array(ApprovalKindSchema) })

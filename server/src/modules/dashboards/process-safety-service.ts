@@ -1,4 +1,4 @@
-import { DeviationSchema } from '../deviations/schemas.ts';
+import { DeviationStatusSchema } from '../deviations/schemas.ts';
 import { PermitTypeSchema } from '../permits/schemas.ts';
 import {
   selectDeviationCountsByStatus,
@@ -23,7 +23,7 @@ async function getDeviationFigures(scope: DashboardScope): Promise<DeviationFigu
     selectExpiringDeviations(scope),
   ]);
   return {
-    byStatus: DeviationSchema.shape.status.options.map((status) => ({
+    byStatus: DeviationStatusSchema.options.map((status) => ({
       status,
       ...findGroupCount(statusRows, status),
     })),

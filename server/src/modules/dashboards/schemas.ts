@@ -8,7 +8,7 @@ import {
   SiteReferenceSchema,
   TimestampSchema,
 } from '../../http/schemas.ts';
-import { DeviationSchema } from '../deviations/schemas.ts';
+import { DeviationStatusSchema } from '../deviations/schemas.ts';
 import { PermitTypeSchema } from '../permits/schemas.ts';
 import { TaskListItemSchema } from '../tasks/schemas.ts';
 
@@ -28,7 +28,7 @@ const DateRangeSchema = z
   .openapi('DashboardDateRange', { description: "Inclusive, as a list's `from` and `to` are" });
 export type DateRange = z.infer<typeof DateRangeSchema>;
 
-export const DashboardHeaderSchema = z.object({
+const DashboardHeaderSchema = z.object({
   generatedAt: TimestampSchema,
   period: DateRangeSchema,
   previousPeriod: DateRangeSchema,
@@ -146,7 +146,7 @@ export type ExpiringDeviation = z.infer<typeof ExpiringDeviationSchema>;
 
 const DeviationFiguresSchema = z
   .object({
-    byStatus: z.array(ComparedCountSchema.extend({ status: DeviationSchema.shape.status })),
+    byStatus: z.array(ComparedCountSchema.extend({ status: DeviationStatusSchema })),
     expiringCount: z.int().openapi({ description: 'Now, in any period' }),
     expiring: z.array(ExpiringDeviationSchema).openapi({ description: 'The first to expire' }),
   })

@@ -3,11 +3,15 @@ import sql, { type Sql } from 'sql-template-tag';
 import { listPermittedSiteIds } from '../../access/actor.ts';
 import { buildHasPermissionCondition } from '../../access/permission-holders.ts';
 import type { RequestContext, ServiceContext } from '../../context.ts';
-import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
+import {
+  buildFilter,
+  buildLocalDateFilter,
+  buildSiteReference,
+  buildUserReference,
+} from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
-import { addDaysToDate, getInstant } from '../../time/dates.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import type {
   Deviation,
@@ -51,7 +55,6 @@ export async function selectDeviationPage(
   { database, organization, actor, today }: RequestContext,
   query: DeviationFilters & PageQuery,
 ) {
-  const getDayStart = (date: string) => getInstant(date, '00:00', organization.timezone);
   const sortKey = decodeCursor(query.cursor, SortKeySchema);
   const isExpiringSoon = buildDeviationExpiringSoonCondition(today);
   const rows = await database.queryRows<Deviation>(sql`
@@ -62,8 +65,7 @@ export async function selectDeviationPage(
       ${buildFilter(query.status, (status) => sql`${buildDeviationStatus(today)} = ${status}`)}
       ${buildFilter(query.expiringSoon, (value) => sql`${isExpiringSoon} = ${value}`)}
       ${buildFilter(query.requesterId, (userId) => sql`d.requester_id = ${userId}`)}
-      ${buildFilter(query.from, (from) => sql`d.created_at >= ${getDayStart(from)}`)}
-      ${buildFilter(query.to, (to) => sql`d.created_at < ${getDayStart(addDaysToDate(to, 1))}`)}
+      ${buildLocalDateFilter('d.created_at', query, organization.timezone)}
       ${buildFilter(sortKey, ([time, id]) => sql`(d.created_at, d.id) < (${new Date(time)}, ${id})`)}
     ORDER BY d.created_at DESC, d.id DESC LIMIT ${query.limit + 1}
   `);

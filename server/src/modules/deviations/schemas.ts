@@ -14,7 +14,7 @@ import {
 } from '../../http/schemas.ts';
 import { AuditEventSchema } from '../audit/schemas.ts';
 
-const DeviationStatusSchema = z
+export const DeviationStatusSchema = z
   .enum(['pending', 'approved', 'rejected', 'expired'])
   .openapi('DeviationStatus');
 export type DeviationStatus = z.infer<typeof DeviationStatusSchema>;

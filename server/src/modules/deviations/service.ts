@@ -5,13 +5,13 @@ import {
   requireVisibleRow,
   type Actor,
 } from '../../access/actor.ts';
+import { requireEnabledSite } from '../../access/enabled-site.ts';
 import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
 import { ConflictError, ForbiddenError, ValidationError } from '../../errors/api-error.ts';
 import type { ApprovalDecision } from '../approvals/approval-source.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import { notifyUsers } from '../notifications/notify.ts';
-import { requireEnabledSite } from '../inspections/enabled-site.ts';
 import { createApprovedText, createRejectedText, createRequestedText } from './messages.ts';
 import {
   insertDeviation,

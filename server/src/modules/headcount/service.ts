@@ -1,8 +1,8 @@
+import { resolveSiteIds } from '../../access/site-scope.ts';
 import type { RequestContext, ServiceContext } from '../../context.ts';
 import { addDaysToDate } from '../../time/dates.ts';
 import { ShiftSchema } from '../organizations/schemas.ts';
 import { getShiftPeriod, type ShiftPeriod } from '../roster/shifts.ts';
-import { resolveSiteIds } from '../roster/site-access.ts';
 import { selectMemberCounts, selectMemberPage, type MemberCount } from './queries.ts';
 import type { Headcount, HeadcountGroup, HeadcountUserQuery, SiteHeadcount } from './schemas.ts';
 

@@ -1,5 +1,4 @@
-import type { CsvColumn } from '../../http/csv.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
+import { formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import { INCIDENT_TYPE_LABELS } from './messages.ts';
 import type { IncidentSummary } from './schemas.ts';
 
@@ -14,8 +13,7 @@ export const INCIDENT_CSV_COLUMNS: CsvColumn<IncidentSummary>[] = [
   { heading: { en: 'Number', es: 'Número' }, getValue: (row) => row.number },
   {
     heading: { en: 'Occurred', es: 'Fecha y hora' },
-    getValue: (row, { organization }) =>
-      getLocalDateTime(new Date(row.occurredAt), organization.timezone).replace('T', ' '),
+    getValue: (row, context) => formatCsvTime(row.occurredAt, context),
   },
   { heading: { en: 'Site', es: 'Planta' }, getValue: (row) => row.site.name },
   {

@@ -2,11 +2,15 @@ import { z } from '@hono/zod-openapi';
 import sql, { type Sql } from 'sql-template-tag';
 import { buildHasPermissionCondition } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
-import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
+import {
+  buildFilter,
+  buildLocalDateFilter,
+  buildSiteReference,
+  buildUserReference,
+} from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema, type UserReference } from '../../http/schemas.ts';
-import { addDaysToDate, getInstant } from '../../time/dates.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import { buildSourceTaskList } from '../tasks/source-tasks.ts';
 import { buildPhotoIdList } from '../uploads/record-photos.ts';
@@ -42,7 +46,6 @@ export async function selectIncidentPage(
   { database, organization, actor }: RequestContext,
   query: IncidentListQuery,
 ): Promise<Page<IncidentSummary>> {
-  const getMidnight = (date: string) => getInstant(date, '00:00', organization.timezone);
   const sortKey = decodeCursor(query.cursor, SortKeySchema);
   const isMine = sql`((${actor.id} IN (i.reporter_id, i.investigator_id)) IS TRUE)`;
   const rows = await database.queryRows<IncidentSummary>(sql`
@@ -50,8 +53,7 @@ export async function selectIncidentPage(
     WHERE i.org_id = ${organization.id} AND ${buildIncidentVisibilityCondition(actor)}
       ${buildFilter(query.siteId, (siteId) => sql`i.site_id = ${siteId}`)}
       ${buildFilter(query.search, (search) => buildSearchCondition('i', search, 'INC'))}
-      ${buildFilter(query.from, (from) => sql`i.occurred_at >= ${getMidnight(from)}`)}
-      ${buildFilter(query.to, (to) => sql`i.occurred_at < ${getMidnight(addDaysToDate(to, 1))}`)}
+      ${buildLocalDateFilter('i.occurred_at', query, organization.timezone)}
       ${buildFilter(query.status, (status) => sql`i.status = ${status}`)}
       ${buildFilter(query.type, (type) => sql`i.type = ${type}`)}
       ${buildFilter(query.severity, (severity) => sql`i.severity = ${severity}`)}

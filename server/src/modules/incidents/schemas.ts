@@ -8,6 +8,7 @@ import {
   LongitudeSchema,
   MAX_CREW_SIZE,
   NameSchema,
+  NewCommentSchema,
   PhotoIdsSchema,
   QueryBooleanSchema,
   RequiredTextSchema,
@@ -32,7 +33,7 @@ export type IncidentType = z.infer<typeof IncidentTypeSchema>;
 const IncidentStatusSchema = z
   .enum(['submitted', 'investigating', 'closed'])
   .openapi('IncidentStatus');
-export type IncidentStatus = z.infer<typeof IncidentStatusSchema>;
+type IncidentStatus = z.infer<typeof IncidentStatusSchema>;
 
 const InjuryOutcomeSchema = z
   .enum(['first_aid', 'medical_treatment', 'restricted_work', 'lost_time', 'fatality'])
@@ -139,9 +140,7 @@ export type CorrectiveActionInput = z.infer<typeof CorrectiveActionInputSchema>;
 export const IncidentClosureSchema = z
   .object({ comment: TextSchema.optional() })
   .openapi('IncidentClosure');
-export const IncidentCommentSchema = z
-  .object({ comment: RequiredTextSchema })
-  .openapi('NewIncidentComment');
+export const IncidentCommentSchema = NewCommentSchema.openapi('NewIncidentComment');
 export const IncidentReopeningSchema = z
   .object({ reason: RequiredTextSchema })
   .openapi('IncidentReopening');

@@ -30,7 +30,7 @@ export function redactInjuredPersons<Person extends { user: { id: string } | nul
 }
 
 /** The outcomes that each injury class counts. DART excludes deaths; lost-time injuries include them. */
-export const OUTCOMES_BY_INJURY_CLASS = {
+const OUTCOMES_BY_INJURY_CLASS = {
   recordable: ['medical_treatment', 'restricted_work', 'lost_time', 'fatality'],
   dart: ['restricted_work', 'lost_time'],
   lost_time: ['lost_time', 'fatality'],

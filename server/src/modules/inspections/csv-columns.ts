@@ -1,6 +1,5 @@
-import type { CsvColumn } from '../../http/csv.ts';
+import { formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import type { Language } from '../../http/schemas.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
 import type { Inspection, InspectionStatus } from './schemas.ts';
 
 const STATUS_LABELS: Record<InspectionStatus, Record<Language, string>> = {
@@ -20,8 +19,7 @@ export const INSPECTION_CSV_COLUMNS: CsvColumn<Inspection>[] = [
   { heading: { en: 'Location', es: 'Ubicación' }, getValue: (row) => row.location },
   {
     heading: { en: 'Submitted', es: 'Enviada' },
-    getValue: (row, { organization }) =>
-      getLocalDateTime(new Date(row.submittedAt), organization.timezone).replace('T', ' '),
+    getValue: (row, context) => formatCsvTime(row.submittedAt, context),
   },
   { heading: { en: 'Inspector', es: 'Inspector' }, getValue: (row) => row.inspector.displayName },
   {

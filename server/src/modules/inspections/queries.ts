@@ -2,12 +2,16 @@ import { z } from '@hono/zod-openapi';
 import sql from 'sql-template-tag';
 import { buildHasPermissionCondition } from '../../access/permission-holders.ts';
 import type { RequestContext, ServiceContext } from '../../context.ts';
-import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
+import {
+  buildFilter,
+  buildLocalDateFilter,
+  buildSiteReference,
+  buildUserReference,
+} from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
 import type { CaptureTime } from '../../time/capture-time.ts';
-import { addDaysToDate, getInstant } from '../../time/dates.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import { buildSourceTaskList } from '../tasks/source-tasks.ts';
 import type {
@@ -43,7 +47,6 @@ export async function selectInspectionPage(
   { database, organization, actor }: RequestContext,
   query: InspectionFilters & PageQuery,
 ) {
-  const getDayStart = (date: string) => getInstant(date, '00:00', organization.timezone);
   const sortKey = decodeCursor(query.cursor, SortKeySchema);
   const isReviewable = buildInspectionReviewableCondition(actor);
   const rows = await database.queryRows<Inspection>(sql`
@@ -56,8 +59,7 @@ export async function selectInspectionPage(
       ${buildFilter(query.inspectorId, (userId) => sql`ins.inspector_id = ${userId}`)}
       ${buildFilter(query.hasFails, (value) => sql`(ins.fail_count > 0) = ${value}`)}
       ${buildFilter(query.reviewable, (value) => sql`${isReviewable} = ${value}`)}
-      ${buildFilter(query.from, (from) => sql`ins.submitted_at >= ${getDayStart(from)}`)}
-      ${buildFilter(query.to, (to) => sql`ins.submitted_at < ${getDayStart(addDaysToDate(to, 1))}`)}
+      ${buildLocalDateFilter('ins.submitted_at', query, organization.timezone)}
       ${buildFilter(sortKey, ([time, id]) => sql`(ins.submitted_at, ins.id) < (${new Date(time)}, ${id})`)}
     ORDER BY ins.submitted_at DESC, ins.id DESC LIMIT ${query.limit + 1}
   `);

@@ -1,4 +1,5 @@
 import { hasSitePermission, requireSitePermission } from '../../access/actor.ts';
+import { requireEnabledSite } from '../../access/enabled-site.ts';
 import type { RequestContext } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/database.ts';
 import {
@@ -13,7 +14,6 @@ import { insertAuditEvents } from '../audit/queries.ts';
 import type { FieldChange } from '../audit/schemas.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { selectChecklistTemplate } from './checklist-queries.ts';
-import { requireEnabledSite } from './enabled-site.ts';
 import { createScheduledText } from './messages.ts';
 import { calculateDueDate } from './recurrence.ts';
 import {

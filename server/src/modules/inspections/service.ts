@@ -5,6 +5,7 @@ import {
   requireVisibleRow,
   type Actor,
 } from '../../access/actor.ts';
+import { requireEnabledSite } from '../../access/enabled-site.ts';
 import { selectApproverIds, selectPermissionHolderIds } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
@@ -15,7 +16,6 @@ import type { FieldChange } from '../audit/schemas.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { saveAnswers } from './answer-service.ts';
 import { selectChecklistTemplate } from './checklist-queries.ts';
-import { requireEnabledSite } from './enabled-site.ts';
 import { createAcceptedText, createReturnedText, createReviewRequestText } from './messages.ts';
 import {
   insertInspection,

@@ -1,5 +1,4 @@
-import type { CsvColumn } from '../../http/csv.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
+import { formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import type { JhaSummary } from './schemas.ts';
 
 const STATUS_LABELS = {
@@ -21,8 +20,7 @@ export const JHA_CSV_COLUMNS: CsvColumn<JhaSummary>[] = [
   },
   {
     heading: { en: 'Created', es: 'Creado' },
-    getValue: (jha, { organization }) =>
-      getLocalDateTime(new Date(jha.createdAt), organization.timezone).replace('T', ' '),
+    getValue: (jha, context) => formatCsvTime(jha.createdAt, context),
   },
   { heading: { en: 'Steps', es: 'Pasos' }, getValue: (jha) => jha.stepCount },
   { heading: { en: 'Crew', es: 'Cuadrilla' }, getValue: (jha) => jha.crewCount },

@@ -13,7 +13,7 @@ const JhaHomeItemSchema = z
 export const JhaHomeSummarySchema = z
   .object({ awaitingSignatureCount: z.int(), awaitingSignature: z.array(JhaHomeItemSchema) })
   .openapi('JhaHomeSummary');
-export type JhaHomeSummary = z.infer<typeof JhaHomeSummarySchema>;
+type JhaHomeSummary = z.infer<typeof JhaHomeSummarySchema>;
 
 /** The JHAs that wait for the caller's signature, newest first. */
 export function getJhaHomeSummary({ database, actor }: RequestContext): Promise<JhaHomeSummary> {

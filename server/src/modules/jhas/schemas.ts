@@ -6,6 +6,7 @@ import {
   IdSchema,
   MAX_CREW_SIZE,
   NameSchema,
+  NewCommentSchema,
   QueryBooleanSchema,
   RequiredTextSchema,
   SearchSchema,
@@ -21,7 +22,7 @@ const MAX_STEP_COUNT = 100;
 const JhaStatusSchema = z.enum(['draft', 'signed']).openapi('JhaStatus');
 export type JhaStatus = z.infer<typeof JhaStatusSchema>;
 
-const JhaControlLevelSchema = z
+export const JhaControlLevelSchema = z
   .enum(['elimination', 'substitution', 'engineering', 'administrative', 'ppe'])
   .openapi('JhaControlLevel', { description: 'The hierarchy of controls, most effective first.' });
 
@@ -77,9 +78,7 @@ export const JhaSignatureSchema = z
   .openapi('JhaSignature');
 export type JhaSignature = z.infer<typeof JhaSignatureSchema>;
 
-export const NewJhaCommentSchema = z
-  .object({ comment: RequiredTextSchema })
-  .openapi('NewJhaComment');
+export const NewJhaCommentSchema = NewCommentSchema.openapi('NewJhaComment');
 
 export const JhaFilterSchema = z.object({
   siteId: IdSchema.optional(),
@@ -93,7 +92,7 @@ export const JhaFilterSchema = z.object({
 export const JhaListQuerySchema = JhaFilterSchema.extend(PageQuerySchema.shape);
 export type JhaListQuery = z.infer<typeof JhaListQuerySchema>;
 
-export const JhaSummarySchema = z
+const JhaSummarySchema = z
   .object({
     id: IdSchema,
     number: z.string(),

@@ -2,11 +2,15 @@ import sql, { type Sql } from 'sql-template-tag';
 import { z } from '@hono/zod-openapi';
 import type { Actor } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
-import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
+import {
+  buildFilter,
+  buildLocalDateFilter,
+  buildSiteReference,
+  buildUserReference,
+} from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
-import { addDaysToDate, getInstant } from '../../time/dates.ts';
 import type { JhaListQuery, JhaSummary } from './schemas.ts';
 import { buildJhaVisibilityCondition } from './visibility.ts';
 
@@ -45,7 +49,6 @@ export async function selectJhaPage(
   { database, organization, actor }: RequestContext,
   query: JhaListQuery,
 ): Promise<Page<JhaSummary>> {
-  const getMidnight = (date: string) => getInstant(date, '00:00', organization.timezone);
   const sortKey = decodeCursor(query.cursor, SortKeySchema);
   const isMine = sql`(
     j.creator_id = ${actor.id}
@@ -57,8 +60,7 @@ export async function selectJhaPage(
     WHERE j.org_id = ${organization.id} AND ${buildJhaVisibilityCondition(actor)}
       ${buildFilter(query.siteId, (siteId) => sql`j.site_id = ${siteId}`)}
       ${buildFilter(query.search, (search) => buildSearchCondition('j', search, 'JHA'))}
-      ${buildFilter(query.from, (from) => sql`j.created_at >= ${getMidnight(from)}`)}
-      ${buildFilter(query.to, (to) => sql`j.created_at < ${getMidnight(addDaysToDate(to, 1))}`)}
+      ${buildLocalDateFilter('j.created_at', query, organization.timezone)}
       ${buildFilter(query.status, (status) => sql`j.status = ${status}`)}
       ${buildFilter(query.mine, (value) => sql`${isMine} = ${value}`)}
       ${buildFilter(query.awaitingMySignature, (value) => sql`${isAwaitingSignature} = ${value}`)}

@@ -25,14 +25,6 @@ export interface UserLeaveBalance {
   remainingDays: number;
 }
 
-/** Serializes changes to the leave of `userIds`. The id order prevents deadlocks. */
-export async function lockUsers({ database, organization }: ServiceContext, userIds: string[]) {
-  await database.execute(sql`
-    SELECT FROM users WHERE org_id = ${organization.id} AND id = ANY (${userIds})
-    ORDER BY id FOR NO KEY UPDATE
-  `);
-}
-
 interface BalanceChange {
   userId: string;
   leaveTypeName: string;

@@ -1,9 +1,9 @@
 import { hasPermission } from '../../access/actor.ts';
 import type { RequestContext, ServiceContext } from '../../context.ts';
+import { lockUsers } from '../../database/user-locks.ts';
 import { ForbiddenError, NotFoundError, ValidationError } from '../../errors/api-error.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import {
-  lockUsers,
   selectLeaveBalanceEntryPage,
   selectLeaveOverview,
   selectRemainingDays,

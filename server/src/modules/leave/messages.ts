@@ -1,17 +1,14 @@
 import type { Language } from '../../http/schemas.ts';
+import { formatDayAndMonthRange } from '../../time/date-text.ts';
 import type { NotificationText } from '../notifications/notify.ts';
 import type { LeaveRequestListItem } from './schemas.ts';
 
-const DATE_OPTIONS = { day: 'numeric', month: 'long', timeZone: 'UTC' } as const;
-
 const WORDING = {
   en: {
-    dateFormat: new Intl.DateTimeFormat('en-GB', DATE_OPTIONS),
     formatDays: (days: number) => (days === 1 ? '1 day' : `${days} days`),
     halfDay: 'half a day',
   },
   es: {
-    dateFormat: new Intl.DateTimeFormat('es', DATE_OPTIONS),
     formatDays: (days: number) => (days === 1 ? '1 día' : `${days} días`),
     halfDay: 'medio día',
   },
@@ -19,7 +16,7 @@ const WORDING = {
 
 function formatPeriod({ from, to, halfDay, days }: LeaveRequestListItem, language: Language) {
   const wording = WORDING[language];
-  const dates = wording.dateFormat.formatRange(new Date(from), new Date(to));
+  const dates = formatDayAndMonthRange(from, to, language);
   return `${dates} · ${halfDay ? wording.halfDay : wording.formatDays(days)}`;
 }
 

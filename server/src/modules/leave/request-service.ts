@@ -8,11 +8,12 @@ import {
 import { selectApproverIds } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/database.ts';
+import { lockUsers } from '../../database/user-locks.ts';
 import { ConflictError, ForbiddenError, ValidationError } from '../../errors/api-error.ts';
 import type { ApprovalDecision } from '../approvals/approval-source.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import { notifyUsers } from '../notifications/notify.ts';
-import { lockUsers, upsertLeaveBalances } from './balance-queries.ts';
+import { upsertLeaveBalances } from './balance-queries.ts';
 import {
   createLeaveApprovedText,
   createLeaveRejectedText,

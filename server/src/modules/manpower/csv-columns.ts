@@ -1,5 +1,4 @@
-import type { CsvColumn } from '../../http/csv.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
+import { formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import type { ManpowerUser } from './schemas.ts';
 
 const LABELS = {
@@ -40,8 +39,6 @@ export const MANPOWER_CSV_COLUMNS: CsvColumn<ManpowerUser>[] = [
   { heading: { en: 'Site', es: 'Centro' }, getValue: (user) => user.currentSite?.name ?? null },
   {
     heading: { en: 'On site since', es: 'En el centro desde' },
-    getValue: ({ onSiteSince }, { organization }) =>
-      onSiteSince &&
-      getLocalDateTime(new Date(onSiteSince), organization.timezone).replace('T', ' '),
+    getValue: ({ onSiteSince }, context) => formatCsvTime(onSiteSince, context),
   },
 ];

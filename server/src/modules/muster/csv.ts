@@ -1,6 +1,5 @@
 import type { RequestContext } from '../../context.ts';
-import { createCsvResponse, type CsvColumn } from '../../http/csv.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
+import { createCsvResponse, formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import { selectMusterPage } from './queries.ts';
 import type { MusterFilters, MusterSummary } from './schemas.ts';
 
@@ -8,12 +7,6 @@ const KIND_LABELS = {
   drill: { en: 'Drill', es: 'Simulacro' },
   emergency: { en: 'Emergency', es: 'Emergencia' },
 };
-
-function formatTimestamp(timestamp: string | null, { organization }: RequestContext) {
-  return (
-    timestamp && getLocalDateTime(new Date(timestamp), organization.timezone).replace('T', ' ')
-  );
-}
 
 const MUSTER_COLUMNS: CsvColumn<MusterSummary>[] = [
   { heading: { en: 'Number', es: 'Número' }, getValue: (row) => row.number },
@@ -25,15 +18,15 @@ const MUSTER_COLUMNS: CsvColumn<MusterSummary>[] = [
   { heading: { en: 'Started by', es: 'Iniciado por' }, getValue: (row) => row.starter.displayName },
   {
     heading: { en: 'Started', es: 'Inicio' },
-    getValue: (row, context) => formatTimestamp(row.startedAt, context),
+    getValue: (row, context) => formatCsvTime(row.startedAt, context),
   },
   {
     heading: { en: 'Everyone confirmed', es: 'Todos confirmados' },
-    getValue: (row, context) => formatTimestamp(row.allClearAt, context),
+    getValue: (row, context) => formatCsvTime(row.allClearAt, context),
   },
   {
     heading: { en: 'Ended', es: 'Fin' },
-    getValue: (row, context) => formatTimestamp(row.endedAt, context),
+    getValue: (row, context) => formatCsvTime(row.endedAt, context),
   },
   { heading: { en: 'People', es: 'Personas' }, getValue: (row) => row.totalCount },
   {

@@ -22,7 +22,7 @@ const RunningMusterSchema = MusterSummarySchema.pick({
 export const MusterHomeSummarySchema = z
   .object({ running: z.array(RunningMusterSchema) })
   .openapi('MusterHomeSummary');
-export type MusterHomeSummary = z.infer<typeof MusterHomeSummarySchema>;
+type MusterHomeSummary = z.infer<typeof MusterHomeSummarySchema>;
 
 export async function getMusterHomeSummary(context: RequestContext): Promise<MusterHomeSummary> {
   const { database, actor } = context;

@@ -2,11 +2,15 @@ import { z } from '@hono/zod-openapi';
 import sql, { type Sql } from 'sql-template-tag';
 import { requireVisibleRow } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
-import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
+import {
+  buildFilter,
+  buildLocalDateFilter,
+  buildSiteReference,
+  buildUserReference,
+} from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
-import { addDaysToDate, getInstant } from '../../time/dates.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import { buildPermitActiveCondition } from '../permits/visibility.ts';
 import { buildRollCallQuery } from './roll-call-queries.ts';
@@ -44,15 +48,13 @@ export async function selectMusterPage(
   query: MusterFilters & PageQuery,
 ): Promise<Page<MusterSummary>> {
   const { database, organization, actor } = context;
-  const getDayStart = (date: string) => getInstant(date, '00:00', organization.timezone);
   const rows = await database.queryRows<MusterSummary>(sql`
     SELECT ${SUMMARY_COLUMNS} FROM (
       SELECT * FROM musters m
       WHERE m.org_id = ${organization.id} AND m.site_id = ANY (${listRollCallSiteIds(actor)})
         ${buildFilter(query.siteId, (siteId) => sql`m.site_id = ${siteId}`)}
         ${buildFilter(query.search, (search) => buildSearchCondition('m', search, 'MUS'))}
-        ${buildFilter(query.from, (from) => sql`m.started_at >= ${getDayStart(from)}`)}
-        ${buildFilter(query.to, (to) => sql`m.started_at < ${getDayStart(addDaysToDate(to, 1))}`)}
+        ${buildLocalDateFilter('m.started_at', query, organization.timezone)}
         ${buildFilter(query.kind, (kind) => sql`m.kind = ${kind}`)}
         ${buildFilter(query.status, (status) => sql`${MUSTER_STATUS} = ${status}`)}
         ${buildFilter(

@@ -10,7 +10,7 @@ export const NotificationKindSchema = z
 
 export type NotificationText = Record<Language, { title: string; body: string }>;
 
-export interface NewNotification {
+interface NewNotification {
   userIds: string[];
   kind: z.infer<typeof NotificationKindSchema>;
   text: NotificationText;

@@ -6,9 +6,9 @@ import {
   IdSchema,
   LatitudeSchema,
   LongitudeSchema,
+  NewCommentSchema,
   PhotoIdsSchema,
   QueryBooleanSchema,
-  RequiredTextSchema,
   SearchSchema,
   SiteReferenceSchema,
   TextSchema,
@@ -69,9 +69,7 @@ export const AnonymousObservationReceiptSchema = z
   .openapi('AnonymousObservationReceipt');
 export type AnonymousObservationReceipt = z.infer<typeof AnonymousObservationReceiptSchema>;
 
-export const NewObservationCommentSchema = z
-  .object({ comment: RequiredTextSchema })
-  .openapi('NewObservationComment');
+export const NewObservationCommentSchema = NewCommentSchema.openapi('NewObservationComment');
 
 export const ObservationFilterSchema = z.object({
   siteId: IdSchema.optional(),

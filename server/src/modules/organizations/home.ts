@@ -17,7 +17,7 @@ export const SetupHomeSummarySchema = z
     usersWithoutPasswordCount: z.int(),
   })
   .openapi('SetupHomeSummary');
-export type SetupHomeSummary = z.infer<typeof SetupHomeSummarySchema>;
+type SetupHomeSummary = z.infer<typeof SetupHomeSummarySchema>;
 
 interface SetupState {
   hasSite: boolean;

@@ -26,11 +26,11 @@ const ShiftHoursSchema = z
   .object({ start: TimeOfDaySchema, end: TimeOfDaySchema })
   .openapi('ShiftHours');
 
-export const ShiftTimesSchema = z
+const ShiftTimesSchema = z
   .object({ A: ShiftHoursSchema, B: ShiftHoursSchema, C: ShiftHoursSchema })
   .openapi('ShiftTimes');
 
-export const GasLimitsSchema = z
+const GasLimitsSchema = z
   .object({
     oxygenMinPercent: z.number().positive().max(100),
     oxygenMaxPercent: z.number().positive().max(100),

@@ -17,7 +17,7 @@ export const PermitApprovalSummarySchema = z
     gasTestWaivable: z.boolean(),
   })
   .openapi('PermitApprovalSummary');
-export type PermitApprovalSummary = z.infer<typeof PermitApprovalSummarySchema>;
+type PermitApprovalSummary = z.infer<typeof PermitApprovalSummarySchema>;
 
 export const permitApprovalSource: ApprovalSource<PermitApprovalSummary> = {
   module: 'permits',

@@ -44,7 +44,7 @@ export const GasTestSchema = RecordedCheckSchema.extend({
   ...GasReadingsSchema.shape,
   failedReadings: z.array(GasReadingNameSchema),
 }).openapi('GasTest');
-export type GasTest = z.infer<typeof GasTestSchema>;
+type GasTest = z.infer<typeof GasTestSchema>;
 
 export const PermitGasLimitsSchema = z
   .object({

@@ -1,6 +1,5 @@
 import type { RequestContext } from '../../context.ts';
-import { createCsvResponse, type CsvColumn } from '../../http/csv.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
+import { createCsvResponse, formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import { selectPermitPage } from './list-queries.ts';
 import type { PermitFilters, PermitSummary } from './schemas.ts';
 
@@ -34,10 +33,6 @@ function getStatusNoteKey(permit: PermitSummary) {
   return permit.awaitingClosureConfirmation ? 'awaitingClosureConfirmation' : permit.closureReason;
 }
 
-function formatTimestamp(timestamp: string, { organization }: RequestContext): string {
-  return getLocalDateTime(new Date(timestamp), organization.timezone).replace('T', ' ');
-}
-
 const PERMIT_COLUMNS: CsvColumn<PermitSummary>[] = [
   { heading: { en: 'Number', es: 'Número' }, getValue: (permit) => permit.number },
   { heading: { en: 'Work', es: 'Trabajo' }, getValue: (permit) => permit.title },
@@ -58,11 +53,11 @@ const PERMIT_COLUMNS: CsvColumn<PermitSummary>[] = [
   { heading: { en: 'Location', es: 'Ubicación' }, getValue: (permit) => permit.location },
   {
     heading: { en: 'Start', es: 'Inicio' },
-    getValue: (permit, context) => formatTimestamp(permit.start, context),
+    getValue: (permit, context) => formatCsvTime(permit.start, context),
   },
   {
     heading: { en: 'End', es: 'Fin' },
-    getValue: (permit, context) => formatTimestamp(permit.end, context),
+    getValue: (permit, context) => formatCsvTime(permit.end, context),
   },
   {
     heading: { en: 'Requested by', es: 'Solicitado por' },

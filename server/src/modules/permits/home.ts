@@ -24,7 +24,7 @@ export const PermitHomeSummarySchema = z
     }),
   })
   .openapi('PermitHomeSummary');
-export type PermitHomeSummary = z.infer<typeof PermitHomeSummarySchema>;
+type PermitHomeSummary = z.infer<typeof PermitHomeSummarySchema>;
 
 export async function getPermitHomeSummary(context: RequestContext): Promise<PermitHomeSummary> {
   const { database, organization, actor, now, today } = context;

@@ -1,11 +1,15 @@
 import { z } from '@hono/zod-openapi';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
-import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
+import {
+  buildFilter,
+  buildLocalDateFilter,
+  buildSiteReference,
+  buildUserReference,
+} from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
-import { addDaysToDate, getInstant } from '../../time/dates.ts';
 import { HEIGHT_CHECK_STATE } from './check-queries.ts';
 import type { PermitFilters, PermitStatus, PermitSummary } from './schemas.ts';
 import {
@@ -54,7 +58,6 @@ export async function selectPermitPage(
   { database, organization, actor, now }: RequestContext,
   query: PermitFilters & PageQuery,
 ): Promise<Page<PermitSummary>> {
-  const getDayStart = (date: string) => getInstant(date, '00:00', organization.timezone);
   const sort = query.state
     ? ({ field: 'end', column: raw('p.ends_at'), direction: 'ASC', operator: '>' } as const)
     : ({ field: 'start', column: raw('p.starts_at'), direction: 'DESC', operator: '<' } as const);
@@ -63,8 +66,7 @@ export async function selectPermitPage(
     WHERE p.org_id = ${organization.id} AND ${buildPermitVisibilityCondition(actor)}
       ${buildFilter(query.siteId, (siteId) => sql`p.site_id = ${siteId}`)}
       ${buildFilter(query.search, (search) => buildSearchCondition('p', search, 'PTW'))}
-      ${buildFilter(query.from, (from) => sql`p.starts_at >= ${getDayStart(from)}`)}
-      ${buildFilter(query.to, (to) => sql`p.starts_at < ${getDayStart(addDaysToDate(to, 1))}`)}
+      ${buildLocalDateFilter('p.starts_at', query, organization.timezone)}
       ${buildFilter(query.status, (status) => buildStatusCondition(status, now))}
       ${buildFilter(query.state, (state) => buildStateCondition(state, now))}
       ${buildFilter(query.type, buildPermitTypeCondition)}

@@ -5,7 +5,7 @@ import { RegularizationSummarySchema, type RegularizationSummary } from './schem
 import { decideRegularization } from './service.ts';
 
 export const RegularizationApprovalSummarySchema = RegularizationSummarySchema.openapi(
-  'RegularizationApprovalSummary',
+  'RegularizationItemSummary',
 );
 
 export const regularizationApprovalSource: ApprovalSource<RegularizationSummary> = {

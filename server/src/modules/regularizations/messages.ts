@@ -1,5 +1,5 @@
+import { formatDayAndMonth } from '../../time/date-text.ts';
 import type { NotificationText } from '../notifications/notify.ts';
-import { formatDayAndMonth } from '../roster/date-text.ts';
 
 export function createRequestedText(requesterName: string, date: string): NotificationText {
   return {

@@ -79,7 +79,7 @@ export async function selectOwnRegularizationPage(
 }
 
 export function selectRegularizationSummaries({ database, actor }: RequestContext, ids: string[]) {
-  return database.queryRows<RegularizationSummary & { id: string }>(sql`
+  return database.queryRows<RegularizationSummary>(sql`
     SELECT ${SUMMARY_COLUMNS} FROM regularization_requests rr
     WHERE rr.org_id = ${actor.orgId} AND rr.id = ANY (${ids})
   `);

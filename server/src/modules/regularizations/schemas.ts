@@ -37,6 +37,7 @@ const RecordedTimesSchema = z
   .openapi('RegularizationRecordedTimes');
 
 export const RegularizationSummarySchema = z.object({
+  id: IdSchema,
   date: DateSchema,
   requestedIn: TimestampSchema,
   requestedOut: TimestampSchema,
@@ -50,7 +51,6 @@ export type RegularizationSummary = z.infer<typeof RegularizationSummarySchema>;
 
 const RegularizationSchema = z
   .object({
-    id: IdSchema,
     userId: IdSchema,
     user: UserReferenceSchema,
     siteId: IdSchema,

@@ -3,13 +3,13 @@ import { hasSitePermission, requireSitePermission, requireVisibleRow } from '../
 import { selectApproverIds } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/database.ts';
+import { lockUsers } from '../../database/user-locks.ts';
 import { ConflictError, ForbiddenError } from '../../errors/api-error.ts';
 import type { ApprovalDecision } from '../approvals/approval-source.ts';
 import { markMissedClockOut } from '../attendance/clock-service.ts';
 import { replaceAttendanceRecords } from '../attendance/correction-service.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import { notifyUsers } from '../notifications/notify.ts';
-import { lockUsers } from '../roster/user-locks.ts';
 import { createDecidedText, createRequestedText } from './messages.ts';
 import {
   insertRegularization,

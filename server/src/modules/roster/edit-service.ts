@@ -1,5 +1,7 @@
 import { requireSiteMembers } from '../../access/site-members.ts';
+import { resolveSiteIds } from '../../access/site-scope.ts';
 import type { RequestContext } from '../../context.ts';
+import { lockUsers } from '../../database/user-locks.ts';
 import type { UserReference } from '../../http/schemas.ts';
 import { addDaysToDate } from '../../time/dates.ts';
 import { insertAuditEvents, type NewAuditEvent } from '../audit/queries.ts';
@@ -19,8 +21,6 @@ import type {
   RosterUpdate,
 } from './schemas.ts';
 import { listDates } from './shifts.ts';
-import { resolveSiteIds } from './site-access.ts';
-import { lockUsers } from './user-locks.ts';
 
 interface UserChanges {
   user: UserReference;

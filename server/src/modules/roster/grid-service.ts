@@ -1,9 +1,9 @@
+import { resolveSiteIds } from '../../access/site-scope.ts';
 import type { RequestContext } from '../../context.ts';
 import { selectRosterRows } from './queries.ts';
 import type { Roster, RosterQuery, RosterRow, RosterTotals } from './schemas.ts';
 import { selectDefaultScope } from './scope.ts';
 import { listDates } from './shifts.ts';
-import { resolveSiteIds } from './site-access.ts';
 
 function calculateTotals(rows: RosterRow[], date: string, dateIndex: number): RosterTotals {
   const totals = { date, A: 0, B: 0, C: 0, off: 0, leave: 0 };

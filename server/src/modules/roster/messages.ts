@@ -1,5 +1,5 @@
+import { formatDayAndMonth } from '../../time/date-text.ts';
 import type { NotificationText } from '../notifications/notify.ts';
-import { formatDayAndMonth } from './date-text.ts';
 import type { RosterCell } from './schemas.ts';
 
 function describeCell({ date, shift }: RosterCell) {

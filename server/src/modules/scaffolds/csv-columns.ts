@@ -1,7 +1,5 @@
-import type { RequestContext } from '../../context.ts';
-import type { CsvColumn } from '../../http/csv.ts';
+import { formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import type { Language } from '../../http/schemas.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
 import type { Scaffold, ScaffoldState } from './schemas.ts';
 
 const STATE_LABELS: Record<ScaffoldState, Record<Language, string>> = {
@@ -11,12 +9,6 @@ const STATE_LABELS: Record<ScaffoldState, Record<Language, string>> = {
   unsafe: { en: 'Red: do not use', es: 'Roja: no usar' },
   dismantled: { en: 'Dismantled', es: 'Desmontado' },
 };
-
-function formatLocalTime(timestamp: string | null, { organization }: RequestContext) {
-  return (
-    timestamp && getLocalDateTime(new Date(timestamp), organization.timezone).replace('T', ' ')
-  );
-}
 
 export const SCAFFOLD_CSV_COLUMNS: CsvColumn<Scaffold>[] = [
   { heading: { en: 'Tag', es: 'Tarjeta' }, getValue: (row) => row.tag },
@@ -29,7 +21,7 @@ export const SCAFFOLD_CSV_COLUMNS: CsvColumn<Scaffold>[] = [
   { heading: { en: 'Reason', es: 'Motivo' }, getValue: (row) => row.redReason },
   {
     heading: { en: 'Last inspected', es: 'Última inspección' },
-    getValue: (row, context) => formatLocalTime(row.lastInspectedAt, context),
+    getValue: (row, context) => formatCsvTime(row.lastInspectedAt, context),
   },
   {
     heading: { en: 'Inspector', es: 'Inspector' },
@@ -37,10 +29,10 @@ export const SCAFFOLD_CSV_COLUMNS: CsvColumn<Scaffold>[] = [
   },
   {
     heading: { en: 'Next inspection due', es: 'Próxima inspección' },
-    getValue: (row, context) => formatLocalTime(row.dueAt, context),
+    getValue: (row, context) => formatCsvTime(row.dueAt, context),
   },
   {
     heading: { en: 'Dismantled', es: 'Desmontado' },
-    getValue: (row, context) => formatLocalTime(row.dismantledAt, context),
+    getValue: (row, context) => formatCsvTime(row.dismantledAt, context),
   },
 ];

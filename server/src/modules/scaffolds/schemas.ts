@@ -14,11 +14,9 @@ import {
 } from '../../http/schemas.ts';
 import { AuditEventSchema } from '../audit/schemas.ts';
 
-export const ScaffoldTagStatusSchema = z
-  .enum(['green', 'red', 'dismantled'])
-  .openapi('ScaffoldTagStatus');
+const ScaffoldTagStatusSchema = z.enum(['green', 'red', 'dismantled']).openapi('ScaffoldTagStatus');
 
-export const ScaffoldStateSchema = z
+const ScaffoldStateSchema = z
   .enum(['in_date', 'inspection_due', 'not_inspected', 'unsafe', 'dismantled'])
   .openapi('ScaffoldState', {
     description: 'A permit may use an in_date scaffold. Each other value says why it may not.',

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hasSitePermission, requireSitePermission, requireVisibleRow } from '../../access/actor.ts';
+import { requireEnabledSite } from '../../access/enabled-site.ts';
 import { selectPermissionHolderIds } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/database.ts';
@@ -12,7 +13,6 @@ import {
 import { resolveCaptureTime } from '../../time/capture-time.ts';
 import { listFieldChanges } from '../audit/changes.ts';
 import { insertAuditEvents, type NewAuditEvent } from '../audit/queries.ts';
-import { requireEnabledSite } from '../inspections/enabled-site.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { attachPhotos } from '../uploads/record-photos.ts';
 import { createRedTagText } from './messages.ts';

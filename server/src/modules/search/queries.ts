@@ -18,8 +18,10 @@ export function selectMatchingRecords(
 ) {
   const numbers = source.numberPrefix ? findRecordNumbers(search, source.numberPrefix) : [];
   const selection = sql`${buildSummaryColumns(source)} ${buildVisibleRowsClause(context, source)}`;
+  const searchCondition =
+    source.buildSearchCondition?.(search) ?? buildSearchCondition(source.alias, search);
   const textQuery = sql`
-    SELECT ${selection} AND ${buildSearchCondition(source.alias, search)}
+    SELECT ${selection} AND ${searchCondition}
       ${numbers.length > 0 ? sql`AND ${source.number} <> ALL (${numbers})` : empty}
     ORDER BY ${source.order} LIMIT ${limit}
   `;

@@ -15,6 +15,7 @@ import { buildJhaVisibilityCondition } from '../jhas/visibility.ts';
 import { buildObservationVisibilityCondition } from '../observations/visibility.ts';
 import { buildPermitStatus, buildPermitVisibilityCondition } from '../permits/visibility.ts';
 import { buildScaffoldState, buildScaffoldVisibilityCondition } from '../scaffolds/visibility.ts';
+import { buildTaskSearchCondition } from '../tasks/list-conditions.ts';
 import { buildTaskVisibilityCondition } from '../tasks/visibility.ts';
 import type { SearchRecordType } from './schemas.ts';
 
@@ -27,6 +28,8 @@ export interface RecordSource {
   alias: string;
   visibilityCondition: Sql;
   numberPrefix?: RecordNumberPrefix;
+  /** Replaces the common text search, where the module's list has its own. */
+  buildSearchCondition?: (search: string) => Sql;
   number: Sql;
   title: Sql;
   status: Sql;
@@ -47,6 +50,7 @@ export function listRecordSources(context: RequestContext): RecordSource[] {
       alias: 't',
       visibilityCondition: buildTaskVisibilityCondition(actor),
       numberPrefix: 'TSK',
+      buildSearchCondition: buildTaskSearchCondition,
       number: sql`t.number`,
       title: sql`t.title`,
       status: sql`t.status`,

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { DateSchema, IdSchema, SearchSchema, SiteReferenceSchema } from '../../http/schemas.ts';
 
-export const SearchRecordTypeSchema = z
+const SearchRecordTypeSchema = z
   .enum(['task', 'incident', 'permit', 'inspection', 'scaffold', 'jha', 'deviation', 'observation'])
   .openapi('SearchRecordType');
 export type SearchRecordType = z.infer<typeof SearchRecordTypeSchema>;

@@ -4,7 +4,7 @@ import { attachPhotos, buildPhotoIdList, linkPhotos } from '../uploads/record-ph
 import { storeTask, type NewTask } from './create-service.ts';
 import type { TaskSource } from './schemas.ts';
 
-export interface NewCorrectiveAction extends Omit<NewTask, 'corrective'> {
+interface NewCorrectiveAction extends Omit<NewTask, 'corrective'> {
   source: Exclude<TaskSource, 'manual'>;
   sourceId: string;
   /** Photos that are already attached to the source record, or the actor's own uploads. */

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
-import { createCsvResponse, type CsvColumn } from '../../http/csv.ts';
+import { createCsvResponse, formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import type { Language } from '../../http/schemas.ts';
-import { countDaysBetween, getLocalDateTime } from '../../time/dates.ts';
+import { countDaysBetween } from '../../time/dates.ts';
 import type { TaskCollection } from './list-conditions.ts';
 import { selectTaskPage } from './list-queries.ts';
 import type { TaskRow } from './queries.ts';
@@ -39,12 +39,6 @@ const LABELS: Record<Term, Record<Language, string>> = {
 
 function getLabel(term: Term, { actor }: RequestContext): string {
   return LABELS[term][actor.language];
-}
-
-function formatLocalTime(timestamp: string | null, { organization }: RequestContext) {
-  return (
-    timestamp && getLocalDateTime(new Date(timestamp), organization.timezone).replace('T', ' ')
-  );
 }
 
 const COLUMNS: CsvColumn<ExportRow>[] = [
@@ -86,11 +80,11 @@ const COLUMNS: CsvColumn<ExportRow>[] = [
   { heading: { en: 'Created by', es: 'Creada por' }, getValue: (row) => row.creator.displayName },
   {
     heading: { en: 'Created', es: 'Creada' },
-    getValue: (row, context) => formatLocalTime(row.createdAt, context),
+    getValue: (row, context) => formatCsvTime(row.createdAt, context),
   },
   {
     heading: { en: 'Finished', es: 'Terminada' },
-    getValue: (row, context) => formatLocalTime(row.completedAt, context),
+    getValue: (row, context) => formatCsvTime(row.completedAt, context),
   },
 ];
 

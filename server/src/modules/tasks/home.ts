@@ -32,7 +32,7 @@ export const TaskHomeSummarySchema = z
     ),
   })
   .openapi('TaskHomeSummary');
-export type TaskHomeSummary = z.infer<typeof TaskHomeSummarySchema>;
+type TaskHomeSummary = z.infer<typeof TaskHomeSummarySchema>;
 
 export function getTaskHomeSummary(context: RequestContext): Promise<TaskHomeSummary> {
   const { database, organization, actor, today } = context;

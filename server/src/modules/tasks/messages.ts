@@ -65,7 +65,7 @@ export function createEventText(event: TaskEvent, actorName: string, task: TaskL
   return createText([task], { en: `${actorName} ${en}`, es: `${actorName} ${es}` });
 }
 
-export interface FollowUpCounts {
+interface FollowUpCounts {
   overdueCount: number;
   dueTomorrowCount: number;
   escalatedCount: number;

@@ -5,6 +5,7 @@ import {
   DateSchema,
   IdSchema,
   NameSchema,
+  NewCommentSchema,
   PhotoIdsSchema,
   RequiredTextSchema,
   SearchSchema,
@@ -26,7 +27,7 @@ export type TaskStatus = z.infer<typeof TaskStatusSchema>;
 export const TaskPrioritySchema = z.enum(['low', 'medium', 'high']).openapi('TaskPriority');
 export type TaskPriority = z.infer<typeof TaskPrioritySchema>;
 
-export const TaskSourceSchema = z
+const TaskSourceSchema = z
   .enum(['manual', 'incident', 'inspection', 'observation'])
   .openapi('TaskSource');
 export type TaskSource = z.infer<typeof TaskSourceSchema>;
@@ -47,7 +48,7 @@ const TaskActionSchema = z
   .openapi('TaskAction');
 export type TaskAction = z.infer<typeof TaskActionSchema>;
 
-export const TaskGroupSchema = z
+const TaskGroupSchema = z
   .enum(['overdue', 'today', 'thisWeek', 'later', 'toVerify', 'verified'])
   .openapi('TaskGroup', {
     description: 'The sections of a list, in its order. thisWeek is the six days after today.',
@@ -232,9 +233,7 @@ export const TaskReopeningSchema = z
   .object({ comment: RequiredTextSchema })
   .openapi('TaskReopening');
 
-export const TaskCommentSchema = z
-  .object({ comment: RequiredTextSchema, capturedAt })
-  .openapi('TaskComment');
+export const TaskCommentSchema = NewCommentSchema.extend({ capturedAt }).openapi('TaskComment');
 export type TaskComment = z.infer<typeof TaskCommentSchema>;
 
 export const TaskPhotosSchema = z

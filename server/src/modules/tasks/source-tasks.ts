@@ -17,7 +17,7 @@ export const SourceTaskSchema = z
     overdue: z.boolean(),
   })
   .openapi('SourceTask');
-export type SourceTask = z.infer<typeof SourceTaskSchema>;
+type SourceTask = z.infer<typeof SourceTaskSchema>;
 
 /** The `SourceTask[]` of the record whose id is in `column`, oldest first, as JSON. */
 export function buildSourceTaskList(column: string, today: string): Sql {

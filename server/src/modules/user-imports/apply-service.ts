@@ -1,11 +1,12 @@
 import type { RequestContext } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/database.ts';
+import { lockUsers } from '../../database/user-locks.ts';
 import { ConflictError, ValidationError } from '../../errors/api-error.ts';
 import type { Language } from '../../http/schemas.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import { setLeaveBalances } from '../leave/balance-service.ts';
 import { lockOrganization } from '../organizations/queries.ts';
-import { deferSupervisorConstraint, insertUsers, lockUsers } from '../users/queries.ts';
+import { deferSupervisorConstraint, insertUsers } from '../users/queries.ts';
 import { saveUsers } from '../users/service.ts';
 import { planImport, type PlannedRow } from './plan.ts';
 import { getStoredImport, getUserImport } from './preview-service.ts';

@@ -13,7 +13,7 @@ const MAX_CELL_COUNT = 500;
 const CHUNK_BYTES = 16 * 1024;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
-export interface TableRow {
+interface TableRow {
   rowNumber: number;
   cells: string[];
 }

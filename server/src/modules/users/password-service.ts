@@ -1,9 +1,10 @@
 import { stringify } from 'csv-stringify/sync';
 import type { RequestContext } from '../../context.ts';
+import { lockUsers } from '../../database/user-locks.ts';
 import { ForbiddenError } from '../../errors/api-error.ts';
+import { CSV_OPTIONS, formatCsvTime } from '../../http/csv.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import type { Language } from '../../http/schemas.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import { createOneTimePassword } from '../auth/passwords.ts';
 import { lockOrganization } from '../organizations/queries.ts';
@@ -12,7 +13,7 @@ import {
   updateOneTimePasswords,
   type UserPassword,
 } from './password-queries.ts';
-import { deleteUserSessions, lockUsers } from './queries.ts';
+import { deleteUserSessions } from './queries.ts';
 import {
   UserSortKeySchema,
   type IssuedPassword,
@@ -45,7 +46,7 @@ export async function resetPassword(context: RequestContext, userId: string) {
 }
 
 function formatPasswordCsv(
-  { actor, organization }: RequestContext,
+  context: RequestContext,
   items: IssuedPassword[],
   isFirstBatch: boolean,
 ): string {
@@ -53,14 +54,10 @@ function formatPasswordCsv(
     item.displayName,
     item.username,
     item.oneTimePassword,
-    getLocalDateTime(new Date(item.expiresAt), organization.timezone).replace('T', ' '),
+    formatCsvTime(item.expiresAt, context),
   ]);
-  return stringify(isFirstBatch ? [CSV_HEADINGS[actor.language], ...records] : records, {
-    bom: isFirstBatch,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-  });
+  const headings = isFirstBatch ? [CSV_HEADINGS[context.actor.language]] : [];
+  return stringify([...headings, ...records], { ...CSV_OPTIONS, bom: isFirstBatch });
 }
 
 /** Returns the ids of the users whose password was stored. */

@@ -98,14 +98,6 @@ export async function selectAdministratorCount({ database, organization }: Servi
   return row.administratorCount;
 }
 
-/** Locks in id order, as every writer of several users does. */
-export async function lockUsers({ database, organization }: ServiceContext, ids: string[]) {
-  await database.execute(sql`
-    SELECT FROM users WHERE org_id = ${organization.id} AND id = ANY (${ids})
-    ORDER BY id FOR NO KEY UPDATE
-  `);
-}
-
 /** Lets the current transaction store a supervisorId before it inserts that supervisor. */
 export async function deferSupervisorConstraint({ database }: ServiceContext) {
   await database.execute(sql`SET CONSTRAINTS users_supervisor_fkey DEFERRED`);

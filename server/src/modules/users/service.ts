@@ -1,5 +1,6 @@
 import { BUILT_IN_ROLES } from '../../access/roles.ts';
 import type { RequestContext } from '../../context.ts';
+import { lockUsers } from '../../database/user-locks.ts';
 import {
   ConflictError,
   NotFoundError,
@@ -16,7 +17,6 @@ import { updateOneTimePasswords } from './password-queries.ts';
 import {
   deleteUserSessions,
   insertUsers,
-  lockUsers,
   selectAdministratorCount,
   selectUser,
   selectUserFields,

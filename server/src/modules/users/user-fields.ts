@@ -4,7 +4,7 @@ import type { FieldChange } from '../audit/schemas.ts';
 import type { NewUser, UserFields } from './schemas.ts';
 
 /** Display names by the id of a custom role, site or user. */
-export type NamesById = ReadonlyMap<string, string>;
+type NamesById = ReadonlyMap<string, string>;
 
 /** Merges `edits` into `user`. Blank text becomes null, and an employee has no contractorCompany. */
 export function mergeUserFields(user: UserFields, edits: Partial<UserFields>): UserFields {

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
-import { listPermittedSiteIds, requireSitePermission } from '../../access/actor.ts';
-import type { Permission } from '../../access/permissions.ts';
-import type { RequestContext } from '../../context.ts';
-import { NotFoundError } from '../../errors/api-error.ts';
+import { listPermittedSiteIds, requireSitePermission } from './actor.ts';
+import type { Permission } from './permissions.ts';
+import type { RequestContext } from '../context.ts';
+import { NotFoundError } from '../errors/api-error.ts';
 
 /**
  * The sites that a workforce view covers: `siteId`, or else every site where the actor holds

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
-import type { ServiceContext } from '../../context.ts';
-import { ValidationError } from '../../errors/api-error.ts';
+import type { ServiceContext } from '../context.ts';
+import { ValidationError } from '../errors/api-error.ts';
 
 /** Throws 422 when `siteId` is disabled. Check the actor's permission at the site first. */
 export async function requireEnabledSite(

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
-import type { ServiceContext } from '../../context.ts';
-import type { UserReference } from '../../http/schemas.ts';
+import type { ServiceContext } from '../context.ts';
+import type { UserReference } from '../http/schemas.ts';
 
 /** Locks each distinct user in id order, so that overlapping batches cannot deadlock. */
 export function lockUsers({ database, organization }: ServiceContext, userIds: string[]) {
