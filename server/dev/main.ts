@@ -6,6 +6,7 @@ import { createPool } from '../src/database/pool.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { parseEnvironment } from '../src/environment.ts';
 import type { HonoEnvironment } from '../src/http/hono-environment.ts';
+import { createAssistantModel } from '../src/integrations/assistant-model.ts';
 import { createDirectoryPhotoStorage } from '../src/integrations/photo-storage.ts';
 import { createLogger } from '../src/logger.ts';
 import { runServer } from '../src/server.ts';
@@ -37,11 +38,13 @@ const dependencies: Dependencies = {
   integrations: {
     photoStorage: createDirectoryPhotoStorage(environment.UPLOAD_DIRECTORY),
     pushSender: createFakePushSender(logger),
-    assistantModel: createFakeAssistantModel(),
+    assistantModel: createAssistantModel(environment) ?? createFakeAssistantModel(),
   },
 };
-await seedDatabaseOnce(dependencies);
-printTestLogins();
+if (!process.argv.includes('--no-seed')) {
+  await seedDatabaseOnce(dependencies);
+  printTestLogins();
+}
 
 // The browser preview runs on another origin. Phones do not use CORS.
 const app = new Hono<HonoEnvironment>().use(cors()).mount('/', createApp(dependencies).fetch, {

@@ -2,8 +2,14 @@ import { addMinutes, addSeconds, min, startOfMinute, subDays } from 'date-fns';
 import sql from 'sql-template-tag';
 import { assessPosition } from '../../src/modules/attendance/geofence.ts';
 import type { ClockEvidence } from '../../src/modules/attendance/schemas.ts';
-import { createRegularization, decideRegularization } from '../../src/modules/regularizations/service.ts';
-import { buildFullDayLeaveCondition, buildShiftPeriodQuery } from '../../src/modules/roster/fragments.ts';
+import {
+  createRegularization,
+  decideRegularization,
+} from '../../src/modules/regularizations/service.ts';
+import {
+  buildFullDayLeaveCondition,
+  buildShiftPeriodQuery,
+} from '../../src/modules/roster/fragments.ts';
 import type { DatedShift } from '../../src/modules/roster/shifts.ts';
 import type { Site } from '../../src/modules/sites/schemas.ts';
 import { insertRows } from '../insert-rows.ts';
@@ -72,7 +78,19 @@ function createFixedScenarios({ logins, users }: SeedContext): Map<string, Scena
   );
   return new Map<string, Scenario[]>([
     ...teammates.map((user, index) => [user.id, teammateScenarios[index] ?? []] as const),
-    [logins.worker.id, ['absent', 'onTime', 'missedClockOut', 'late', 'absent', 'offline', 'onTime', 'missedClockOut']],
+    [
+      logins.worker.id,
+      [
+        'absent',
+        'onTime',
+        'missedClockOut',
+        'late',
+        'absent',
+        'offline',
+        'onTime',
+        'missedClockOut',
+      ],
+    ],
     [logins.contractor.id, ['onTime', 'missedClockOut']],
     [logins.supervisor.id, ['onTime']],
   ]);
@@ -89,7 +107,8 @@ async function planWorkedShifts(seed: SeedContext): Promise<WorkedShift[]> {
         const scenario =
           fixedScenarios.get(user.id)?.[shiftIndex] ??
           faker.helpers.weightedArrayElement(SCENARIO_WEIGHTS);
-        const delaySeconds = scenario === 'late' ? { min: 720, max: 2700 } : { min: -1080, max: 180 };
+        const delaySeconds =
+          scenario === 'late' ? { min: 720, max: 2700 } : { min: -1080, max: 180 };
         const clockIn = addSeconds(row.startsAt, faker.number.int(delaySeconds));
         return { ...row, user, scenario, clockIn };
       })
@@ -111,7 +130,12 @@ function generatePosition({ faker }: SeedContext, site: Site, isOffsite: boolean
   });
 }
 
-function createEvidence(seed: SeedContext, user: SeedUser, scenario: Scenario, time: Date): ClockEvidence {
+function createEvidence(
+  seed: SeedContext,
+  user: SeedUser,
+  scenario: Scenario,
+  time: Date,
+): ClockEvidence {
   const [refinery, terminal] = seed.sites;
   const site = user.siteIds[0] === refinery.id ? refinery : terminal;
   const recorder = scenario === 'crew' && user.supervisorId ? findSupervisor(seed, user) : null;
@@ -182,7 +206,10 @@ async function regularizeShift(seed: SeedContext, { user, date, clockIn, endsAt 
     id,
     isApproved
       ? { decision: 'approve' }
-      : { decision: 'reject', comment: 'The gate log shows an earlier exit. Please check the time.' },
+      : {
+          decision: 'reject',
+          comment: 'The gate log shows an earlier exit. Please check the time.',
+        },
   );
 }
 

@@ -96,7 +96,10 @@ describe('GET /approvals', () => {
     const { organization, supervisor, createRequester, requestLeave } =
       await createLeaveOrganization();
     const ownSupervisor = await organization.createUser(options);
-    const request = await requestLeave({}, await createRequester({ supervisor_id: ownSupervisor.id }));
+    const request = await requestLeave(
+      {},
+      await createRequester({ supervisor_id: ownSupervisor.id }),
+    );
 
     const { body } = await supervisor.get('/approvals?scope=team');
 

@@ -47,7 +47,8 @@ function scheduleShifts(shifts) {
 
 function listEvents({ phoneIndex, clockInMs, clockOutMs, inDelivery, outDelivery }) {
   const events = [{ phoneIndex, direction: 'in', capturedMs: clockInMs, ...inDelivery }];
-  if (clockOutMs) events.push({ phoneIndex, direction: 'out', capturedMs: clockOutMs, ...outDelivery });
+  if (clockOutMs)
+    events.push({ phoneIndex, direction: 'out', capturedMs: clockOutMs, ...outDelivery });
   return events.flatMap((event) =>
     event.isDoubleTap ? [event, { ...event, capturedMs: event.capturedMs + 1000 }] : [event],
   );
@@ -75,7 +76,9 @@ async function replayRequests(organization, worker, requests, phoneClockErrorMs)
     const body = { direction, siteId, lat, lng, capturedAt: getPhoneTime(capturedMs) };
     const headers = { 'Idempotency-Key': key, 'Sent-At': getPhoneTime(sentMs) };
     await Promise.all(
-      Array.from({ length: concurrentCopyCount }, () => worker.post('/attendance/clock', body, headers)),
+      Array.from({ length: concurrentCopyCount }, () =>
+        worker.post('/attendance/clock', body, headers),
+      ),
     );
   }
 }
@@ -93,7 +96,12 @@ describe('replaying clock events with duplicates, delays and lost responses', ()
         const worker = await organization.createUser();
         const scheduledShifts = scheduleShifts(shifts);
 
-        await replayRequests(organization, worker, listRequests(scheduledShifts), phoneClockErrorMs);
+        await replayRequests(
+          organization,
+          worker,
+          listRequests(scheduledShifts),
+          phoneClockErrorMs,
+        );
 
         const records = await pool.queryRows(sql`
           SELECT clock_in, clock_out FROM attendance_records

@@ -32,7 +32,10 @@ describe('POST /attendance/clock-crew', () => {
     const { body } = await clockCrew('out', [worker]);
 
     expect(body.records).toMatchObject([
-      { clockOut: getTimestamp('03-01T14:00'), outEvidence: { recordedBy: { displayName: 'Meera' } } },
+      {
+        clockOut: getTimestamp('03-01T14:00'),
+        outEvidence: { recordedBy: { displayName: 'Meera' } },
+      },
     ]);
   });
 
@@ -50,7 +53,9 @@ describe('POST /attendance/clock-crew', () => {
     const { worker, colleague, recordShift, clockCrew } = await createCrew();
     await recordShift(worker, '03-01T06:00', '03-01T14:00');
 
-    const { body } = await clockCrew('in', [worker, colleague], { capturedAt: getTimestamp('03-01T07:00') });
+    const { body } = await clockCrew('in', [worker, colleague], {
+      capturedAt: getTimestamp('03-01T07:00'),
+    });
 
     expect(body).toMatchObject({
       records: [{ userId: colleague.id, inEvidence: { recordedOffline: true } }],
@@ -71,7 +76,10 @@ describe('POST /attendance/clock-crew', () => {
   it('returns 403 when the supervisor lists herself', async () => {
     const { supervisor, clockCrew } = await createCrew();
 
-    expect(await clockCrew('in', [supervisor])).toMatchObject({ status: 403, body: { code: 'OWN_RECORD' } });
+    expect(await clockCrew('in', [supervisor])).toMatchObject({
+      status: 403,
+      body: { code: 'OWN_RECORD' },
+    });
   });
 
   it('returns 422 for a user of another site', async () => {

@@ -9,8 +9,16 @@ const getDay = async (user, day) => (await user.get(`/attendance/days/2027-${day
 
 describe('GET /attendance/history', () => {
   it('derives the status of each day', async () => {
-    const { worker, insertRoster, insertLeave, recordShift, setLocalTime } = await createAttendanceOrganization();
-    await insertRoster(worker, { '03-01': 'A', '03-02': 'A', '03-03': 'A', '03-04': 'off', '03-06': 'A', '03-07': 'A' });
+    const { worker, insertRoster, insertLeave, recordShift, setLocalTime } =
+      await createAttendanceOrganization();
+    await insertRoster(worker, {
+      '03-01': 'A',
+      '03-02': 'A',
+      '03-03': 'A',
+      '03-04': 'off',
+      '03-06': 'A',
+      '03-07': 'A',
+    });
     await insertLeave(worker, '03-03', '03-04');
     await recordShift(worker, '03-01T06:00', '03-01T14:00');
     setLocalTime('03-06T09:00');
@@ -18,7 +26,13 @@ describe('GET /attendance/history', () => {
     const { days } = await getHistory(worker);
 
     expect(days.slice(0, 7).map((day) => day.status)).toEqual([
-      'present', 'absent', 'leave', 'off', 'unscheduled', 'not_arrived', 'scheduled',
+      'present',
+      'absent',
+      'leave',
+      'off',
+      'unscheduled',
+      'not_arrived',
+      'scheduled',
     ]);
   });
 
@@ -41,7 +55,10 @@ describe('GET /attendance/history', () => {
     await clockAt('03-01T08:00', worker, 'in');
     setLocalTime('03-02T08:00');
 
-    expect((await getHistory(worker)).days[0]).toMatchObject({ hasMissedClockOut: true, workedMinutes: 0 });
+    expect((await getHistory(worker)).days[0]).toMatchObject({
+      hasMissedClockOut: true,
+      workedMinutes: 0,
+    });
   });
 
   it('keeps a night shift on its first day when the next day is rostered', async () => {
@@ -59,7 +76,10 @@ describe('GET /attendance/history', () => {
     const { worker, clockAt } = await createAttendanceOrganization();
     await clockAt('03-01T05:00', worker, 'in');
 
-    expect((await getHistory(worker, '')).days[0]).toMatchObject({ date: '2027-03-01', status: 'present' });
+    expect((await getHistory(worker, '')).days[0]).toMatchObject({
+      date: '2027-03-01',
+      status: 'present',
+    });
   });
 
   it('does not mark a night shift absent before it ends', async () => {
@@ -70,11 +90,14 @@ describe('GET /attendance/history', () => {
     expect((await getHistory(worker)).days[0].status).toBe('not_arrived');
   });
 
-  it.each(['2027-13', '2027-3', '0001-01', '2027-03-01'])('returns 400 for month %s', async (month) => {
-    const { worker } = await createAttendanceOrganization();
+  it.each(['2027-13', '2027-3', '0001-01', '2027-03-01'])(
+    'returns 400 for month %s',
+    async (month) => {
+      const { worker } = await createAttendanceOrganization();
 
-    expect((await worker.get(`/attendance/history?month=${month}`)).status).toBe(400);
-  });
+      expect((await worker.get(`/attendance/history?month=${month}`)).status).toBe(400);
+    },
+  );
 
   it("returns 403 for a colleague's history", async () => {
     const { worker, supervisor } = await createAttendanceOrganization();
@@ -106,19 +129,25 @@ describe('GET /attendance/days/{date}', () => {
   it.each([
     ['03-01T13:59', []],
     ['03-01T14:00', ['regularize']],
-  ])('with an open record of shift A, allows at %s the actions %j', async (time, expectedActions) => {
-    const { worker, clockAt, setLocalTime } = await createAttendanceOrganization();
-    await clockAt('03-01T06:00', worker, 'in');
-    setLocalTime(time);
+  ])(
+    'with an open record of shift A, allows at %s the actions %j',
+    async (time, expectedActions) => {
+      const { worker, clockAt, setLocalTime } = await createAttendanceOrganization();
+      await clockAt('03-01T06:00', worker, 'in');
+      setLocalTime(time);
 
-    expect((await getDay(worker, '03-01')).allowedActions).toEqual(expectedActions);
-  });
+      expect((await getDay(worker, '03-01')).allowedActions).toEqual(expectedActions);
+    },
+  );
 
   it("lists the audit events of the day's records", async () => {
     const { worker, recordShift } = await createAttendanceOrganization();
     await recordShift(worker, '03-01T06:00', '03-01T14:00');
 
-    expect((await getDay(worker, '03-01')).auditEvents).toMatchObject([{ action: 'clockedIn' }, { action: 'clockedOut' }]);
+    expect((await getDay(worker, '03-01')).auditEvents).toMatchObject([
+      { action: 'clockedIn' },
+      { action: 'clockedOut' },
+    ]);
   });
 });
 
@@ -141,7 +170,10 @@ describe('the privacy of clock positions', () => {
   }
 
   it('shows the position and its reason to a supervisor', async () => {
-    expect((await getOffsiteRecordAs('supervisor')).body).toMatchObject({ inLat: 10.009, offsiteReason: 'Jetty' });
+    expect((await getOffsiteRecordAs('supervisor')).body).toMatchObject({
+      inLat: 10.009,
+      offsiteReason: 'Jetty',
+    });
   });
 
   it.each(['manager', 'safety_officer'])('shows a %s the times only', async (role) => {
@@ -156,13 +188,16 @@ describe('the privacy of clock positions', () => {
   });
 
   it("hides a position from the supervisor of the user's other site", async () => {
-    const { site, supervisor, createSite, createUser, clockAt } = await createAttendanceOrganization();
+    const { site, supervisor, createSite, createUser, clockAt } =
+      await createAttendanceOrganization();
     const otherSite = await createSite();
     const worker = await createUser({ sites: [site, otherSite] });
     await clockAt('03-01T06:00', worker, 'in', { ...OFFSITE_FIELDS, siteId: otherSite.id });
 
     const { days } = await getHistory(supervisor, `userId=${worker.id}`);
 
-    expect(days[0].records).toMatchObject([{ inLat: null, inEvidence: { position: null, reason: null } }]);
+    expect(days[0].records).toMatchObject([
+      { inLat: null, inEvidence: { position: null, reason: null } },
+    ]);
   });
 });

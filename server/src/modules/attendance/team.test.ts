@@ -25,7 +25,9 @@ describe('GET /attendance/team', () => {
     const { supervisor } = await createAttendanceOrganization();
     const { nextCursor } = await getTeamDay(supervisor, 'scope=site&limit=1');
 
-    expect(listNames(await getTeamDay(supervisor, `scope=site&cursor=${nextCursor}`))).toEqual(['Ravi']);
+    expect(listNames(await getTeamDay(supervisor, `scope=site&cursor=${nextCursor}`))).toEqual([
+      'Ravi',
+    ]);
   });
 
   it('opens on the previous date during the night shift', async () => {
@@ -47,7 +49,8 @@ describe('GET /attendance/team', () => {
   });
 
   it('lists as absent only the users whose shift has started', async () => {
-    const { supervisor, worker, createTeamMember, insertRoster } = await createAttendanceOrganization();
+    const { supervisor, worker, createTeamMember, insertRoster } =
+      await createAttendanceOrganization();
     await insertRoster(worker, { '03-01': 'A' });
     await insertRoster(await createTeamMember(), { '03-01': 'B' });
 
@@ -55,7 +58,8 @@ describe('GET /attendance/team', () => {
   });
 
   it('filters by shift', async () => {
-    const { supervisor, worker, createTeamMember, insertRoster } = await createAttendanceOrganization();
+    const { supervisor, worker, createTeamMember, insertRoster } =
+      await createAttendanceOrganization();
     await insertRoster(worker, { '03-01': 'B' });
     await insertRoster(await createTeamMember(), { '03-01': 'A' });
 
@@ -91,7 +95,10 @@ describe('GET /attendance/team', () => {
     await insertLeave(worker, '03-01', '03-01', columns);
     await clockAt('03-01T06:00', worker, 'in');
 
-    expect((await getTeamDay(supervisor)).counts).toMatchObject({ present: 1, leaveClash: expectedCount });
+    expect((await getTeamDay(supervisor)).counts).toMatchObject({
+      present: 1,
+      leaveClash: expectedCount,
+    });
   });
 
   it('returns 403 for another site', async () => {
@@ -128,11 +135,24 @@ describe('GET /attendance/export', () => {
   });
 
   it('continues past a page of users without rows', async () => {
-    const { site, supervisor, worker, insertRows, recordShift } = await createAttendanceOrganization();
+    const { site, supervisor, worker, insertRows, recordShift } =
+      await createAttendanceOrganization();
     const userIds = Array.from({ length: 40 }, () => randomUUID());
     const createdAt = getTimestamp('01-01T09:00');
-    await insertRows('users', userIds.map((id) => ({ id, username: id, display_name: 'Asha', roles: ['worker'], created_at: createdAt })));
-    await insertRows('user_sites', userIds.map((id) => ({ user_id: id, site_id: site.id })));
+    await insertRows(
+      'users',
+      userIds.map((id) => ({
+        id,
+        username: id,
+        display_name: 'Asha',
+        roles: ['worker'],
+        created_at: createdAt,
+      })),
+    );
+    await insertRows(
+      'user_sites',
+      userIds.map((id) => ({ user_id: id, site_id: site.id })),
+    );
     await recordShift(worker, '03-01T06:00', '03-01T14:00');
 
     expect(await exportRows(supervisor)).toMatchObject([{ Name: 'Ravi' }]);

@@ -29,7 +29,8 @@ describe('GET /headcount', () => {
   });
 
   it("counts yesterday's night shift at 02:00", async () => {
-    const { supervisor, worker, insertRoster, clockAt, setLocalTime } = await createAttendanceOrganization();
+    const { supervisor, worker, insertRoster, clockAt, setLocalTime } =
+      await createAttendanceOrganization();
     await insertRoster(worker, { '03-01': 'C', '03-02': 'B' });
     await clockAt('03-01T22:00', worker, 'in');
     setLocalTime('03-02T02:00');
@@ -58,7 +59,9 @@ describe('GET /headcount', () => {
     const { site, supervisor, createSite } = await createAttendanceOrganization();
     await createSite();
 
-    expect((await supervisor.get('/headcount')).body.sites).toMatchObject([{ site: { id: site.id } }]);
+    expect((await supervisor.get('/headcount')).body.sites).toMatchObject([
+      { site: { id: site.id } },
+    ]);
   });
 
   it("returns 404 for another organization's site", async () => {
@@ -82,7 +85,9 @@ describe('GET /headcount/users', () => {
     await clockAt('03-01T06:00', worker, 'in');
     await clockAt('03-01T06:00', contractor, 'in');
 
-    expect(await listUsers(supervisor, 'shift=A&type=contractor')).toMatchObject([{ userId: contractor.id }]);
+    expect(await listUsers(supervisor, 'shift=A&type=contractor')).toMatchObject([
+      { userId: contractor.id },
+    ]);
   });
 
   it('shows which rostered users have arrived', async () => {
@@ -102,6 +107,8 @@ describe('GET /headcount/users', () => {
     await clockAt('03-01T08:00', worker, 'in');
     await clockAt('03-02T08:00', worker, 'in');
 
-    expect(await listUsers(supervisor, 'group=missed_clock_out')).toMatchObject([{ date: '2027-03-01' }]);
+    expect(await listUsers(supervisor, 'group=missed_clock_out')).toMatchObject([
+      { date: '2027-03-01' },
+    ]);
   });
 });

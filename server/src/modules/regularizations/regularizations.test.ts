@@ -9,7 +9,11 @@ const PATH = '/regularization-requests';
 async function createRequester() {
   const organization = await createAttendanceOrganization();
   const { worker, supervisor } = organization;
-  const requestCorrection = (localIn = '02-26T06:00', localOut = '02-26T14:00', { user = worker, ...fields } = {}) =>
+  const requestCorrection = (
+    localIn = '02-26T06:00',
+    localOut = '02-26T14:00',
+    { user = worker, ...fields } = {},
+  ) =>
     user.post(PATH, {
       date: `2027-${localIn.slice(0, 5)}`,
       requestedIn: getTimestamp(localIn),
@@ -36,7 +40,9 @@ describe('POST /regularization-requests', () => {
   it('says when nobody else can decide', async () => {
     const { supervisor, requestCorrection } = await createRequester();
 
-    expect((await requestCorrection(undefined, undefined, { user: supervisor })).body.hasApprover).toBe(false);
+    expect(
+      (await requestCorrection(undefined, undefined, { user: supervisor })).body.hasApprover,
+    ).toBe(false);
   });
 
   it.each([
@@ -49,7 +55,10 @@ describe('POST /regularization-requests', () => {
   ])('returns 422 %s', async (code, localIn, localOut, fields) => {
     const { requestCorrection } = await createRequester();
 
-    expect(await requestCorrection(localIn, localOut, fields)).toMatchObject({ status: 422, body: { code } });
+    expect(await requestCorrection(localIn, localOut, fields)).toMatchObject({
+      status: 422,
+      body: { code },
+    });
   });
 
   it('accepts the oldest permitted day from a phone in Los Angeles', async () => {
@@ -68,7 +77,9 @@ describe('POST /regularization-requests', () => {
   it("accepts a clock-in after midnight for the previous day's night shift", async () => {
     const { requestCorrection } = await createRequester();
 
-    expect((await requestCorrection('02-27T00:30', '02-27T06:00', { date: '2027-02-26' })).status).toBe(200);
+    expect(
+      (await requestCorrection('02-27T00:30', '02-27T06:00', { date: '2027-02-26' })).status,
+    ).toBe(200);
   });
 
   it("returns 409 for times that overlap another day's record", async () => {
@@ -94,7 +105,9 @@ describe('POST /regularization-requests', () => {
     const id = randomUUID();
     await requestCorrection('02-25T06:00', '02-25T14:00', { id });
 
-    expect((await requestCorrection('02-26T06:00', '02-26T14:00', { id })).body.code).toBe('DUPLICATE_ID');
+    expect((await requestCorrection('02-26T06:00', '02-26T14:00', { id })).body.code).toBe(
+      'DUPLICATE_ID',
+    );
   });
 
   it('stops offering the action while a request is pending', async () => {
@@ -102,7 +115,10 @@ describe('POST /regularization-requests', () => {
 
     await requestCorrection();
 
-    expect(await getDay()).toMatchObject({ regularization: { status: 'pending' }, allowedActions: [] });
+    expect(await getDay()).toMatchObject({
+      regularization: { status: 'pending' },
+      allowedActions: [],
+    });
   });
 });
 
@@ -124,11 +140,15 @@ describe('a forgotten clock-out', () => {
   it('no longer prompts on Home', async () => {
     const { worker } = await reportForgottenClockOut();
 
-    expect((await worker.get('/home')).body.attendance).toMatchObject({ openRecord: null, missedClockOutDate: null });
+    expect((await worker.get('/home')).body.attendance).toMatchObject({
+      openRecord: null,
+      missedClockOutDate: null,
+    });
   });
 
   it('is replaced on approval, while a later record of the day stays open', async () => {
-    const { worker, record, request, clockAt, decideRequest, getDay } = await reportForgottenClockOut();
+    const { worker, record, request, clockAt, decideRequest, getDay } =
+      await reportForgottenClockOut();
     await clockAt('03-01T19:00', worker, 'in');
 
     await decideRequest(request);
@@ -146,11 +166,16 @@ describe('deciding a request', () => {
 
     await decideRequest(await requestCorrection('02-26T22:00', '02-27T06:00'));
 
-    expect(await getDay()).toMatchObject({ status: 'regularized', workedMinutes: 480, records: [{ shift: 'C' }] });
+    expect(await getDay()).toMatchObject({
+      status: 'regularized',
+      workedMinutes: 480,
+      records: [{ shift: 'C' }],
+    });
   });
 
   it('merges the overlapped records and keeps their times in the audit events', async () => {
-    const { worker, recordShift, setLocalTime, requestCorrection, decideRequest, getDay } = await createRequester();
+    const { worker, recordShift, setLocalTime, requestCorrection, decideRequest, getDay } =
+      await createRequester();
     await recordShift(worker, '02-26T07:00', '02-26T10:00');
     await recordShift(worker, '02-26T11:00', '02-26T13:00');
     setLocalTime('03-01T09:00');
@@ -158,20 +183,27 @@ describe('deciding a request', () => {
     await decideRequest(await requestCorrection());
 
     const { workedMinutes, auditEvents } = await getDay();
-    const originalTimes = auditEvents.slice(-2).flatMap(({ changes }) => changes.map(({ from }) => from));
+    const originalTimes = auditEvents
+      .slice(-2)
+      .flatMap(({ changes }) => changes.map(({ from }) => from));
     expect(workedMinutes).toBe(480);
-    expect(originalTimes).toEqual(['02-26T07:00', '02-26T10:00', '02-26T11:00', '02-26T13:00'].map(getTimestamp));
+    expect(originalTimes).toEqual(
+      ['02-26T07:00', '02-26T10:00', '02-26T11:00', '02-26T13:00'].map(getTimestamp),
+    );
   });
 
   it('keeps the original times on the request after approval', async () => {
-    const { worker, clockAt, setLocalTime, requestCorrection, decideRequest } = await createRequester();
+    const { worker, clockAt, setLocalTime, requestCorrection, decideRequest } =
+      await createRequester();
     await clockAt('02-26T06:02', worker, 'in');
     setLocalTime('03-01T09:00');
     const request = await requestCorrection();
 
     await decideRequest(request);
 
-    expect((await worker.get(`${PATH}/${request.body.id}`)).body.recordedTimes).toMatchObject([{ clockOut: null, isReplaced: true }]);
+    expect((await worker.get(`${PATH}/${request.body.id}`)).body.recordedTimes).toMatchObject([
+      { clockOut: null, isReplaced: true },
+    ]);
   });
 
   it('leaves the day open to a new request after a rejection', async () => {
@@ -189,7 +221,9 @@ describe('deciding a request', () => {
     const responses = await Promise.all([decideRequest(request), decideRequest(request)]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
-    expect(await listNotifications(worker)).toMatchObject([{ title: 'Your attendance correction was approved' }]);
+    expect(await listNotifications(worker)).toMatchObject([
+      { title: 'Your attendance correction was approved' },
+    ]);
   });
 
   it("returns 409 when another day's record has since overlapped the times", async () => {
@@ -209,9 +243,14 @@ describe('deciding a request', () => {
 
   it('returns 403 to the supervisor of another site', async () => {
     const { createUser, createSite, requestCorrection, decideRequest } = await createRequester();
-    const otherSupervisor = await createUser({ roles: ['supervisor'], sites: [await createSite()] });
+    const otherSupervisor = await createUser({
+      roles: ['supervisor'],
+      sites: [await createSite()],
+    });
 
-    expect((await decideRequest(await requestCorrection(), 'approve', otherSupervisor)).status).toBe(403);
+    expect(
+      (await decideRequest(await requestCorrection(), 'approve', otherSupervisor)).status,
+    ).toBe(403);
   });
 });
 
@@ -233,7 +272,9 @@ describe('a request on a day of approved leave', () => {
 
     const { status } = await decideRequest(await requestCorrection());
 
-    const balances = await pool.queryRows(sql`SELECT remaining_days FROM leave_balances WHERE user_id = ${worker.id}`);
+    const balances = await pool.queryRows(
+      sql`SELECT remaining_days FROM leave_balances WHERE user_id = ${worker.id}`,
+    );
     expect({ status, balances }).toEqual({ status: 200, balances: [{ remainingDays: 5 }] });
   });
 });

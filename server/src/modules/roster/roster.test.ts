@@ -7,11 +7,16 @@ async function createRoster() {
   const { supervisor, worker, site } = organization;
   const getGrid = async (query = 'from=2027-03-01&to=2027-03-03') =>
     (await supervisor.get(`/roster?siteId=${site.id}&${query}`)).body;
-  const editRoster = (action, body) => supervisor.post(`/roster/${action}`, { siteId: site.id, ...body });
+  const editRoster = (action, body) =>
+    supervisor.post(`/roster/${action}`, { siteId: site.id, ...body });
   /** `shiftsByDay` maps "MM-DD" to a shift. */
   const setCells = (shiftsByDay, user = worker) =>
     editRoster('cells', {
-      cells: Object.entries(shiftsByDay).map(([day, shift]) => ({ userId: user.id, date: `2027-${day}`, shift })),
+      cells: Object.entries(shiftsByDay).map(([day, shift]) => ({
+        userId: user.id,
+        date: `2027-${day}`,
+        shift,
+      })),
     });
   return { ...organization, getGrid, editRoster, setCells };
 }
@@ -21,7 +26,9 @@ describe('GET /roster', () => {
     const { worker, insertRoster, getGrid } = await createRoster();
     await insertRoster(worker, { '03-01': 'A', '03-03': 'off', '03-04': 'B' });
 
-    expect((await getGrid()).rows).toMatchObject([{ displayName: 'Ravi', shifts: ['A', null, 'off'] }]);
+    expect((await getGrid()).rows).toMatchObject([
+      { displayName: 'Ravi', shifts: ['A', null, 'off'] },
+    ]);
   });
 
   it('totals each shift, with users on leave apart', async () => {
@@ -30,22 +37,52 @@ describe('GET /roster', () => {
     await insertRoster(await createTeamMember(), { '03-01': 'A' });
     await insertLeave(worker, '02-27', '03-01');
 
-    expect((await getGrid()).totals[0]).toEqual({ date: '2027-03-01', A: 1, B: 0, C: 0, off: 0, leave: 1 });
+    expect((await getGrid()).totals[0]).toEqual({
+      date: '2027-03-01',
+      A: 1,
+      B: 0,
+      C: 0,
+      off: 0,
+      leave: 1,
+    });
   });
 
-  it.each(['from=2027-03-02&to=2027-03-01', 'from=2027-01-01&to=2127-01-01'])('refuses the range %s', async (query) => {
-    const { getGrid } = await createRoster();
+  it.each(['from=2027-03-02&to=2027-03-01', 'from=2027-01-01&to=2127-01-01'])(
+    'refuses the range %s',
+    async (query) => {
+      const { getGrid } = await createRoster();
 
-    expect(await getGrid(query)).toMatchObject({ code: 'INVALID_INPUT', details: { field: 'to' } });
-  });
+      expect(await getGrid(query)).toMatchObject({
+        code: 'INVALID_INPUT',
+        details: { field: 'to' },
+      });
+    },
+  );
 
   it('returns a month for 500 users in under 200 kB', async () => {
     const { site, insertRows, editRoster, getGrid } = await createRoster();
     const userIds = Array.from({ length: 500 }, () => randomUUID());
     const createdAt = getTimestamp('01-01T09:00');
-    await insertRows('users', userIds.map((id) => ({ id, username: id, display_name: 'Asha Patel', roles: ['worker'], created_at: createdAt })));
-    await insertRows('user_sites', userIds.map((id) => ({ user_id: id, site_id: site.id })));
-    await editRoster('fill-pattern', { userIds, from: '2027-03-01', to: '2027-03-31', pattern: ['A'] });
+    await insertRows(
+      'users',
+      userIds.map((id) => ({
+        id,
+        username: id,
+        display_name: 'Asha Patel',
+        roles: ['worker'],
+        created_at: createdAt,
+      })),
+    );
+    await insertRows(
+      'user_sites',
+      userIds.map((id) => ({ user_id: id, site_id: site.id })),
+    );
+    await editRoster('fill-pattern', {
+      userIds,
+      from: '2027-03-01',
+      to: '2027-03-31',
+      pattern: ['A'],
+    });
 
     const grid = await getGrid('from=2027-03-01&to=2027-03-31&scope=site');
 
@@ -67,7 +104,9 @@ describe('POST /roster/cells', () => {
   it('keeps the last value of a repeated cell', async () => {
     const { worker, editRoster, getGrid } = await createRoster();
 
-    await editRoster('cells', { cells: ['A', 'B'].map((shift) => ({ userId: worker.id, date: '2027-03-01', shift })) });
+    await editRoster('cells', {
+      cells: ['A', 'B'].map((shift) => ({ userId: worker.id, date: '2027-03-01', shift })),
+    });
 
     expect((await getGrid()).rows[0].shifts[0]).toBe('B');
   });
@@ -87,7 +126,9 @@ describe('POST /roster/cells', () => {
 
     await Promise.all([setCells({ '03-02': 'B' }), setCells({ '03-02': 'B' })]);
 
-    expect(await listNotifications(worker)).toMatchObject([{ body: 'You are on shift B on 2 March.' }]);
+    expect(await listNotifications(worker)).toMatchObject([
+      { body: 'You are on shift B on 2 March.' },
+    ]);
   });
 
   it('skips a cell that another site has set', async () => {
@@ -143,7 +184,12 @@ describe('POST /roster/fill-pattern', () => {
   it('repeats the pattern from the first date', async () => {
     const { worker, editRoster, getGrid } = await createRoster();
 
-    await editRoster('fill-pattern', { userIds: [worker.id, worker.id], from: '2027-03-01', to: '2027-03-03', pattern: ['C', 'off'] });
+    await editRoster('fill-pattern', {
+      userIds: [worker.id, worker.id],
+      from: '2027-03-01',
+      to: '2027-03-03',
+      pattern: ['C', 'off'],
+    });
 
     expect((await getGrid()).rows[0].shifts).toEqual(['C', 'off', 'C']);
   });

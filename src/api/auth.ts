@@ -1,0 +1,20 @@
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { updateStoredProfile } from '../store/session-store';
+import { changePassword, endSession, listSessions } from './generated';
+import type { PasswordChange } from './generated/lanyard.schemas';
+import { createListQueryOptions } from './list-query';
+
+export function useSessionListQuery() {
+  return useInfiniteQuery(createListQueryOptions('sessions', listSessions, {}));
+}
+
+export function useEndSessionMutation() {
+  return useMutation({ mutationFn: (sessionId: string) => endSession(sessionId) });
+}
+
+export function useChangePasswordMutation() {
+  return useMutation({
+    mutationFn: (change: PasswordChange) => changePassword(change),
+    onSuccess: updateStoredProfile,
+  });
+}

@@ -1,0 +1,4 @@
+export const admin = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const approvals = {
+  errors: {},
+  audit: {},
+};

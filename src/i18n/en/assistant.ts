@@ -1,0 +1,4 @@
+export const assistant = {
+  errors: {},
+  audit: {},
+};

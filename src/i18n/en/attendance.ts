@@ -1,0 +1,4 @@
+export const attendance = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const dashboards = {
+  errors: {},
+  audit: {},
+};

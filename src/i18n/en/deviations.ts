@@ -1,0 +1,4 @@
+export const deviations = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const headcount = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const incidents = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const inspections = {
+  errors: {},
+  audit: {},
+};

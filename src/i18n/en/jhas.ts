@@ -1,0 +1,4 @@
+export const jhas = {
+  errors: {},
+  audit: {},
+};

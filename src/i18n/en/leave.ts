@@ -1,0 +1,4 @@
+export const leave = {
+  errors: {},
+  audit: {},
+};

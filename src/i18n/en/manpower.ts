@@ -1,0 +1,4 @@
+export const manpower = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const muster = {
+  errors: {},
+  audit: {},
+};

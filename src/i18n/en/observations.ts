@@ -1,0 +1,4 @@
+export const observations = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const permits = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const roster = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const scaffolds = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,4 @@
+export const tasks = {
+  errors: {},
+  audit: {},
+};

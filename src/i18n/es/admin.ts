@@ -1,0 +1,6 @@
+import type { admin as english } from '../en/admin';
+
+export const admin: typeof english = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,6 @@
+import type { approvals as english } from '../en/approvals';
+
+export const approvals: typeof english = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,6 @@
+import type { assistant as english } from '../en/assistant';
+
+export const assistant: typeof english = {
+  errors: {},
+  audit: {},
+};

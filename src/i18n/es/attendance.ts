@@ -1,0 +1,6 @@
+import type { attendance as english } from '../en/attendance';
+
+export const attendance: typeof english = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,53 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  tagline: 'Personas, seguridad y permisos en un solo lugar',
+  username: 'Usuario',
+  password: 'Contraseña',
+  signIn: 'Iniciar sesión',
+  noAccount: '¿No tienes cuenta u olvidaste la contraseña? Contacta con tu administrador.',
+  sessionExpired: 'Tu sesión terminó. Vuelve a entrar: lo que no se envió sigue en este teléfono.',
+  signOut: 'Cerrar sesión',
+  signOutTitle: '¿Cerrar sesión?',
+  signOutMessage: 'Necesitarás conexión para volver a entrar.',
+  signOutUnsent_one:
+    'Hay {{count}} envío pendiente. Se queda en este teléfono y se enviará cuando vuelvas a entrar.',
+  signOutUnsent_other:
+    'Hay {{count}} envíos pendientes. Se quedan en este teléfono y se enviarán cuando vuelvas a entrar.',
+  changePassword: 'Cambiar contraseña',
+  choosePassword: 'Elige tu contraseña',
+  choosePasswordIntro:
+    'Hola, {{name}}. Sustituye la contraseña de un solo uso por una que solo tú conozcas.',
+  changePasswordIntro: 'Al cambiar la contraseña se cierra la sesión en tus otros dispositivos.',
+  currentPassword: 'Contraseña actual',
+  oneTimePassword: 'Contraseña de un solo uso',
+  newPassword: 'Contraseña nueva',
+  newPasswordHint: 'Al menos {{minimum}} caracteres. Tres palabras sin relación funcionan bien.',
+  repeatPassword: 'Repite la contraseña nueva',
+  passwordsDiffer: 'Las dos contraseñas no coinciden.',
+  savePassword: 'Guardar contraseña',
+  passwordChanged: 'Contraseña cambiada',
+  sites: 'Tus centros',
+  siteRadius: 'Ficha a menos de {{distance}}',
+  account: 'Cuenta',
+  devices: 'Dispositivos conectados',
+  unknownDevice: 'Dispositivo desconocido',
+  thisDevice: 'Este teléfono',
+  lastUsed: 'Último uso: {{time}}',
+  signedIn: 'Sesión iniciada: {{time}}',
+  signOutDevice: 'Cerrar sesión en {{device}}',
+  signOutDeviceMessage: 'Ese dispositivo volverá a pedir tu contraseña.',
+  deviceSignedOut: 'Sesión cerrada en el dispositivo',
+  devicesHint: 'Cierra la sesión de cualquier dispositivo que ya no uses o no reconozcas.',
+  errors: {
+    WRONG_CREDENTIALS: 'Usuario o contraseña incorrectos',
+    ACCOUNT_DISABLED: 'Cuenta desactivada',
+    ONE_TIME_PASSWORD_EXPIRED:
+      'Esta contraseña de un solo uso ha caducado. Pide otra a tu administrador.',
+    PASSWORD_CHANGE_REQUIRED: 'Elige antes una contraseña nueva.',
+    WRONG_CURRENT_PASSWORD: 'Esa contraseña no es correcta.',
+    PASSWORD_TOO_SHORT: 'Usa al menos {{minimum}} caracteres.',
+    PASSWORD_TOO_COMMON: 'Esa contraseña es muy fácil de adivinar. Elige otra.',
+    PASSWORD_UNCHANGED: 'Elige una contraseña distinta de la actual.',
+  },
+};

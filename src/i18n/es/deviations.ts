@@ -1,0 +1,6 @@
+import type { deviations as english } from '../en/deviations';
+
+export const deviations: typeof english = {
+  errors: {},
+  audit: {},
+};

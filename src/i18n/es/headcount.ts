@@ -1,0 +1,6 @@
+import type { headcount as english } from '../en/headcount';
+
+export const headcount: typeof english = {
+  errors: {},
+  audit: {},
+};

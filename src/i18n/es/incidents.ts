@@ -1,0 +1,6 @@
+import type { incidents as english } from '../en/incidents';
+
+export const incidents: typeof english = {
+  errors: {},
+  audit: {},
+};

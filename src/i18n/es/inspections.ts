@@ -1,0 +1,6 @@
+import type { inspections as english } from '../en/inspections';
+
+export const inspections: typeof english = {
+  errors: {},
+  audit: {},
+};

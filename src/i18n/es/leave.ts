@@ -1,0 +1,6 @@
+import type { leave as english } from '../en/leave';
+
+export const leave: typeof english = {
+  errors: {},
+  audit: {},
+};

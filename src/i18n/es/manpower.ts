@@ -1,0 +1,6 @@
+import type { manpower as english } from '../en/manpower';
+
+export const manpower: typeof english = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,6 @@
+import type { muster as english } from '../en/muster';
+
+export const muster: typeof english = {
+  errors: {},
+  audit: {},
+};

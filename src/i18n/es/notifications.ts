@@ -1,0 +1,6 @@
+import type { notifications as english } from '../en/notifications';
+
+export const notifications: typeof english = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,6 @@
+import type { observations as english } from '../en/observations';
+
+export const observations: typeof english = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,6 @@
+import type { scaffolds as english } from '../en/scaffolds';
+
+export const scaffolds: typeof english = {
+  errors: {},
+  audit: {},
+};

@@ -1,0 +1,6 @@
+import type { tasks as english } from '../en/tasks';
+
+export const tasks: typeof english = {
+  errors: {},
+  audit: {},
+};

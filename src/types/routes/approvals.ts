@@ -1,0 +1,3 @@
+export type ApprovalRoutes = {
+  Approvals: undefined;
+};

@@ -1,0 +1,6 @@
+export type AttendanceRoutes = {
+  Attendance: undefined;
+  AttendanceRecord: { id: string };
+  RegularizationDetail: { id: string };
+  RegularizationForm: { date: string };
+};

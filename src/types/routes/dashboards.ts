@@ -1,0 +1,5 @@
+export type DashboardRoutes = {
+  SafetyDashboard: undefined;
+  ProcessSafetyDashboard: undefined;
+  AdminDashboard: undefined;
+};

@@ -1,0 +1,3 @@
+export type HeadcountRoutes = {
+  Headcount: { siteId?: string } | undefined;
+};

@@ -1,0 +1,7 @@
+import type { JhaStep } from '../../api/generated/lanyard.schemas';
+
+export type JhaRoutes = {
+  JhaList: undefined;
+  JhaDetail: { id: string };
+  JhaForm: { job?: string; steps?: JhaStep[] } | undefined;
+};

@@ -1,0 +1,4 @@
+export type LeaveRoutes = {
+  Leave: undefined;
+  LeaveDetail: { id: string };
+};

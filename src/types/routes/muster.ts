@@ -1,0 +1,4 @@
+export type MusterRoutes = {
+  MusterList: undefined;
+  MusterDetail: { id: string };
+};

@@ -1,0 +1,4 @@
+export type RosterRoutes = {
+  Roster: undefined;
+  MyShifts: undefined;
+};

@@ -1,0 +1,4 @@
+export type ScaffoldRoutes = {
+  ScaffoldList: undefined;
+  ScaffoldDetail: { id: string };
+};

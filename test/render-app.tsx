@@ -1,0 +1,30 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../App';
+import { createTestSession } from './test-session';
+
+/** Renders the app on `services`. Call it again after `screen.unmount()` to restart the app. */
+export async function launchApp(services, path = '') {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`lanyard://${path}`);
+  await render(<App services={services} />);
+  await screen.findAllByText(/./);
+}
+
+/** Renders the whole app at the deep link `path`. See `createTestSession` for the other options. */
+export async function renderApp({ path, ...options } = {}) {
+  const session = await createTestSession(options);
+  await launchApp(session.services, path);
+  return session;
+}
+
+export async function pressButton(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function typeText(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
