@@ -1,4 +1,30 @@
 export const tasks = {
-  errors: {},
+  task: 'Task',
+  correctiveAction: 'Corrective action',
+  needsReassignment: 'Needs reassignment',
+  status: { open: 'Open', in_progress: 'In progress', done: 'Done', verified: 'Verified' },
+  priority: { low: 'Low', medium: 'Medium', high: 'High' },
+  priorityBadge: { low: 'Low priority', medium: 'Medium priority', high: 'High priority' },
+  source: {
+    manual: 'Added directly',
+    incident: 'Incident',
+    inspection: 'Inspection',
+    observation: 'Observation',
+  },
+  due: {
+    overdue_one: '{{count}} day overdue',
+    overdue_other: '{{count}} days overdue',
+    today: 'Due today',
+    tomorrow: 'Due tomorrow',
+    weekdayPattern: "'Due' EEEE",
+    onDate: 'Due {{date}}',
+  },
+  errors: {
+    TASK_REASON_REQUIRED: 'Give a reason, because this is a corrective action.',
+    UPLOAD_MISSING: 'A photo did not reach the server. Remove it and add it again.',
+    TOO_MANY_PHOTOS: 'A record can hold at most 20 photos.',
+    NOT_AN_IMAGE: 'That file is not a photo. Use a JPEG, PNG or WebP image.',
+    IMAGE_TOO_LARGE: 'That photo is too large. The limit is 50 megapixels.',
+  },
   audit: {},
 };
