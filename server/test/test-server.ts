@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { inject } from 'vitest';
 import { createApp } from '../src/app.ts';
 import { createPool } from '../src/database/pool.ts';
+import { ErrorResponseSchema } from '../src/http/error-handler.ts';
 import { createDirectoryPhotoStorage } from '../src/integrations/photo-storage.ts';
 import { createLogger } from '../src/logger.ts';
 import { operationsByTag } from '../src/operations.ts';
@@ -30,11 +31,12 @@ export function createTestServer({
   now = DEFAULT_TIME,
   integrations = {},
   trustedProxyCount = 0,
+  databasePool = pool,
 } = {}) {
   let currentTime = new Date(now);
   const logLines = [];
   const dependencies = {
-    pool,
+    pool: databasePool,
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     getCurrentTime: () => currentTime,
     trustedProxyCount,
@@ -77,6 +79,7 @@ export function createTestServer({
     }
     const responseBody = JSON.parse(bytes.toString());
     if (response.ok) verifyResponseSchema(method, path, responseBody);
+    else deepStrictEqual(ErrorResponseSchema.parse(responseBody), responseBody);
     return { status, headers: response.headers, body: responseBody };
   }
 

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { MODULE_IDS, PERMISSIONS } from '../access/permissions.ts';
+import { isSupportedTime } from '../time/dates.ts';
 
 export const MAX_NAME_LENGTH = 200;
 const MAX_TEXT_LENGTH = 10_000;
@@ -17,8 +18,9 @@ export function createTextSchema(maxLength: number) {
     });
 }
 
-function isSupportedYear(text: string): boolean {
-  return text >= '1970' && text < '2200';
+/** PostgreSQL rejects a larger UTC offset or a very long fraction, which ISO 8601 allows. */
+function isStorableTimestamp(text: string): boolean {
+  return /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d\d)$/.test(text);
 }
 
 const YEAR_RANGE_ERROR = { error: 'year must be between 1970 and 2199' };
@@ -30,10 +32,15 @@ export const SearchSchema = createTextSchema(MAX_NAME_LENGTH);
 export const IdSchema = z.uuid().toLowerCase();
 export const IdParamsSchema = z.object({ id: IdSchema });
 export const VersionSchema = z.int32().min(1);
-export const DateSchema = z.iso.date().refine(isSupportedYear, YEAR_RANGE_ERROR);
+export const DateSchema = z.iso
+  .date()
+  .refine((text) => isSupportedTime(Date.parse(text)), YEAR_RANGE_ERROR);
 export const TimestampSchema = z.iso
   .datetime({ offset: true })
-  .refine(isSupportedYear, YEAR_RANGE_ERROR);
+  .refine(isStorableTimestamp, {
+    error: 'must have an offset under 16 hours and at most 9 decimals',
+  })
+  .refine((text) => isSupportedTime(Date.parse(text)), YEAR_RANGE_ERROR);
 export const LatitudeSchema = z.number().min(-90).max(90);
 export const LongitudeSchema = z.number().min(-180).max(180);
 export const PhotoIdsSchema = z.array(IdSchema).max(MAX_PHOTO_COUNT);

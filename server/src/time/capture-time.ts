@@ -1,6 +1,7 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { RequestContext } from '../context.ts';
 import { ApiError } from '../errors/api-error.ts';
+import { isSupportedTime } from './dates.ts';
 
 const OFFLINE_DELAY_MS = 2 * millisecondsInMinute;
 
@@ -25,5 +26,17 @@ export function resolveCaptureTime(
     });
   }
   const delayMs = Math.max(0, sentAt.getTime() - Date.parse(capturedAt));
-  return { time: new Date(now.getTime() - delayMs), recordedOffline: delayMs > OFFLINE_DELAY_MS };
+  const time = new Date(now.getTime() - delayMs);
+  // The margin keeps the local date of `time` in the supported range, in every timezone.
+  if (!isSupportedTime(time.getTime() - millisecondsInDay)) {
+    throw new ApiError(
+      400,
+      'INVALID_INPUT',
+      `capturedAt (${capturedAt}) is too far before Sent-At`,
+      {
+        field: 'capturedAt',
+      },
+    );
+  }
+  return { time, recordedOffline: delayMs > OFFLINE_DELAY_MS };
 }

@@ -1,6 +1,11 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+/** True when the Unix time `timeMs` is in the years 1970 to 2199, UTC. */
+export function isSupportedTime(timeMs: number): boolean {
+  return timeMs >= 0 && timeMs < Date.UTC(2200, 0);
+}
+
 /** `instant` as YYYY-MM-DDTHH:mm on the wall clock of `timezone`. */
 export function getLocalDateTime(instant: Date, timezone: string): string {
   const offsetMs = tzOffset(timezone, instant) * millisecondsInMinute;

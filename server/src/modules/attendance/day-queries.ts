@@ -122,7 +122,7 @@ export async function selectDayAuditEvents(
   date: string,
 ): Promise<AuditEvent[]> {
   const rows = await database.queryRows<{ auditEvents: AuditEvent[] }>(sql`
-    SELECT ${buildAuditEventList('a.id')} AS audit_events FROM attendance_records a
+    SELECT ${buildAuditEventList('attendanceRecord', 'a.id')} AS audit_events FROM attendance_records a
     WHERE a.org_id = ${organization.id} AND a.user_id = ${userId} AND a.work_date = ${date}
   `);
   return rows

@@ -35,7 +35,7 @@ export function selectRecordDetail(context: RequestContext, id: string) {
         AS geofence,
       ${buildFullDayLeaveCondition('a')} AS has_leave_clash,
       ${buildLatestRegularization('a')} AS regularization,
-      ${buildAuditEventList('a.id')} AS audit_events,
+      ${buildAuditEventList('attendanceRecord', 'a.id')} AS audit_events,
       ${buildAttendanceVisibilityCondition(context.actor)} AS is_visible
     FROM attendance_records a JOIN sites s ON s.id = a.site_id
     WHERE a.org_id = ${context.organization.id} AND a.id = ${id}

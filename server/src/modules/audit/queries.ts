@@ -29,13 +29,17 @@ export async function insertAuditEvents(
   `);
 }
 
-/** The `AuditEvent[]` of the record whose id is in `column`, oldest first, as JSON. */
-export function buildAuditEventList(column: string): Sql {
+/**
+ * The `AuditEvent[]` of the record whose id is in `column`, oldest first, as JSON. Clients choose
+ * ids, so only `recordType` and the id together identify a record.
+ */
+export function buildAuditEventList(recordType: RecordType, column: string): Sql {
   return sql`(
     SELECT coalesce(json_agg(json_build_object(
       'id', event.id, 'action', event.action, 'actor', ${buildUserReference('event.actor_id')},
       'changes', event.changes, 'comment', event.comment, 'at', event.created_at
     ) ORDER BY event.created_at, event.id), '[]')
-    FROM audit_events event WHERE event.record_id = ${raw(column)}
+    FROM audit_events event
+    WHERE event.record_id = ${raw(column)} AND event.record_type = ${recordType}
   )`;
 }

@@ -85,7 +85,7 @@ export function selectDeviation(
       ) AS has_approver,
       ${buildDeviationReference(today, sql`d.id = link.previous_id`)} AS previous,
       ${buildDeviationReference(today, sql`d.previous_id = ${id} AND d.status <> 'rejected'`)} AS renewal,
-      ${buildAuditEventList('d.id')} AS audit_events,
+      ${buildAuditEventList('deviation', 'd.id')} AS audit_events,
       ${buildDeviationVisibilityCondition(actor)} AS is_visible
     FROM deviations d, LATERAL (SELECT d.previous_id) AS link
     WHERE d.org_id = ${organization.id} AND d.id = ${id}

@@ -30,9 +30,9 @@ const SUMMARY_COLUMNS = sql`
   ${buildUserReference('i.reporter_id')} AS reporter,
   ${buildUserReference('i.investigator_id')} AS investigator,
   (SELECT count(*) FROM injured_persons WHERE incident_id = i.id) AS injured_count,
-  (SELECT count(*) FROM tasks WHERE source_id = i.id) AS task_count,
-  (SELECT count(*) FROM tasks WHERE source_id = i.id AND stage = 'active') AS open_task_count,
-  ${buildPhotoIdList('i.id')} AS photos
+  (SELECT count(*) FROM tasks WHERE source = 'incident' AND source_id = i.id) AS task_count,
+  (SELECT count(*) FROM tasks WHERE source = 'incident' AND source_id = i.id AND stage = 'active') AS open_task_count,
+  ${buildPhotoIdList('incident', 'i.id')} AS photos
 `;
 
 function buildHasInjuryCondition(injuryClass: InjuryClass): Sql {
@@ -84,8 +84,8 @@ export function selectIncident({ database, actor, today }: RequestContext, id: s
         ) ORDER BY ip.position), '[]')
         FROM injured_persons ip WHERE ip.incident_id = i.id
       ) AS injured,
-      ${buildSourceTaskList('i.id', today)} AS tasks,
-      ${buildAuditEventList('i.id')} AS audit_events,
+      ${buildSourceTaskList('incident', 'i.id', today)} AS tasks,
+      ${buildAuditEventList('incident', 'i.id')} AS audit_events,
       ${buildIncidentVisibilityCondition(actor)} AS is_visible
     FROM incidents i WHERE i.org_id = ${actor.orgId} AND i.id = ${id}
   `);

@@ -33,7 +33,6 @@ export type IncidentType = z.infer<typeof IncidentTypeSchema>;
 const IncidentStatusSchema = z
   .enum(['submitted', 'investigating', 'closed'])
   .openapi('IncidentStatus');
-type IncidentStatus = z.infer<typeof IncidentStatusSchema>;
 
 const InjuryOutcomeSchema = z
   .enum(['first_aid', 'medical_treatment', 'restricted_work', 'lost_time', 'fatality'])

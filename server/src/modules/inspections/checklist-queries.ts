@@ -24,7 +24,7 @@ export function selectChecklistTemplate({ database, organization }: ServiceConte
   return database.queryOptionalRow<
     Omit<ChecklistTemplateDetail, 'schedules' | 'allowedActions'>
   >(sql`
-    SELECT ${TEMPLATE_COLUMNS}, ${buildAuditEventList('ct.id')} AS audit_events
+    SELECT ${TEMPLATE_COLUMNS}, ${buildAuditEventList('checklistTemplate', 'ct.id')} AS audit_events
     FROM checklist_templates ct WHERE ct.org_id = ${organization.id} AND ct.id = ${id}
   `);
 }

@@ -76,8 +76,8 @@ export function selectInspection({ database, actor, today }: RequestContext, id:
         WHERE u.org_id = ins.org_id AND us.site_id = ins.site_id AND u.id <> ins.inspector_id
           AND ${buildHasPermissionCondition('u', actor.orgId, 'inspections.review')}
       ) AS has_reviewer,
-      ${buildSourceTaskList('ins.id', today)} AS tasks,
-      ${buildAuditEventList('ins.id')} AS audit_events,
+      ${buildSourceTaskList('inspection', 'ins.id', today)} AS tasks,
+      ${buildAuditEventList('inspection', 'ins.id')} AS audit_events,
       ${buildInspectionVisibilityCondition(actor)} AS is_visible
     FROM inspections ins WHERE ins.org_id = ${actor.orgId} AND ins.id = ${id}
   `);

@@ -35,7 +35,7 @@ export function selectJha({ database, actor, now }: RequestContext, id: string) 
         WHERE p.org_id = j.org_id AND p.jha_id = j.id
           AND ${buildPermitStatus(now)} = 'active' AND p.suspended_at IS NULL
       ) AS running_permit_count,
-      ${buildAuditEventList('j.id')} AS audit_events,
+      ${buildAuditEventList('jha', 'j.id')} AS audit_events,
       ${buildJhaVisibilityCondition(actor)} AS is_visible
     FROM jhas j WHERE j.org_id = ${actor.orgId} AND j.id = ${id}
   `);

@@ -115,7 +115,7 @@ export type LeaveRequestRow = Omit<LeaveRequest, 'approvalSummary' | 'allowedAct
 export function selectLeaveRequest({ database, actor }: RequestContext, id: string) {
   return database.queryOptionalRow<LeaveRequestRow & { isVisible: boolean }>(sql`
     SELECT ${LIST_COLUMNS}, l.reason, l.comment, ${REMAINING_DAYS} AS remaining_days,
-      ${buildAuditEventList('l.id')} AS audit_events,
+      ${buildAuditEventList('leaveRequest', 'l.id')} AS audit_events,
       ${buildLeaveRequestVisibilityCondition(actor)} AS is_visible
     FROM leave_requests l WHERE l.org_id = ${actor.orgId} AND l.id = ${id}
   `);

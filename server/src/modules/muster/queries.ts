@@ -80,7 +80,7 @@ export async function selectMuster(context: RequestContext, id: string) {
           AND ${buildPermitActiveCondition(now)} AND p.suspended_at IS NULL
       ) AS unsuspended_permit_count,
       CASE WHEN m.site_id = ANY (${listRollCallSiteIds(actor)})
-        THEN ${buildAuditEventList('m.id')} ELSE '[]'
+        THEN ${buildAuditEventList('muster', 'm.id')} ELSE '[]'
       END AS audit_events,
       ${buildMusterVisibilityCondition(actor)} AS is_visible
     FROM musters m ${buildCountsJoin(context)}

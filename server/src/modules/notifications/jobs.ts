@@ -1,6 +1,10 @@
 import { subHours } from 'date-fns';
 import type { Job } from '../../jobs/job.ts';
-import { selectUnpushedMessages, updateNotificationsPushed } from './push-queries.ts';
+import {
+  claimNotifications,
+  releaseNotifications,
+  selectUnpushedMessages,
+} from './push-queries.ts';
 
 /** A run sends one batch, so that a failure never repeats a batch that the relay accepted. */
 const BATCH_SIZE = 1000;
@@ -18,12 +22,21 @@ export const pushRelayJob: Job = {
     const messages = await selectUnpushedMessages(context, { createdAfter, limit: BATCH_SIZE });
     if (messages.length === 0) return;
 
-    const deliverableMessages = messages.filter((message) => message.tokens.length > 0);
-    if (deliverableMessages.length > 0) await pushSender.sendMessages(deliverableMessages);
-    await updateNotificationsPushed(
-      context,
-      messages.map((message) => message.notificationId),
+    // The claim commits before the request, outside the job's transaction. Otherwise a crash or a
+    // lost connection after the relay's acceptance would roll it back and repeat the batch.
+    const autocommitContext = { ...context, database: context.dependencies.pool };
+    const ids = messages.map((message) => message.notificationId);
+    const claimedIds = await claimNotifications(autocommitContext, ids);
+    const deliverableMessages = messages.filter(
+      (message) => claimedIds.has(message.notificationId) && message.tokens.length > 0,
     );
+    if (deliverableMessages.length === 0) return;
+    try {
+      await pushSender.sendMessages(deliverableMessages);
+    } catch (error) {
+      await releaseNotifications(autocommitContext, [...claimedIds]);
+      throw error;
+    }
   },
 };
 

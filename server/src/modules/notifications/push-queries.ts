@@ -40,12 +40,28 @@ export function selectUnpushedMessages(
   `);
 }
 
-export async function updateNotificationsPushed(
+/** Sets `pushed_at` on those of `ids` that lack it, and returns their ids. */
+export async function claimNotifications(
   { database, organization, now }: ServiceContext,
+  ids: string[],
+): Promise<Set<string>> {
+  const rows = await database.queryRows<{ id: string }>(sql`
+    UPDATE notifications SET pushed_at = ${now} WHERE id IN (
+      SELECT id FROM notifications
+      WHERE org_id = ${organization.id} AND id = ANY (${ids}) AND pushed_at IS NULL
+      ORDER BY id FOR UPDATE
+    )
+    RETURNING id
+  `);
+  return new Set(rows.map((row) => row.id));
+}
+
+export async function releaseNotifications(
+  { database, organization }: ServiceContext,
   ids: string[],
 ): Promise<void> {
   await database.execute(sql`
-    UPDATE notifications SET pushed_at = ${now} WHERE id IN (
+    UPDATE notifications SET pushed_at = NULL WHERE id IN (
       SELECT id FROM notifications WHERE org_id = ${organization.id} AND id = ANY (${ids})
       ORDER BY id FOR UPDATE
     )

@@ -56,6 +56,19 @@ describe('the push relay job', () => {
     expect(relay.messages).toHaveLength(1);
   });
 
+  it("does not post again when the job's transaction fails after the relay accepted", async () => {
+    const { relay, organization, runRelayJob } = await createRegisteredDevice();
+    const failingJob = {
+      ...pushRelayJob,
+      run: (context) => pushRelayJob.run(context).then(() => Promise.reject(new Error('crash'))),
+    };
+    await expect(organization.runJob(failingJob)).rejects.toThrow('crash');
+
+    await runRelayJob();
+
+    expect(relay.messages).toHaveLength(1);
+  });
+
   it('retries after the relay fails', async () => {
     const { relay, runRelayJob } = await createRegisteredDevice();
     relay.status = 503;

@@ -29,9 +29,9 @@ const SUMMARY_COLUMNS = sql`
   ob.id, ob.kind, ob.category, ob.note, ob.lat, ob.lng, ob.anonymous, ob.observed_on, ob.observed_at,
   ${buildSiteReference('ob.site_id')} AS site,
   ${buildUserReference('ob.reporter_id')} AS reporter,
-  ${buildPhotoIdList('ob.id')} AS photos,
-  (SELECT count(*) FROM tasks WHERE source_id = ob.id) AS task_count,
-  (SELECT count(*) FROM tasks WHERE source_id = ob.id AND stage = 'active') AS open_task_count
+  ${buildPhotoIdList('observation', 'ob.id')} AS photos,
+  (SELECT count(*) FROM tasks WHERE source = 'observation' AND source_id = ob.id) AS task_count,
+  (SELECT count(*) FROM tasks WHERE source = 'observation' AND source_id = ob.id AND stage = 'active') AS open_task_count
 `;
 
 export async function selectObservationPage(
@@ -39,7 +39,7 @@ export async function selectObservationPage(
   query: ObservationListQuery,
 ): Promise<Page<ObservationSummary>> {
   const sortKey = decodeCursor(query.cursor, SortKeySchema);
-  const hasAction = sql`EXISTS (SELECT FROM tasks WHERE source_id = ob.id)`;
+  const hasAction = sql`EXISTS (SELECT FROM tasks WHERE source = 'observation' AND source_id = ob.id)`;
   const isMine = sql`(NOT ob.anonymous AND ob.reporter_id = ${actor.id})`;
   const rows = await database.queryRows<ObservationSummary>(sql`
     SELECT ${SUMMARY_COLUMNS} FROM observations ob
@@ -76,8 +76,8 @@ export function selectObservation({ database, actor, today }: RequestContext, id
     Omit<Observation, 'allowedActions'> & { isVisible: boolean }
   >(sql`
     SELECT ${SUMMARY_COLUMNS}, ob.received_at,
-      ${buildSourceTaskList('ob.id', today)} AS tasks,
-      ${buildAuditEventList('ob.id')} AS audit_events,
+      ${buildSourceTaskList('observation', 'ob.id', today)} AS tasks,
+      ${buildAuditEventList('observation', 'ob.id')} AS audit_events,
       ${buildObservationVisibilityCondition(actor)} AS is_visible
     FROM observations ob WHERE ob.org_id = ${actor.orgId} AND ob.id = ${id}
   `);

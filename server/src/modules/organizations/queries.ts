@@ -37,7 +37,7 @@ export async function selectOrganizationDetail({
   const row = await database.queryRow<
     { organization: Organization } & Pick<OrganizationDetail, 'auditEvents'>
   >(sql`
-    SELECT ${ORGANIZATION_JSON} AS organization, ${buildAuditEventList('o.id')} AS audit_events
+    SELECT ${ORGANIZATION_JSON} AS organization, ${buildAuditEventList('organization', 'o.id')} AS audit_events
     FROM organizations o WHERE o.id = ${organization.id}
   `);
   return { ...row.organization, auditEvents: row.auditEvents };

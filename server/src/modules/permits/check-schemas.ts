@@ -44,7 +44,6 @@ export const GasTestSchema = RecordedCheckSchema.extend({
   ...GasReadingsSchema.shape,
   failedReadings: z.array(GasReadingNameSchema),
 }).openapi('GasTest');
-type GasTest = z.infer<typeof GasTestSchema>;
 
 export const PermitGasLimitsSchema = z
   .object({

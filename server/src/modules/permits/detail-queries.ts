@@ -118,7 +118,7 @@ export async function selectPermit(context: RequestContext, id: string): Promise
       ${buildUserList(UNDECLARED_CREW_QUERY)} AS crew_without_fitness,
       ${buildCrewNotClockedInList(context)} AS crew_not_clocked_in,
       ${buildNearbyPermitList(context)} AS nearby_permits,
-      ${buildAuditEventList('p.id')} AS audit_events,
+      ${buildAuditEventList('permit', 'p.id')} AS audit_events,
       ${buildPermitVisibilityCondition(actor)} AS is_visible
     FROM permits p WHERE p.org_id = ${actor.orgId} AND p.id = ${id}
   `);

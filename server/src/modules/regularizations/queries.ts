@@ -48,7 +48,7 @@ const COLUMNS = sql`
 export function selectRegularization({ database, actor }: RequestContext, id: string) {
   type Row = Regularization & { auditEvents: AuditEvent[]; isVisible: boolean };
   return database.queryOptionalRow<Row>(sql`
-    SELECT ${COLUMNS}, ${buildAuditEventList('rr.id')} AS audit_events,
+    SELECT ${COLUMNS}, ${buildAuditEventList('regularizationRequest', 'rr.id')} AS audit_events,
       ${buildRegularizationVisibilityCondition(actor)} AS is_visible
     FROM regularization_requests rr WHERE rr.org_id = ${actor.orgId} AND rr.id = ${id}
   `);

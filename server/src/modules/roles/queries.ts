@@ -21,7 +21,7 @@ export async function selectUserCountsByRoleId({ database, organization }: Servi
 
 export function selectRole({ database, organization }: ServiceContext, id: string) {
   return database.queryOptionalRow<Omit<RoleDetail, 'isBuiltIn' | 'allowedActions'>>(sql`
-    SELECT r.id, r.name, r.permissions, r.version, ${buildAuditEventList('r.id')} AS audit_events,
+    SELECT r.id, r.name, r.permissions, r.version, ${buildAuditEventList('role', 'r.id')} AS audit_events,
       (
         SELECT count(*) FROM users u WHERE u.org_id = r.org_id AND u.roles @> ARRAY[r.id::text]
       ) AS user_count

@@ -114,7 +114,7 @@ export function selectScaffold(context: RequestContext, id: string) {
         SELECT count(*) FROM permit_scaffolds ps JOIN permits p ON p.id = ps.permit_id
         WHERE ps.scaffold_id = sc.id AND ${buildPermitActiveCondition(now)}
       ) AS active_permit_count,
-      ${buildAuditEventList('sc.id')} AS audit_events,
+      ${buildAuditEventList('scaffold', 'sc.id')} AS audit_events,
       ${buildScaffoldVisibilityCondition(actor)} AS is_visible
     FROM scaffolds sc WHERE sc.org_id = ${actor.orgId} AND sc.id = ${id}
   `);

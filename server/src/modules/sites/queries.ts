@@ -33,7 +33,7 @@ export function selectSites(
 
 export function selectSite({ database, organization }: ServiceContext, id: string) {
   return database.queryOptionalRow<Omit<SiteDetail, 'allowedActions'>>(sql`
-    SELECT ${SITE_COLUMNS}, s.version, ${buildAuditEventList('s.id')} AS audit_events
+    SELECT ${SITE_COLUMNS}, s.version, ${buildAuditEventList('site', 's.id')} AS audit_events
     FROM sites s WHERE s.org_id = ${organization.id} AND s.id = ${id}
   `);
 }

@@ -23,7 +23,7 @@ export async function createCorrectiveAction(
   if (photoIds.length === 0) return task;
 
   const { sourcePhotoIds } = await context.database.queryRow<{ sourcePhotoIds: string[] }>(sql`
-    SELECT ${buildPhotoIdList('t.source_id')} AS source_photo_ids FROM tasks t
+    SELECT ${buildPhotoIdList(action.source, 't.source_id')} AS source_photo_ids FROM tasks t
     WHERE t.org_id = ${context.actor.orgId} AND t.id = ${task.id}
   `);
   const record = { recordType: 'task', recordId: task.id } as const;

@@ -5,7 +5,7 @@ import { requireSitePermission } from '../../access/actor.ts';
 import { requireSiteMembers } from '../../access/site-members.ts';
 import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
-import { ApiError, ValidationError } from '../../errors/api-error.ts';
+import { ApiError, ConflictError, ValidationError } from '../../errors/api-error.ts';
 import type { CaptureTime } from '../../time/capture-time.ts';
 import { addDaysToDate } from '../../time/dates.ts';
 import { attachPhotos } from '../uploads/record-photos.ts';
@@ -30,6 +30,14 @@ export interface NewTask {
   dueDate?: string;
 }
 
+/** A deleted task leaves its audit events, which a new task with its `id` would show as its own. */
+async function requireUnusedTaskId({ database }: RequestContext, id: string): Promise<void> {
+  const event = await database.queryOptionalRow(sql`
+    SELECT id FROM audit_events WHERE record_id = ${id} AND record_type = 'task' LIMIT 1
+  `);
+  if (event) throw new ConflictError('DUPLICATE_ID', `id (${id}) is already used by another task`);
+}
+
 /** Numbers and stores `task`, and notifies its assignee. The caller has authorized the actor. */
 export async function storeTask(
   context: RequestContext,
@@ -40,6 +48,7 @@ export async function storeTask(
   const { id = randomUUID(), siteId, title, description = '', assigneeId, priority } = task;
   const dueDate = task.dueDate ?? addDaysToDate(today, DEFAULT_DUE_DAYS[priority]);
   await requireSiteMembers(context, { siteId, userIds: [assigneeId], field: 'assigneeId' });
+  if (task.id) await requireUnusedTaskId(context, task.id);
 
   const number = await allocateRecordNumber(context, 'TSK');
   await database.execute(sql`

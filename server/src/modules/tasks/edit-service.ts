@@ -125,7 +125,7 @@ export async function deleteTask(
   if (task.corrective) requireReason(reason, 'delete a corrective action');
 
   await database.execute(sql`DELETE FROM tasks WHERE org_id = ${actor.orgId} AND id = ${id}`);
-  await detachPhotos(context, id);
+  await detachPhotos(context, 'task', id);
 
   const deletion = {
     changes: [{ field: 'task', from: `${task.number} · ${task.title}`, to: null }],

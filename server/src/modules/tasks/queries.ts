@@ -54,15 +54,18 @@ function buildSourceRecord({ actor, organization }: RequestContext): Sql {
   return sql`(
     SELECT json_build_object('title', left(title, ${SOURCE_TITLE_LENGTH})) FROM (
       SELECT i.description AS title FROM incidents i
-      WHERE i.id = t.source_id AND ${isModuleEnabled(organization, 'incidents')}
+      WHERE t.source = 'incident' AND i.id = t.source_id
+        AND ${isModuleEnabled(organization, 'incidents')}
         AND ${buildIncidentVisibilityCondition(actor)}
       UNION ALL
       SELECT ins.template_name FROM inspections ins
-      WHERE ins.id = t.source_id AND ${isModuleEnabled(organization, 'inspections')}
+      WHERE t.source = 'inspection' AND ins.id = t.source_id
+        AND ${isModuleEnabled(organization, 'inspections')}
         AND ${buildInspectionVisibilityCondition(actor)}
       UNION ALL
       SELECT ob.note FROM observations ob
-      WHERE ob.id = t.source_id AND ${isModuleEnabled(organization, 'observations')}
+      WHERE t.source = 'observation' AND ob.id = t.source_id
+        AND ${isModuleEnabled(organization, 'observations')}
         AND ${buildObservationVisibilityCondition(actor)}
     ) sources LIMIT 1
   )`;
@@ -102,10 +105,10 @@ async function selectTask(
     Omit<Task, 'allowedActions'> & { isVisible: boolean }
   >(sql`
     SELECT ${buildTaskColumns(today)}, t.description, t.completed_at, t.created_at, t.updated_at,
-      t.version, ${buildPhotoIdList('t.id')} AS photos,
+      t.version, ${buildPhotoIdList('task', 't.id')} AS photos,
       ${buildSourceRecord(context)} AS source_record,
       cardinality(${buildVerifierIdList(actor.orgId)}) > 0 AS has_verifier,
-      ${buildAuditEventList('t.id')} AS audit_events,
+      ${buildAuditEventList('task', 't.id')} AS audit_events,
       ${visibilityCondition} AS is_visible
     FROM tasks t WHERE t.org_id = ${actor.orgId} AND t.id = ${id}
   `);

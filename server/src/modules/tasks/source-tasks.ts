@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { buildUserReference } from '../../database/fragments.ts';
-import { DateSchema, IdSchema, UserReferenceSchema } from '../../http/schemas.ts';
+import { DateSchema, IdSchema, UserReferenceSchema, type RecordType } from '../../http/schemas.ts';
 import { TaskPrioritySchema, TaskStatusSchema } from './schemas.ts';
 import { buildTaskOverdueCondition } from './visibility.ts';
 
@@ -17,16 +17,15 @@ export const SourceTaskSchema = z
     overdue: z.boolean(),
   })
   .openapi('SourceTask');
-type SourceTask = z.infer<typeof SourceTaskSchema>;
 
 /** The `SourceTask[]` of the record whose id is in `column`, oldest first, as JSON. */
-export function buildSourceTaskList(column: string, today: string): Sql {
+export function buildSourceTaskList(source: RecordType, column: string, today: string): Sql {
   return sql`(
     SELECT coalesce(json_agg(json_build_object(
       'id', t.id, 'number', t.number, 'title', t.title, 'status', t.status,
       'priority', t.priority, 'assignee', ${buildUserReference('t.assignee_id')},
       'dueDate', t.due_date, 'overdue', ${buildTaskOverdueCondition(today)}
     ) ORDER BY length(t.number), t.number), '[]')
-    FROM tasks t WHERE t.source_id = ${raw(column)}
+    FROM tasks t WHERE t.source_id = ${raw(column)} AND t.source = ${source}
   )`;
 }

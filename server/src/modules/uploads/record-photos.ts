@@ -16,7 +16,10 @@ async function requireAttachableUploads(context: RequestContext, photos: RecordP
     SELECT id FROM uploads
     WHERE org_id = ${actor.orgId} AND id = ANY (${photos.uploadIds}) AND (
       uploader_id = ${actor.id}
-      OR EXISTS (SELECT FROM record_photos WHERE upload_id = id AND record_id = ${photos.recordId})
+      OR EXISTS (
+        SELECT FROM record_photos
+        WHERE upload_id = id AND record_id = ${photos.recordId} AND record_type = ${photos.recordType}
+      )
       OR (uploader_id IS NULL AND NOT EXISTS (SELECT FROM record_photos WHERE upload_id = id))
     )
     FOR KEY SHARE
@@ -37,7 +40,9 @@ export async function linkPhotos(
 ): Promise<void> {
   if (uploadIds.length === 0) return;
   const { photoCount } = await database.queryRow<{ photoCount: number }>(sql`
-    WITH existing AS (SELECT position FROM record_photos WHERE record_id = ${recordId}),
+    WITH existing AS (
+      SELECT position FROM record_photos WHERE record_id = ${recordId} AND record_type = ${recordType}
+    ),
     inserted AS (
       INSERT INTO record_photos (org_id, record_type, record_id, upload_id, position)
       SELECT ${actor.orgId}, ${recordType}, ${recordId}, upload_id,
@@ -69,16 +74,22 @@ export async function attachPhotos(
 }
 
 /** The upload ids of the record whose id is in `column`, in order, as a text array. */
-export function buildPhotoIdList(column: string): Sql {
+export function buildPhotoIdList(recordType: RecordType, column: string): Sql {
   return sql`ARRAY(
     SELECT photo.upload_id::text FROM record_photos photo
-    WHERE photo.record_id = ${raw(column)} ORDER BY photo.position
+    WHERE photo.record_id = ${raw(column)} AND photo.record_type = ${recordType}
+    ORDER BY photo.position
   )`;
 }
 
 /** Unlinks every photo of a deleted record. The clean-up job removes those that nothing else uses. */
-export async function detachPhotos({ database, actor }: RequestContext, recordId: string) {
+export async function detachPhotos(
+  { database, actor }: RequestContext,
+  recordType: RecordType,
+  recordId: string,
+) {
   await database.execute(sql`
-    DELETE FROM record_photos WHERE org_id = ${actor.orgId} AND record_id = ${recordId}
+    DELETE FROM record_photos
+    WHERE org_id = ${actor.orgId} AND record_id = ${recordId} AND record_type = ${recordType}
   `);
 }

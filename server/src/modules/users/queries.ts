@@ -76,7 +76,7 @@ export function selectUser({ database, organization, now }: ServiceContext, id: 
       ${buildUserReference('u.supervisor_id')} AS supervisor,
       'admin' = ANY (u.roles) AND NOT u.disabled
         AND ${buildAdministratorCount(organization.id)} = 1 AS is_last_administrator,
-      ${buildAuditEventList('u.id')} AS audit_events
+      ${buildAuditEventList('user', 'u.id')} AS audit_events
     FROM users u WHERE u.org_id = ${organization.id} AND u.id = ${id}
   `);
 }
