@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
+import { runBackgroundSync } from './src/features/notifications/background-sync';
+import { defineBackgroundTask } from './src/services/background-task';
 import { createSentryCrashReporter } from './src/services/crash-reporter';
 import { deviceServices } from './src/services/device-services';
 import { createMapboxView } from './src/services/map-view';
@@ -17,5 +19,7 @@ const services: Services = {
   MapView: createMapboxView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   push: devicePushService,
 };
+
+defineBackgroundTask(() => runBackgroundSync(services), services.crashReporter);
 
 registerRootComponent(() => createElement(App, { services }));

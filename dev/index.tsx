@@ -20,6 +20,10 @@ function getApiUrl(): string {
   return testApiUrl || `http://${host}:${API_PORT}`;
 }
 
+const push = createFakePushService();
+// In the debugger's console: emitPushMessage({ title: 'Test', body: '', data: {} })
+Object.assign(globalThis, { emitPushMessage: push.emitMessage });
+
 const services: Services = {
   ...(isBrowser ? browserServices : deviceServices),
   apiUrl: getApiUrl(),
@@ -28,7 +32,7 @@ const services: Services = {
     captureError: console.error,
   },
   MapView: FakeMapView,
-  push: createFakePushService(),
+  push,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -3,6 +3,7 @@ import { queryClient } from '../src/api/query-client';
 import { useToastStore } from '../src/components/Toast';
 import { useConnectionStore } from '../src/store/connection-store';
 import { draftStore } from '../src/store/draft-store';
+import { notificationStore } from '../src/store/notification-store';
 import { outboxStore } from '../src/store/outbox-store';
 import { sessionStore, useTokenStore } from '../src/store/session-store';
 import { settingsStore } from '../src/store/settings-store';
@@ -34,7 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 const stores = [
-  ...[draftStore, outboxStore, sessionStore, settingsStore].map((store) => store.useStore),
+  ...[draftStore, notificationStore, outboxStore, sessionStore, settingsStore].map(
+    (store) => store.useStore,
+  ),
   useConnectionStore,
   useToastStore,
   useTokenStore,

@@ -10,7 +10,8 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
   const tapHandlers = new Set<(data: Record<string, unknown>) => void>();
   return {
     notifications,
-    requestPermission: async () => true,
+    enable: async () => {},
+    isPermitted: async () => true,
     schedule: async (notification) => void notifications.set(notification.id, notification),
     cancel: async (id) => void notifications.delete(id),
     clearAll: async () => notifications.clear(),

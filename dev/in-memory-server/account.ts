@@ -138,6 +138,8 @@ export function createAccountHandlers(user: Profile, password: string): Handlers
     getDirectory: () => ({
       users: [{ ...COLLEAGUE, trade: 'Fitter', contractorCompany: null, siteIds: [SITE.id] }],
     }),
+    registerPushToken: () => ({ isRelayConfigured: false }),
+    listNewNotifications: () => ({ unreadCount: 0, items: [] }),
     uploadPhoto: () => ({ id: 'upload-1' }),
     uploadAnonymousPhoto: () => ({ id: 'upload-1' }),
     recordClockEvent(event) {

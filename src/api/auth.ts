@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { updateStoredProfile } from '../store/session-store';
-import { changePassword, endSession, listSessions } from './generated';
-import type { PasswordChange } from './generated/lanyard.schemas';
+import { changePassword, endSession, listSessions, updateProfile } from './generated';
+import type { Language, PasswordChange } from './generated/lanyard.schemas';
 import { createListQueryOptions } from './list-query';
 
 export function useSessionListQuery() {
@@ -15,6 +15,13 @@ export function useEndSessionMutation() {
 export function useChangePasswordMutation() {
   return useMutation({
     mutationFn: (change: PasswordChange) => changePassword(change),
+    onSuccess: updateStoredProfile,
+  });
+}
+
+export function useUpdateLanguageMutation() {
+  return useMutation({
+    mutationFn: (language: Language) => updateProfile({ language }),
     onSuccess: updateStoredProfile,
   });
 }

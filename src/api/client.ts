@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { randomUUID } from 'expo-crypto';
 import { useConnectionStore } from '../store/connection-store';
 import { useTokenStore } from '../store/session-store';
 import { ApiError, UnreachableError } from './errors';
@@ -7,6 +8,7 @@ import type { ErrorResponse } from './generated/lanyard.schemas';
 const REQUEST_TIMEOUT_MS = 20_000;
 
 export interface RequestOptions {
+  /** Defaults to a new key. */
   idempotencyKey?: string;
   /** Defaults to the token of the current session. */
   token?: string;
@@ -70,8 +72,10 @@ async function exchangeRequest<Result>(
   const headers = {
     ...config.headers,
     Authorization: token && `Bearer ${token}`,
-    'Idempotency-Key': options.idempotencyKey,
-    'Sent-At': config.method === 'GET' ? undefined : new Date().toISOString(),
+    ...(config.method !== 'GET' && {
+      'Idempotency-Key': options.idempotencyKey ?? randomUUID(),
+      'Sent-At': new Date().toISOString(),
+    }),
   };
   const response = await sendWithTimeout({ ...config, headers, responseType }, options);
   const isFromApi = isApiResponse(response, responseType !== undefined);

@@ -16,3 +16,8 @@ export class UnreachableError extends Error {}
 export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError {
   return error instanceof ApiError && error.body.code === code;
 }
+
+/** True for the ordinary ways in which a request fails, which are not crashes. */
+export function isRequestError(error: unknown): boolean {
+  return error instanceof ApiError || error instanceof UnreachableError;
+}

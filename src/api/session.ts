@@ -13,6 +13,8 @@ import { getCacheFileName } from './query-persistence';
 export async function restoreSession({ apiUrl, tokenStorage, crashReporter }: Services) {
   httpClient.defaults.baseURL = apiUrl;
   await sessionStore.load();
+  // The background task can start while the app is already running.
+  if (useTokenStore.getState().token) return;
   const token = await tokenStorage.readToken().catch((error: unknown) => {
     crashReporter.captureError(error);
     return null;

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { useCallback } from 'react';
-import { ApiError, UnreachableError } from '../api/errors';
+import { ApiError, isRequestError, UnreachableError } from '../api/errors';
 import type { ErrorResponse } from '../api/generated/lanyard.schemas';
 import { showToast } from '../components/Toast';
 import { useServices } from '../services/services';
@@ -25,8 +25,7 @@ export function useReportError() {
   const { crashReporter } = useServices();
   return useCallback(
     (error: unknown) => {
-      if (!(error instanceof ApiError || error instanceof UnreachableError))
-        crashReporter.captureError(error);
+      if (!isRequestError(error)) crashReporter.captureError(error);
     },
     [crashReporter],
   );

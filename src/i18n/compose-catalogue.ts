@@ -8,7 +8,7 @@ interface CatalogueSections {
 /** Each module's wording stays under its own key. Their `errors` and `audit` sections are merged. */
 export function composeCatalogue<
   Shared extends CatalogueSections,
-  Modules extends Record<string, Partial<CatalogueSections>>,
+  Modules extends Record<string, object & Partial<CatalogueSections>>,
 >(shared: Shared, modules: Modules) {
   const parts = [shared, ...Object.values(modules)];
   const errors: Shared['errors'] = Object.assign({}, ...parts.map((part) => part.errors));

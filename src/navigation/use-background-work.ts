@@ -6,6 +6,7 @@ import { hasAccess } from '../features/access';
 import { useClockOutReminder } from '../features/clock/use-clock-out-reminder';
 import { useReportError } from '../features/error-messages';
 import { useNotificationDelivery } from '../features/notifications/use-notification-delivery';
+import { useLanguageSync } from '../features/use-language-sync';
 import { useOutboxSync } from '../outbox/use-outbox-sync';
 import { useIsOnline } from '../store/connection-store';
 import { useUser } from '../store/session-store';
@@ -41,4 +42,5 @@ export function useBackgroundWork(): void {
   useOfflinePrefetch();
   useNotificationDelivery();
   useClockOutReminder();
+  useLanguageSync();
 }

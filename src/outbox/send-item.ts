@@ -1,5 +1,5 @@
 import type { RequestOptions } from '../api/client';
-import { ApiError, hasErrorCode, UnreachableError } from '../api/errors';
+import { ApiError, hasErrorCode, isRequestError } from '../api/errors';
 import * as generatedApi from '../api/generated';
 import type { OperationName } from '../api/operations';
 import { queryClient, refreshQueries } from '../api/query-client';
@@ -67,7 +67,7 @@ export async function sendItem(
       await updateOutboxItem(item.id, { status: 'failed', refusal: error.body });
       return { status: 'failed', error };
     }
-    if (!(error instanceof ApiError || error instanceof UnreachableError)) {
+    if (!isRequestError(error)) {
       services.crashReporter.captureError(error);
     }
     const attemptCount = item.attemptCount + 1;

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { ApiError, UnreachableError } from '../api/errors';
+import { isRequestError } from '../api/errors';
 import { getHealth } from '../api/generated';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/services';
@@ -20,7 +20,7 @@ async function probeServer(): Promise<void> {
   try {
     await getHealth();
   } catch (error) {
-    if (!(error instanceof UnreachableError || error instanceof ApiError)) throw error;
+    if (!isRequestError(error)) throw error;
   } finally {
     isProbing = false;
   }

@@ -1,4 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import i18next from 'i18next';
+import { Platform } from 'react-native';
+import { isPushRequest } from './push';
 
 export interface LocalNotification {
   /** Scheduling an id again replaces the earlier notification. */
@@ -11,7 +14,9 @@ export interface LocalNotification {
 }
 
 export interface LocalNotifications {
-  requestPermission(): Promise<boolean>;
+  /** Prepares to show notifications, and asks for permission if the user has not answered yet. */
+  enable(): Promise<void>;
+  isPermitted(): Promise<boolean>;
   schedule(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Cancels scheduled notifications and removes the shown ones. */
@@ -20,15 +25,46 @@ export interface LocalNotifications {
   onTap(handler: (data: Record<string, unknown>) => void): () => void;
 }
 
+const CHANNEL_ID = 'alerts';
+
+/** Android shows its permission prompt only once a channel exists. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18next.t('notifications.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** An open app answers a push by fetching and showing the notification itself, so it hides the push. */
+async function getForegroundBehavior({ request }: Notifications.Notification) {
+  const isShown = !isPushRequest(request);
+  return {
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    shouldPlaySound: isShown,
+    shouldSetBadge: false,
+  };
+}
+
 export const localNotifications: LocalNotifications = {
-  requestPermission: async () => (await Notifications.requestPermissionsAsync()).granted,
+  async enable() {
+    Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+    await createAndroidChannel();
+    await Notifications.requestPermissionsAsync();
+  },
+  isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
   async schedule({ id, title, body, data, showAt }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data, sound: true },
       trigger: showAt
-        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: showAt }
-        : null,
+        ? {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: showAt,
+            channelId: CHANNEL_ID,
+          }
+        : { channelId: CHANNEL_ID },
     });
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

@@ -13,12 +13,16 @@ export interface PushService {
   onMessage(handler: (message: PushMessage) => void): () => void;
 }
 
+export function isPushRequest({ trigger }: Notifications.NotificationRequest): boolean {
+  return trigger !== null && 'type' in trigger && trigger.type === 'push';
+}
+
 export const devicePushService: PushService = {
   register: async () => String((await Notifications.getDevicePushTokenAsync()).data),
   onMessage(handler) {
     const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
-      const { trigger, content } = request;
-      if (!trigger || !('type' in trigger) || trigger.type !== 'push') return;
+      if (!isPushRequest(request)) return;
+      const { content } = request;
       handler({ title: content.title ?? '', body: content.body ?? '', data: content.data ?? {} });
     });
     return () => subscription.remove();

@@ -1,4 +1,4 @@
-import type { Language } from '../api/generated/lanyard.schemas';
+import type { Language, NotificationKind } from '../api/generated/lanyard.schemas';
 import { createPersistedStore } from './persisted-store';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -8,7 +8,7 @@ interface SettingsState {
   /** Null follows the phone's language. */
   language: Language | null;
   /** Notification kinds that show no device alert. They still appear in the list. */
-  mutedNotificationKinds: string[];
+  mutedNotificationKinds: NotificationKind[];
 }
 
 export const settingsStore = createPersistedStore<SettingsState>('settings', {

@@ -1,4 +1,20 @@
 export const settings = {
-  errors: {},
-  audit: {},
+  language: 'Language',
+  phoneLanguage: 'Same as the phone',
+  languages: {
+    en: 'English',
+    es: 'Español',
+  },
+  machineTranslated: 'Machine-translated',
+  theme: 'Theme',
+  themes: {
+    system: 'Automatic',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  alerts: 'Alerts on this phone',
+  alertsHint:
+    "A muted alert still appears in your list. Alerts can arrive late, so Lanyard is not the site's alarm.",
+  alertsBlocked: "This phone blocks Lanyard's alerts. Tap to allow them in Settings.",
+  version: 'Lanyard {{version}}',
 };

@@ -1,4 +1,7 @@
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { NotificationRoutes } from '../../types/routes/notifications';
 import type { ScreenMap } from '../screen-map';
 
-export const notificationScreens: Partial<ScreenMap<NotificationRoutes>> = {};
+export const notificationScreens: ScreenMap<NotificationRoutes> = {
+  Notifications: { component: NotificationsScreen, titleKey: 'notifications.title' },
+};

@@ -1,5 +1,5 @@
 import { defineOperation } from '../../http/operation.ts';
-import { EmptySchema, IdParamsSchema } from '../../http/schemas.ts';
+import { IdParamsSchema } from '../../http/schemas.ts';
 import { upsertPushToken } from './push-queries.ts';
 import { selectNewNotifications, selectUnreadCount } from './queries.ts';
 import {
@@ -7,6 +7,7 @@ import {
   NotificationDigestSchema,
   NotificationListQuerySchema,
   NotificationPageSchema,
+  PushRegistrationResultSchema,
   PushRegistrationSchema,
   UnreadCountSchema,
 } from './schemas.ts';
@@ -68,10 +69,10 @@ export const notificationOperations = [
     summary: "Register the device's push token until this session ends",
     permissions: [],
     body: PushRegistrationSchema,
-    response: EmptySchema,
+    response: PushRegistrationResultSchema,
     async handler(context, { body }) {
       await upsertPushToken(context, body);
-      return {};
+      return { isRelayConfigured: context.dependencies.integrations.pushSender !== null };
     },
   }),
 ];

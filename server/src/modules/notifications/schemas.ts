@@ -62,3 +62,11 @@ export const PushRegistrationSchema = z
   })
   .openapi('PushRegistration');
 export type PushRegistration = z.infer<typeof PushRegistrationSchema>;
+
+export const PushRegistrationResultSchema = z
+  .object({
+    isRelayConfigured: z.boolean().openapi({
+      description: 'When false, no push will arrive and the app must fetch in the background',
+    }),
+  })
+  .openapi('PushRegistrationStatus');

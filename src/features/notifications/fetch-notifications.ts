@@ -1,0 +1,38 @@
+import { listNewNotifications } from '../../api/generated';
+import type { Services } from '../../services/services';
+import { notificationStore } from '../../store/notification-store';
+import { getCurrentUser } from '../../store/session-store';
+import { settingsStore } from '../../store/settings-store';
+
+/**
+ * Fetches the notifications since the last call and returns their count. With `showsAlerts`, each
+ * one of an unmuted kind becomes a device alert. A user's first call only sets the starting point.
+ */
+export async function fetchNewNotifications(
+  { localNotifications }: Services,
+  { showsAlerts }: { showsAlerts: boolean },
+): Promise<number> {
+  const userId = getCurrentUser()?.id;
+  if (!userId) return 0;
+  await notificationStore.load();
+  const { cursor } = notificationStore.useStore.getState();
+  const isFirstFetch = cursor?.userId !== userId;
+  const afterId = isFirstFetch ? undefined : cursor.afterId;
+
+  const { items } = await listNewNotifications({ afterId });
+  if (getCurrentUser()?.id !== userId || (items.length === 0 && !isFirstFetch)) return 0;
+  await notificationStore.update(() => ({ cursor: { userId, afterId: items.at(-1)?.id } }));
+  if (isFirstFetch) return 0;
+
+  const { mutedNotificationKinds } = settingsStore.useStore.getState();
+  for (const { id, kind, title, body, recordType, recordId } of items) {
+    if (!showsAlerts || mutedNotificationKinds.includes(kind)) continue;
+    await localNotifications.schedule({
+      id,
+      title,
+      body,
+      data: { notificationId: id, recordType, recordId },
+    });
+  }
+  return items.length;
+}

@@ -1,0 +1,13 @@
+import { createPersistedStore } from './persisted-store';
+
+interface NotificationState {
+  /** The last notification that this phone has fetched for `userId`. */
+  cursor: { userId: string; afterId?: string } | null;
+  /** The server pushes to this phone, so the background task shows nothing itself. */
+  receivesPush: boolean;
+}
+
+export const notificationStore = createPersistedStore<NotificationState>('notifications', {
+  cursor: null,
+  receivesPush: false,
+});
