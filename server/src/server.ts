@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { ServerResponse } from 'node:http';
 import { serve } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { Dependencies } from './dependencies.ts';
@@ -26,6 +27,10 @@ export async function runServer(
     logger.error(`shutdown exceeded SHUTDOWN_TIMEOUT_MS (${SHUTDOWN_TIMEOUT_MS})`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
+  // close() ends only idle connections, and a busy keep-alive connection may never become idle.
+  server.prependListener('request', (_request, response: ServerResponse) => {
+    response.setHeader('Connection', 'close');
+  });
   await Promise.all([once(server.close(), 'close'), stopScheduler()]);
   await pool.close();
 }
