@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -45,6 +45,11 @@ export function App({ services }: { services: Services }) {
   const themePreference = settingsStore.useStore((state) => state.themePreference);
   const isDark = (themePreference === 'system' ? systemScheme : themePreference) === 'dark';
   const theme = isDark ? darkTheme : lightTheme;
+
+  // Native dialogs, pickers and the keyboard follow the same choice. Not every platform can set it.
+  useEffect(() => {
+    Appearance.setColorScheme?.(themePreference === 'system' ? 'unspecified' : themePreference);
+  }, [themePreference]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>

@@ -70,6 +70,8 @@ export function createFormatters(t: TFunction, language: string, timezone: strin
     formatDateWithPattern,
     formatDate,
     formatRelativeDate,
+    formatDateRange: (from: string, to: string) =>
+      from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`,
     /** "Tuesday 2 March". */
     formatLongDate: (date: string) => formatDateWithPattern(date, t('time.longDatePattern')),
     formatTime,

@@ -65,6 +65,8 @@ export async function sendItem(
   } catch (error) {
     if (isRefusal(error)) {
       await updateOutboxItem(item.id, { status: 'failed', refusal: error.body });
+      // A refusal usually means that the screen shows an outdated record.
+      if (!item.isAnonymous) void refreshQueries();
       return { status: 'failed', error };
     }
     if (!isRequestError(error)) {
@@ -75,7 +77,8 @@ export async function sendItem(
     return { status: 'pending' };
   }
 
-  if (getCurrentUser()?.id === item.userId) {
+  // Named requests right after an anonymous one would link the two in a proxy's log.
+  if (getCurrentUser()?.id === item.userId && !item.isAnonymous) {
     if (item.resultQueryKey) queryClient.setQueryData(item.resultQueryKey, result);
     void refreshQueries();
   }

@@ -38,6 +38,13 @@ interface DraftFormOptions<Input extends FieldValues, Output, Name extends Opera
   onSubmitted?: (values: Output, result: OperationResult<Name> | undefined) => void;
 }
 
+/** Leaves coordinates out: a GPS fix moves the pin by itself, which must not create a draft. */
+function serializeEntries(values: FieldValues): string {
+  return JSON.stringify(values, (key, value) =>
+    key === 'lat' || key === 'lng' ? undefined : value,
+  );
+}
+
 /** A form that autosaves as a draft and submits through the outbox, online or not. */
 export function useDraftForm<Input extends FieldValues, Output, Name extends OperationName>(
   options: DraftFormOptions<Input, Output, Name>,
@@ -78,7 +85,7 @@ export function useDraftForm<Input extends FieldValues, Output, Name extends Ope
   const autosave = useDebouncedCallback(
     () => {
       if (isInOutboxRef.current) return;
-      const isUnchanged = JSON.stringify(form.getValues()) === JSON.stringify(defaultValues);
+      const isUnchanged = serializeEntries(form.getValues()) === serializeEntries(defaultValues);
       (isUnchanged ? deleteDraft(userId, key) : writeDraft()).catch(showError);
     },
     AUTOSAVE_DELAY_MS,
@@ -91,11 +98,14 @@ export function useDraftForm<Input extends FieldValues, Output, Name extends Ope
       callback: () => void autosave(),
     });
     const appStateSubscription = AppState.addEventListener('change', () => autosave.flush());
-    const removeListener = navigation.addListener('beforeRemove', () => void autosave.flush());
+    const removeExitListener = navigation.addListener('beforeRemove', () => void autosave.flush());
+    // The system may end the process while the camera covers the form.
+    const removeBlurListener = navigation.addListener('blur', () => void autosave.flush());
     return () => {
       unsubscribe();
       appStateSubscription.remove();
-      removeListener();
+      removeExitListener();
+      removeBlurListener();
     };
   }, [form, autosave, navigation]);
 

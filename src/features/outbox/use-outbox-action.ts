@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OperationName } from '../../api/operations';
-import { refreshQueries } from '../../api/query-client';
 import { showToast } from '../../components/Toast';
 import { enqueueRequest, sendEnqueuedItem, type OutboxRequest } from '../../outbox/outbox';
 import { useServices } from '../../services/services';
@@ -29,7 +28,6 @@ export function useOutboxAction() {
       if (outcome.status === 'failed') {
         // Photos exist only on this phone, so their item stays until the user discards it.
         if (!item.photoIds?.length) await deleteOutboxItem(item.id);
-        void refreshQueries();
         throw outcome.error;
       }
       if (outcome.status === 'pending') {

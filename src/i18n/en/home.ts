@@ -16,6 +16,7 @@ export const home = {
   allTasks: 'All tasks',
   nothingDue: 'Nothing is waiting for you',
   nothingDueHint: 'Tasks, permits and requests appear here when they need you.',
+  showMore: 'Show {{count}} more',
   latestAlerts: 'Latest alerts',
   overdueBy_one: '{{count}} day overdue',
   overdueBy_other: '{{count}} days overdue',

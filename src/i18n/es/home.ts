@@ -18,6 +18,7 @@ export const home: typeof english = {
   allTasks: 'Ver tareas',
   nothingDue: 'No tienes nada pendiente',
   nothingDueHint: 'Aquí aparecen tareas, permisos y solicitudes cuando te necesitan.',
+  showMore: 'Ver {{count}} más',
   latestAlerts: 'Últimos avisos',
   overdueBy_one: '{{count}} día de retraso',
   overdueBy_other: '{{count}} días de retraso',

@@ -1,4 +1,7 @@
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { SettingsRoutes } from '../../types/routes/settings';
 import type { ScreenMap } from '../screen-map';
 
-export const settingsScreens: Partial<ScreenMap<SettingsRoutes>> = {};
+export const settingsScreens: ScreenMap<SettingsRoutes> = {
+  Settings: { component: SettingsScreen, titleKey: 'modules.settings' },
+};

@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -33,7 +32,6 @@ export function HomeHero({ children }: { children?: ReactNode }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
   const showError = useShowError();
   const { pickOption } = useOptionPicker();
   const { formatLongDate, formatTime, getLocalDate } = useFormatters();
@@ -55,10 +53,7 @@ export function HomeHero({ children }: { children?: ReactNode }) {
     shift &&
     `${t('common.shift', { shift: shift.shift })}, ${formatTime(shift.startsAt)}–${formatTime(shift.endsAt)}`;
   return (
-    <LinearGradient
-      colors={[colors.heroStart, colors.heroEnd]}
-      style={[styles.hero, { paddingTop: insets.top + spacing.md }]}
-    >
+    <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.hero}>
       {isFocused && <StatusBar style="light" />}
       <Row>
         <Touchable aria-label={t('modules.profile')} onPress={openProfile}>
@@ -99,6 +94,7 @@ const styles = StyleSheet.create({
   hero: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
     paddingBottom: CARD_OVERLAP + spacing.sm,
     marginBottom: -CARD_OVERLAP,
     borderBottomLeftRadius: radii.hero,

@@ -1,0 +1,170 @@
+import { StackActions, type StackActionType } from '@react-navigation/native';
+import { t } from 'i18next';
+import type {
+  ApprovalHomeSummary,
+  Home,
+  InspectionHomeSummary,
+  JhaHomeSummary,
+  PermitSummary,
+  TaskHomeSummary,
+} from '../../api/generated/lanyard.schemas';
+import { APPROVAL_KINDS, describeApproval } from '../../features/approvals/describe-approval';
+import { createOpenRecordAction, getRecordIcon } from '../../features/record-links';
+import type { Formatters } from '../../i18n/formatters';
+import type { Tone } from '../../theme/theme';
+import type { IconName } from '../../types/icon-name';
+import type { ScreenRoutes } from '../../types/routes';
+import { countDaysBetween } from '../../utils/dates';
+
+export interface AttentionItem {
+  key: string;
+  icon: IconName;
+  /** 'danger' items come first. */
+  tone: Tone;
+  title: string;
+  subtitle?: string;
+  action: StackActionType;
+}
+
+const MAX_APPROVAL_COUNT = 2;
+
+function createPushAction<Name extends keyof ScreenRoutes>(name: Name, params: ScreenRoutes[Name]) {
+  return StackActions.push(name, params);
+}
+
+function describeDueDate(dueDate: string, { getToday, formatRelativeDate }: Formatters): string {
+  const overdueDays = countDaysBetween(dueDate, getToday());
+  return overdueDays > 0
+    ? t('home.overdueBy', { count: overdueDays })
+    : t('home.due', { date: formatRelativeDate(dueDate) });
+}
+
+function describePermitState(
+  permit: PermitSummary,
+  { formatDateTime }: Formatters,
+): [Tone, string] {
+  if (permit.awaitingClosureConfirmation) return ['warning', t('home.permitHandBack')];
+  if (permit.suspendedAt) return ['danger', t('home.permitSuspended')];
+  if (permit.status === 'active')
+    return ['success', t('home.permitLiveUntil', { time: formatDateTime(permit.end) })];
+  return ['info', t('home.permitStarts', { time: formatDateTime(permit.start) })];
+}
+
+function createPermitItem(permit: PermitSummary, formatters: Formatters): AttentionItem {
+  const [tone, state] = describePermitState(permit, formatters);
+  return {
+    key: permit.id,
+    icon: getRecordIcon('permit'),
+    tone,
+    title: permit.title,
+    subtitle: `${permit.number} · ${state}`,
+    action: createOpenRecordAction('permit', permit.id),
+  };
+}
+
+function listTaskItems(
+  { nextTasks, toVerifyCount }: TaskHomeSummary,
+  formatters: Formatters,
+): AttentionItem[] {
+  const items = nextTasks.map((task): AttentionItem => ({
+    key: task.id,
+    icon: task.overdue ? 'alert-circle' : getRecordIcon('task'),
+    tone: task.overdue ? 'danger' : 'accent',
+    title: task.title,
+    subtitle: `${task.number} · ${describeDueDate(task.dueDate, formatters)}`,
+    action: createOpenRecordAction('task', task.id),
+  }));
+  if (toVerifyCount > 0) {
+    items.push({
+      key: 'toVerify',
+      icon: 'shield-checkmark',
+      tone: 'success',
+      title: t('home.toVerify', { count: toVerifyCount }),
+      subtitle: t('home.toVerifyHint'),
+      action: createPushAction('TaskList', { filters: { scope: 'created', status: 'done' } }),
+    });
+  }
+  return items;
+}
+
+function listApprovalItems(
+  { items }: ApprovalHomeSummary,
+  formatters: Formatters,
+): AttentionItem[] {
+  return items.slice(0, MAX_APPROVAL_COUNT).map((item) => ({
+    key: `approval.${item.id}`,
+    icon: getRecordIcon(APPROVAL_KINDS[item.kind].recordType),
+    tone: 'accent',
+    title: describeApproval(item, formatters).title,
+    subtitle: `${item.requester.displayName} · ${t('home.awaitsApproval')}`,
+    action: createPushAction('Approvals', undefined),
+  }));
+}
+
+function listInspectionItems(
+  { due, reviewCount, returnedCount }: InspectionHomeSummary,
+  userId: string,
+  formatters: Formatters,
+): AttentionItem[] {
+  const icon = getRecordIcon('inspection');
+  const items = due.map((schedule): AttentionItem => ({
+    key: schedule.id,
+    icon,
+    tone: schedule.state === 'overdue' ? 'danger' : 'info',
+    title: schedule.templateName,
+    subtitle: `${schedule.site.name} · ${describeDueDate(schedule.dueDate, formatters)}`,
+    action: createPushAction('InspectionStart', {
+      templateId: schedule.templateId,
+      siteId: schedule.site.id,
+    }),
+  }));
+  if (returnedCount > 0) {
+    items.push({
+      key: 'returned',
+      icon,
+      tone: 'warning',
+      title: t('home.returned', { count: returnedCount }),
+      action: createPushAction('InspectionList', {
+        filters: { status: 'returned', inspectorId: userId },
+      }),
+    });
+  }
+  if (reviewCount > 0) {
+    items.push({
+      key: 'toReview',
+      icon,
+      tone: 'info',
+      title: t('home.toReview', { count: reviewCount }),
+      action: createPushAction('InspectionList', { filters: { status: 'in_review' } }),
+    });
+  }
+  return items;
+}
+
+function listJhaItems({ awaitingSignature }: JhaHomeSummary): AttentionItem[] {
+  return awaitingSignature.map(({ id, number, job }) => ({
+    key: id,
+    icon: 'create',
+    tone: 'info',
+    title: job,
+    subtitle: `${number} · ${t('home.awaitsSignature')}`,
+    action: createOpenRecordAction('jha', id),
+  }));
+}
+
+export function listAttentionItems(
+  { user, permits, tasks, approvals, inspections, jhas }: Home,
+  formatters: Formatters,
+): AttentionItem[] {
+  const items = [
+    permits?.items.map((permit) => createPermitItem(permit, formatters)),
+    approvals && listApprovalItems(approvals, formatters),
+    jhas && listJhaItems(jhas),
+    inspections && listInspectionItems(inspections, user.id, formatters),
+    tasks && listTaskItems(tasks, formatters),
+  ].flatMap((moduleItems) => moduleItems ?? []);
+  return [
+    ...items.filter((item) => item.tone === 'danger'),
+    ...items.filter((item) => item.tone !== 'danger'),
+  ];
+}
