@@ -37,6 +37,7 @@ CREATE TABLE audit_events (
 );
 CREATE INDEX audit_events_record_index ON audit_events (record_id, created_at, id);
 CREATE INDEX audit_events_organization_index ON audit_events (org_id, created_at, id);
+CREATE INDEX audit_events_record_type_index ON audit_events (org_id, record_type, created_at, id);
 CREATE INDEX audit_events_actor_index ON audit_events (actor_id, created_at, id);
 
 CREATE FUNCTION reject_audit_event_change() RETURNS trigger LANGUAGE plpgsql AS $$

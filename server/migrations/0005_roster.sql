@@ -10,3 +10,4 @@ CREATE TABLE roster_entries (
   FOREIGN KEY (org_id, site_id) REFERENCES sites (org_id, id)
 );
 CREATE INDEX roster_entries_site_index ON roster_entries (site_id, work_date);
+CREATE INDEX roster_entries_organization_index ON roster_entries (org_id, work_date);

@@ -50,6 +50,11 @@ CREATE INDEX leave_requests_site_index ON leave_requests (site_id, start_date, i
 CREATE INDEX leave_requests_absence_index ON leave_requests
   USING gist (site_id, daterange(start_date, end_date, '[]'))
   WHERE status IN ('pending', 'approved');
+-- A lookup of the leave on a recent date skips every request that ended before it.
+CREATE INDEX leave_requests_user_end_index ON leave_requests (user_id, end_date)
+  WHERE status = 'approved';
+CREATE INDEX leave_requests_organization_end_index ON leave_requests (org_id, end_date, start_date)
+  WHERE status = 'approved';
 CREATE INDEX leave_requests_pending_index ON leave_requests (org_id, site_id)
   WHERE status = 'pending';
 

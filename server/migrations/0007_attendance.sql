@@ -8,6 +8,8 @@ CREATE TABLE attendance_records (
   status text NOT NULL DEFAULT 'present' CHECK (status IN ('present', 'regularized')),
   clock_in timestamptz NOT NULL,
   clock_out timestamptz CHECK (clock_out > clock_in),
+  worked_seconds double precision
+    GENERATED ALWAYS AS (date_part('epoch', clock_out - clock_in)) STORED,
   missed_clock_out boolean NOT NULL DEFAULT false,
   -- How each direction was recorded: position, reason, arrival time and recorder.
   -- The shape is ClockEvidenceSchema in src/modules/attendance/schemas.ts.
@@ -27,7 +29,10 @@ CREATE UNIQUE INDEX attendance_records_one_open ON attendance_records (user_id)
 CREATE INDEX attendance_records_user_index ON attendance_records (user_id, clock_in);
 CREATE INDEX attendance_records_day_index ON attendance_records (user_id, work_date);
 CREATE INDEX attendance_records_site_index ON attendance_records (site_id, work_date);
-CREATE INDEX attendance_records_unclosed_index ON attendance_records (site_id, clock_in)
+CREATE INDEX attendance_records_organization_index ON attendance_records (org_id, work_date);
+CREATE INDEX attendance_records_open_index ON attendance_records (site_id)
+  WHERE clock_out IS NULL AND NOT missed_clock_out;
+CREATE INDEX attendance_records_unclosed_index ON attendance_records (site_id, work_date)
   WHERE clock_out IS NULL;
 
 CREATE TABLE regularization_requests (

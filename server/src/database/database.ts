@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import pg from 'pg';
-import type { Sql } from 'sql-template-tag';
+import { Sql } from 'sql-template-tag';
 
 /** Runs SQL. Top-level column names are returned in camelCase. */
 export interface Database {
@@ -15,8 +16,32 @@ function convertToCamelCase(columnName: string): string {
   return columnName.replace(/_([a-z0-9])/g, (_match, letter: string) => letter.toUpperCase());
 }
 
+class PreparedSql extends Sql {}
+
+/**
+ * Returns a view of `database` whose statements each connection parses and plans once. It suits a
+ * frequent path with a small, fixed set of statement texts, because a connection keeps them all.
+ * It does not suit a filtered list, where the best plan depends on the values.
+ */
+export function prepareStatements(database: Database): Database {
+  const markPrepared = ({ strings, values }: Sql) => new PreparedSql(strings, values);
+  return {
+    queryRows: (query) => database.queryRows(markPrepared(query)),
+    queryOptionalRow: (query) => database.queryOptionalRow(markPrepared(query)),
+    queryRow: (query) => database.queryRow(markPrepared(query)),
+    execute: (query) => database.execute(markPrepared(query)),
+  };
+}
+
 export function createDatabase(connection: pg.Pool | pg.PoolClient): Database {
-  const runQuery = ({ text, values }: Sql) => connection.query({ text, values, rowMode: 'array' });
+  function runQuery(query: Sql) {
+    const { text, values } = query;
+    const name =
+      query instanceof PreparedSql
+        ? createHash('sha256').update(text).digest('base64url')
+        : undefined;
+    return connection.query({ name, text, values, rowMode: 'array' });
+  }
 
   async function queryRows<Row>(query: Sql): Promise<Row[]> {
     const result = await runQuery(query);

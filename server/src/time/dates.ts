@@ -17,11 +17,23 @@ export function getLocalDate(instant: Date, timezone: string): string {
   return getLocalDateTime(instant, timezone).slice(0, 10);
 }
 
+const MAX_CACHED_INSTANT_COUNT = 1000;
+
+/** A TZDate costs several Intl calls, and every clock-in asks for the same few shift boundaries. */
+const cachedInstants = new Map<string, number>();
+
 /** The instant at which the wall clock of `timezone` shows `date` and the HH:mm `time`. */
 export function getInstant(date: string, time: string, timezone: string): Date {
+  const cacheKey = `${date} ${time} ${timezone}`;
+  const cachedInstant = cachedInstants.get(cacheKey);
+  if (cachedInstant !== undefined) return new Date(cachedInstant);
+
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timezone).getTime());
+  const instant = new TZDate(year, month - 1, day, hours, minutes, timezone).getTime();
+  if (cachedInstants.size >= MAX_CACHED_INSTANT_COUNT) cachedInstants.clear();
+  cachedInstants.set(cacheKey, instant);
+  return new Date(instant);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {

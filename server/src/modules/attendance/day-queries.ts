@@ -4,7 +4,7 @@ import type { RequestContext, ServiceContext } from '../../context.ts';
 import type { UserReference } from '../../http/schemas.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import type { AuditEvent } from '../audit/schemas.ts';
-import { buildApprovedLeave, buildShiftPeriodQuery } from '../roster/fragments.ts';
+import { APPROVED_LEAVE_JSON, buildShiftPeriodQuery } from '../roster/fragments.ts';
 import type { DaySummary } from './day-schemas.ts';
 import { buildCurrentRecordCondition, buildMissedClockOutCondition } from './visibility.ts';
 
@@ -29,15 +29,15 @@ export function buildLatestRegularization(alias: string): Sql {
   )`;
 }
 
-/** Aggregates the records of the day aliased `d`, whose roster entry is aliased `r`. */
-function buildRecordTotalsQuery({ organization, now }: ServiceContext): Sql {
+/** Adds the rostered `shift` and the totals of the day's records to each row of `userDays`. */
+function buildDayTotalsQuery({ organization, now }: ServiceContext, userDays: Sql): Sql {
   return sql`
-    SELECT count(*) > 0 AS has_records,
+    SELECT d.user_id, d.work_date, entry.shift, count(a.id) > 0 AS has_records,
       bool_or(a.status = 'regularized') AS is_regularized,
       round(extract(epoch FROM sum(a.clock_out - a.clock_in)) / 60) AS worked_minutes,
-      min(a.clock_in) FILTER (WHERE a.shift = r.shift) AS arrived_at,
+      min(a.clock_in) FILTER (WHERE a.shift = entry.shift) AS arrived_at,
       bool_or(${buildCurrentRecordCondition(organization, now)}) AS is_clocked_in,
-      bool_or(${buildMissedClockOutCondition(organization, now)}) AS has_missed_clock_out,
+      bool_or(a.id IS NOT NULL AND ${buildMissedClockOutCondition(organization, now)}) AS has_missed_clock_out,
       bool_or(
         a.in_evidence #> '{position,flags,0}' IS NOT NULL
         OR a.out_evidence #> '{position,flags,0}' IS NOT NULL
@@ -45,48 +45,58 @@ function buildRecordTotalsQuery({ organization, now }: ServiceContext): Sql {
       bool_or(
         a.in_evidence -> 'recordedOffline' = 'true' OR a.out_evidence -> 'recordedOffline' = 'true'
       ) AS recorded_offline
-    FROM attendance_records a WHERE a.user_id = d.user_id AND a.work_date = d.work_date
+    FROM (${userDays}) d
+    LEFT JOIN roster_entries entry
+      ON entry.org_id = ${organization.id} AND entry.user_id = d.user_id AND entry.work_date = d.work_date
+    LEFT JOIN attendance_records a
+      ON a.org_id = ${organization.id} AND a.user_id = d.user_id AND a.work_date = d.work_date
+    GROUP BY d.user_id, d.work_date, entry.shift
   `;
 }
 
 /**
- * Selects a `DaySummary` for each `user_id, work_date` row of `userDays`. The calendar, the team's
- * day and the timesheet all read it, so they agree.
+ * Selects a `DaySummary` for each `user_id, work_date` row of `userDays`, whose dates lie between
+ * `from` and `to`. The calendar, the team's day and the timesheet all read it, so they agree.
+ * Plain joins let PostgreSQL hash a whole day when `userDays` holds thousands of users.
  */
-export function buildDaySummaryQuery(context: ServiceContext, userDays: Sql): Sql {
+export function buildDaySummaryQuery(
+  context: ServiceContext,
+  userDays: Sql,
+  { from, to }: { from: string; to: string },
+): Sql {
   const { organization, now } = context;
-  const delayMinutes = sql`floor(extract(epoch FROM totals.arrived_at - period.starts_at) / 60)`;
+  const delayMinutes = sql`floor(extract(epoch FROM r.arrived_at - period.starts_at) / 60)`;
   return sql`
-    SELECT d.user_id, d.work_date AS date,
+    SELECT r.user_id, r.work_date AS date,
       CASE
-        WHEN totals.is_regularized THEN 'regularized'
-        WHEN totals.has_records THEN 'present'
+        WHEN r.is_regularized THEN 'regularized'
+        WHEN r.has_records THEN 'present'
         WHEN r.shift = 'off' THEN 'off'
-        WHEN approved.leave IS NOT NULL THEN 'leave'
+        WHEN lr.id IS NOT NULL THEN 'leave'
         WHEN r.shift IS NULL THEN 'unscheduled'
         WHEN period.ends_at <= ${now} THEN 'absent'
         WHEN period.starts_at <= ${now} THEN 'not_arrived'
         ELSE 'scheduled'
       END AS status,
       r.shift AS rostered_shift, period.starts_at AS shift_starts_at, period.ends_at AS shift_ends_at,
-      coalesce(totals.worked_minutes, 0) AS worked_minutes,
+      coalesce(r.worked_minutes, 0) AS worked_minutes,
       CASE
-        WHEN approved.leave IS NULL AND ${delayMinutes} > ${LATE_GRACE_MINUTES} THEN ${delayMinutes}
+        WHEN lr.id IS NULL AND ${delayMinutes} > ${LATE_GRACE_MINUTES} THEN ${delayMinutes}
         ELSE 0
       END AS late_minutes,
-      totals.is_clocked_in IS TRUE AS is_clocked_in,
-      totals.has_missed_clock_out IS TRUE AS has_missed_clock_out,
-      totals.has_flagged_position IS TRUE AS has_flagged_position,
-      totals.recorded_offline IS TRUE AS recorded_offline,
-      (totals.has_records AND approved.leave ->> 'halfDay' = 'false') IS TRUE AS has_leave_clash,
-      approved.leave, ${buildLatestRegularization('d')} AS regularization
-    FROM (${userDays}) d
-    LEFT JOIN roster_entries r ON r.user_id = d.user_id AND r.work_date = d.work_date
-    LEFT JOIN LATERAL (${buildShiftPeriodQuery(organization)}) period ON true
-    LEFT JOIN LATERAL (
-      SELECT ${buildApprovedLeave('d')} AS leave WHERE r.shift IS DISTINCT FROM 'off' LIMIT 1
-    ) approved ON true
-    CROSS JOIN LATERAL (${buildRecordTotalsQuery(context)}) totals
+      r.is_clocked_in IS TRUE AS is_clocked_in,
+      r.has_missed_clock_out IS TRUE AS has_missed_clock_out,
+      r.has_flagged_position IS TRUE AS has_flagged_position,
+      r.recorded_offline IS TRUE AS recorded_offline,
+      (r.has_records AND NOT lr.half_day) IS TRUE AS has_leave_clash,
+      CASE WHEN lr.id IS NOT NULL THEN ${APPROVED_LEAVE_JSON} END AS leave,
+      ${buildLatestRegularization('r')} AS regularization
+    FROM (${buildDayTotalsQuery(context, userDays)}) r
+    CROSS JOIN LATERAL (${buildShiftPeriodQuery(organization)}) period
+    LEFT JOIN leave_requests lr
+      ON lr.org_id = ${organization.id} AND lr.user_id = r.user_id AND lr.status = 'approved'
+      AND lr.end_date >= ${from} AND lr.start_date <= ${to}
+      AND r.work_date BETWEEN lr.start_date AND lr.end_date AND r.shift IS DISTINCT FROM 'off'
   `;
 }
 
@@ -97,7 +107,7 @@ export function selectDaySummaries(context: ServiceContext, { userIds, from, to 
     WHERE u.org_id = ${context.organization.id} AND u.id = ANY (${userIds})
   `;
   return context.database.queryRows<DaySummary>(sql`
-    ${buildDaySummaryQuery(context, userDays)} ORDER BY d.work_date
+    ${buildDaySummaryQuery(context, userDays, { from, to })} ORDER BY date
   `);
 }
 

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import sql, { join, raw, type Sql } from 'sql-template-tag';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
 import { buildFilter } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
@@ -50,12 +50,15 @@ function buildTeamCondition(
   { siteIds, scope, from, to, search }: TeamSelection,
 ): Sql {
   return sql`
-    u.org_id = ${actor.orgId} AND u.id IN (
-      SELECT us.user_id FROM user_sites us JOIN users member ON member.id = us.user_id
-      WHERE us.site_id = ANY (${siteIds}) AND NOT member.disabled
-      UNION
-      SELECT user_id FROM attendance_records
-      WHERE site_id = ANY (${siteIds}) AND work_date BETWEEN ${from} AND ${to}
+    u.org_id = ${actor.orgId} AND (
+      (NOT u.disabled AND EXISTS (
+        SELECT FROM user_sites us WHERE us.user_id = u.id AND us.site_id = ANY (${siteIds})
+      ))
+      OR EXISTS (
+        SELECT FROM attendance_records worked
+        WHERE worked.user_id = u.id AND worked.site_id = ANY (${siteIds})
+          AND worked.work_date BETWEEN ${from} AND ${to}
+      )
     )
     ${buildScopeFilter(actor, scope)}
     ${buildFilter(search, (text) => buildSearchCondition('u', text))}
@@ -73,7 +76,12 @@ function createMemberPage<Row extends { user: TeamMember }>(rows: Row[], limit: 
   return createPage(rows, limit, ({ user }) => [user.displayName, user.id]);
 }
 
-function buildTeamDayQuery(context: RequestContext, selection: TeamDaySelection): Sql {
+/** `pageClause` continues the WHERE clause that selects the members as `u`. */
+function buildTeamDayQuery(
+  context: RequestContext,
+  selection: TeamDaySelection,
+  pageClause = empty,
+): Sql {
   const date = selection.from;
   const buildShiftCondition = (shift: Shift) => sql`u.id IN (
     SELECT user_id FROM roster_entries
@@ -82,13 +90,17 @@ function buildTeamDayQuery(context: RequestContext, selection: TeamDaySelection)
     SELECT user_id FROM attendance_records
     WHERE site_id = ANY (${selection.siteIds}) AND work_date = ${date} AND shift = ${shift}
   )`;
+  // The subquery hides the date from the planner, which expects no rows on a date that is later
+  // than its statistics, and would then choose a nested loop over the whole day.
+  const workDate = sql`(SELECT ${date}::date)`;
   return buildDaySummaryQuery(
     context,
     sql`
-      SELECT u.id AS user_id, ${date}::date AS work_date FROM users u
+      SELECT u.id AS user_id, ${workDate} AS work_date FROM users u
       WHERE ${buildTeamCondition(context, selection)}
-        ${buildFilter(selection.shift, buildShiftCondition)}
+        ${buildFilter(selection.shift, buildShiftCondition)} ${pageClause}
     `,
+    selection,
   );
 }
 
@@ -106,11 +118,13 @@ export async function selectTeamDayPage(
   selection: TeamDaySelection,
   { filter = 'all', cursor, limit }: PageQuery & { filter?: TeamDayFilter },
 ) {
+  const order = sql`ORDER BY u.display_name, u.id LIMIT ${limit + 1}`;
+  // Without a filter, the page is known before any day is summarized.
+  const pageClause = sql`${buildCursorFilter(cursor)} ${filter === 'all' ? order : empty}`;
   const rows = await context.database.queryRows<DaySummary & { user: TeamMember }>(sql`
     SELECT day.*, ${TEAM_MEMBER_JSON} AS user
-    FROM (${buildTeamDayQuery(context, selection)}) day JOIN users u ON u.id = day.user_id
-    WHERE ${FILTER_CONDITIONS[filter]} ${buildCursorFilter(cursor)}
-    ORDER BY u.display_name, u.id LIMIT ${limit + 1}
+    FROM (${buildTeamDayQuery(context, selection, pageClause)}) day JOIN users u ON u.id = day.user_id
+    WHERE ${FILTER_CONDITIONS[filter]} ${order}
   `);
   return createMemberPage(rows, limit);
 }

@@ -18,9 +18,11 @@ export function buildWithinOpenPeriodCondition(organization: Organization, time:
 
 /** True when the `attendance_records` row aliased `a` puts its user on site at `time`. */
 export function buildCurrentRecordCondition(organization: Organization, time: Date): Sql {
+  // Nearly every open record is recent. coalesce stops the planner from treating the two tests as
+  // independent, which underestimates the rows 100-fold and leads to quadratic joins.
   return sql`(
     a.clock_out IS NULL AND NOT a.missed_clock_out
-    AND ${buildWithinOpenPeriodCondition(organization, time)}
+    AND coalesce(${buildWithinOpenPeriodCondition(organization, time)}, false)
   )`;
 }
 

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Permission } from '../../access/permissions.ts';
 import type { RequestContext, ServiceContext } from '../../context.ts';
-import type { Database } from '../../database/database.ts';
+import { prepareStatements, type Database } from '../../database/database.ts';
 import { buildFilter } from '../../database/fragments.ts';
 import type { Language } from '../../http/schemas.ts';
 import { ORGANIZATION_JSON } from '../organizations/queries.ts';
@@ -44,7 +44,7 @@ interface SessionRow {
 }
 
 export function selectSession(database: Database, tokenHash: Buffer, now: Date) {
-  return database.queryOptionalRow<SessionRow>(sql`
+  return prepareStatements(database).queryOptionalRow<SessionRow>(sql`
     SELECT ${USER_COLUMNS}, s.id AS session_id, s.last_used_at
     FROM sessions s JOIN users u ON u.id = s.user_id JOIN organizations o ON o.id = u.org_id
     WHERE s.token_hash = ${tokenHash} AND ${buildActiveSessionCondition(now)} AND NOT u.disabled

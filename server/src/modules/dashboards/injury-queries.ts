@@ -32,7 +32,7 @@ export function selectInjuryCaseCounts(scope: DashboardScope, range: DateRange) 
 /** A record without a clock-out adds no hours. */
 export async function selectClockedHours(scope: DashboardScope, range: DateRange): Promise<number> {
   const { hours } = await scope.database.queryRow<{ hours: number }>(sql`
-    SELECT coalesce(extract(epoch FROM sum(a.clock_out - a.clock_in)) / 3600, 0) AS hours
+    SELECT coalesce(sum(a.worked_seconds) / 3600, 0) AS hours
     FROM attendance_records a
     WHERE a.org_id = ${scope.actor.orgId} AND a.site_id = ANY (${listRateSiteIds(scope)})
       AND a.work_date BETWEEN ${range.from} AND ${range.to} AND a.clock_out IS NOT NULL

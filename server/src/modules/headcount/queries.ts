@@ -5,12 +5,12 @@ import { buildFilter, buildSiteReference } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import { IdSchema, NameSchema, type SiteReference } from '../../http/schemas.ts';
+import { addDaysToDate } from '../../time/dates.ts';
 import { getOldestRegularizationDate } from '../attendance/regularization-window.ts';
 import {
   buildCurrentRecordCondition,
   buildMissedClockOutCondition,
 } from '../attendance/visibility.ts';
-import { buildFullDayLeaveCondition } from '../roster/fragments.ts';
 import type { DatedShift } from '../roster/shifts.ts';
 import type { HeadcountGroup, HeadcountUser, HeadcountUserQuery } from './schemas.ts';
 
@@ -46,7 +46,12 @@ function buildMemberQuery(context: ServiceContext, { siteIds, shifts }: Headcoun
       AND (r.work_date, r.shift) IN (
         SELECT date, shift FROM json_to_recordset(${JSON.stringify(shifts)}) AS s (date date, shift text)
       )
-      AND NOT ${buildFullDayLeaveCondition('r')}
+      AND NOT EXISTS (
+        SELECT FROM leave_requests lr
+        WHERE lr.org_id = r.org_id AND lr.user_id = r.user_id AND lr.status = 'approved'
+          AND NOT lr.half_day AND lr.end_date >= ${addDaysToDate(today, -1)}
+          AND r.work_date BETWEEN lr.start_date AND lr.end_date
+      )
   `;
 }
 

@@ -1,6 +1,7 @@
 import { hasPermission, isModuleEnabled } from '../../access/actor.ts';
 import type { ModuleId, Permission } from '../../access/permissions.ts';
 import type { RequestContext } from '../../context.ts';
+import { prepareStatements } from '../../database/database.ts';
 import { getApprovalHomeSummary } from '../approvals/service.ts';
 import { listDecidableSources } from '../approvals/sources.ts';
 import { getAttendanceState } from '../attendance/state-service.ts';
@@ -16,8 +17,10 @@ import { getTaskHomeSummary } from '../tasks/home.ts';
 import type { Home } from './schemas.ts';
 
 /** Loads the parts in turn, so that one request holds one pooled connection at a shift change. */
-export async function getHome(context: RequestContext): Promise<Home> {
-  const { database, organization, actor } = context;
+export async function getHome(requestContext: RequestContext): Promise<Home> {
+  const database = prepareStatements(requestContext.database);
+  const context = { ...requestContext, database };
+  const { organization, actor } = context;
 
   /** Null unless `module` is on and the actor has one of `permissions`, if it names any. */
   async function loadPart<Part>(

@@ -10,7 +10,7 @@ export function buildIncidentVisibilityCondition(actor: Actor): Sql {
   return sql`(
     i.site_id = ANY (${siteIds})
     OR i.reporter_id = ${actor.id}
-    OR i.id IN (SELECT incident_id FROM injured_persons WHERE user_id = ${actor.id})
+    OR i.id = ANY (ARRAY(SELECT incident_id FROM injured_persons WHERE user_id = ${actor.id}))
   )`;
 }
 

@@ -18,9 +18,9 @@ const SortKeySchema = z.tuple([TimestampSchema, IdSchema]);
 
 /** True when the `jhas` row aliased `j` has steps that `actor`, a crew member, has not signed. */
 export function buildAwaitingSignatureCondition(actor: Actor): Sql {
-  return sql`(j.steps <> '[]' AND j.id IN (
+  return sql`(j.steps <> '[]' AND j.id = ANY (ARRAY(
     SELECT jha_id FROM jha_crew_members WHERE user_id = ${actor.id} AND signed_at IS NULL
-  ))`;
+  )))`;
 }
 
 function buildHighestRiskScore(riskKey: 'riskBefore' | 'riskAfter'): Sql {
@@ -52,7 +52,7 @@ export async function selectJhaPage(
   const sortKey = decodeCursor(query.cursor, SortKeySchema);
   const isMine = sql`(
     j.creator_id = ${actor.id}
-    OR j.id IN (SELECT jha_id FROM jha_crew_members WHERE user_id = ${actor.id})
+    OR j.id = ANY (ARRAY(SELECT jha_id FROM jha_crew_members WHERE user_id = ${actor.id}))
   )`;
   const isAwaitingSignature = buildAwaitingSignatureCondition(actor);
   const rows = await database.queryRows<JhaSummary>(sql`

@@ -24,7 +24,7 @@ function buildFilteredUsers(context: RequestContext, filters: ManpowerFilters): 
   const siteIds = filters.siteId ? [filters.siteId] : actor.siteIds;
   return sql`
     users u
-    LEFT JOIN roster_entries r ON r.user_id = u.id AND r.work_date = ${today}
+    LEFT JOIN roster_entries r ON r.org_id = u.org_id AND r.user_id = u.id AND r.work_date = ${today}
     LEFT JOIN attendance_records a ON a.user_id = u.id AND a.site_id = ANY (${siteIds})
       AND ${buildCurrentRecordCondition(organization, now)}
     WHERE u.org_id = ${organization.id} AND NOT u.disabled
@@ -39,10 +39,11 @@ function buildFilteredUsers(context: RequestContext, filters: ManpowerFilters): 
   `;
 }
 
-function buildOnLeaveCondition(today: string): Sql {
+function buildOnLeaveCondition({ organization, today }: RequestContext): Sql {
   return sql`(r.shift IS DISTINCT FROM 'off' AND EXISTS (
     SELECT FROM leave_requests l
-    WHERE l.user_id = u.id AND l.status = 'approved' AND ${today} BETWEEN l.start_date AND l.end_date
+    WHERE l.org_id = ${organization.id} AND l.user_id = u.id AND l.status = 'approved'
+      AND ${today} BETWEEN l.start_date AND l.end_date
   ))`;
 }
 
@@ -51,7 +52,7 @@ export async function selectManpowerPage(context: RequestContext, query: Manpowe
   const rows = await context.database.queryRows<ManpowerUser>(sql`
     SELECT u.id, u.display_name, u.type, u.contractor_company, u.trade, u.phone,
       ${buildUserReference('u.supervisor_id')} AS supervisor, ${CURRENT_SHIFT} AS shift,
-      ${buildOnLeaveCondition(context.today)} AS on_leave,
+      ${buildOnLeaveCondition(context)} AS on_leave,
       ${buildSiteReference('a.site_id')} AS current_site, a.clock_in AS on_site_since
     FROM ${buildFilteredUsers(context, query)}
       ${buildFilter(sortKey, ([name, id]) => sql`(u.display_name, u.id) > (${name}, ${id})`)}
@@ -74,7 +75,7 @@ export function selectManpowerTotals(context: RequestContext, filters: ManpowerF
   return context.database.queryRow<ManpowerTotals>(sql`
     WITH members AS (
       SELECT u.type, nullif(u.contractor_company, '') AS company, nullif(u.trade, '') AS trade,
-        a.id IS NOT NULL AS on_site, ${buildOnLeaveCondition(context.today)} AS on_leave
+        a.id IS NOT NULL AS on_site, ${buildOnLeaveCondition(context)} AS on_leave
       FROM ${buildFilteredUsers(context, filters)}
     )
     SELECT count(*) AS user_count,

@@ -2,12 +2,16 @@ import sql, { type Sql } from 'sql-template-tag';
 import { listPermittedSiteIds, type Actor } from '../../access/actor.ts';
 import type { PermitType } from './schemas.ts';
 
-/** True when `userId` requested the `permits` row aliased `p`, or works under it. */
+/**
+ * True when `userId` requested the `permits` row aliased `p`, or works under it. It is never NULL,
+ * and each alternative can use an index, which `IN (SELECT ...)` under an OR cannot.
+ */
 export function buildPermitParticipantCondition(userId: string): Sql {
   return sql`(
     p.requester_id = ${userId}
-    OR (${userId} IN (p.attendant_id, p.fire_watch_id)) IS TRUE
-    OR p.id IN (SELECT crew.permit_id FROM permit_crew_members crew WHERE crew.user_id = ${userId})
+    OR (p.attendant_id IS NOT NULL AND p.attendant_id = ${userId})
+    OR (p.fire_watch_id IS NOT NULL AND p.fire_watch_id = ${userId})
+    OR p.id = ANY (ARRAY(SELECT crew.permit_id FROM permit_crew_members crew WHERE crew.user_id = ${userId}))
   )`;
 }
 

@@ -1,12 +1,17 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Organization } from '../organizations/schemas.ts';
+
+/** The `ApprovedLeave` of the `leave_requests` row aliased `lr`, as JSON. */
+export const APPROVED_LEAVE_JSON = sql`json_build_object(
+  'id', lr.id, 'typeName', (SELECT name FROM leave_types WHERE id = lr.leave_type_id),
+  'halfDay', lr.half_day
+)`;
 
 /** The `ApprovedLeave` on the `work_date` of the `user_id` of the row `alias`, as JSON, or NULL. */
 export function buildApprovedLeave(alias: string): Sql {
   const row = raw(alias);
   return sql`(
-    SELECT json_build_object('id', lr.id, 'typeName', lt.name, 'halfDay', lr.half_day)
-    FROM leave_requests lr JOIN leave_types lt ON lt.id = lr.leave_type_id
+    SELECT ${APPROVED_LEAVE_JSON} FROM leave_requests lr
     WHERE lr.user_id = ${row}.user_id AND lr.status = 'approved'
       AND ${row}.work_date BETWEEN lr.start_date AND lr.end_date
     LIMIT 1
@@ -28,18 +33,18 @@ export function buildFullDayLeaveCondition(alias: string): Sql {
   )`;
 }
 
-/** One row of `starts_at, ends_at` for the `roster_entries` row aliased `r`; none for a day off. */
+/** One row of `starts_at, ends_at` for the `work_date` and `shift` of `r`; NULLs for a day off. */
 export function buildShiftPeriodQuery({ shiftTimes, timezone }: Organization): Sql {
-  const shiftHours = Object.entries(shiftTimes).map(([shift, { start, end }]) => ({
-    shift,
-    start_time: start,
-    end_time: end,
-  }));
+  const shifts = Object.entries(shiftTimes);
+  const startCases = shifts.map(
+    ([shift, { start }]) => sql`WHEN ${shift} THEN r.work_date + ${start}::time`,
+  );
+  const endCases = shifts.map(
+    ([shift, { start, end }]) =>
+      sql`WHEN ${shift} THEN r.work_date + ${end <= start ? 1 : 0}::integer + ${end}::time`,
+  );
   return sql`
-    SELECT (r.work_date + start_time) AT TIME ZONE ${timezone} AS starts_at,
-      (r.work_date + (end_time <= start_time)::int + end_time) AT TIME ZONE ${timezone} AS ends_at
-    FROM jsonb_to_recordset(${JSON.stringify(shiftHours)})
-      AS hours (shift text, start_time time, end_time time)
-    WHERE hours.shift = r.shift
+    SELECT CASE r.shift ${join(startCases, ' ')} END AT TIME ZONE ${timezone} AS starts_at,
+      CASE r.shift ${join(endCases, ' ')} END AT TIME ZONE ${timezone} AS ends_at
   `;
 }

@@ -53,7 +53,7 @@ interface StageScan {
   /** Every filter except the search. */
   condition: Sql;
   search: string | undefined;
-  /** True when `condition` leaves only the tasks of one user or one team. */
+  /** True when `condition` leaves only the tasks of one user, one team or one company. */
   hasFewUsers: boolean;
   sortKey: SortKey | undefined;
   rowCount: number;
@@ -119,13 +119,16 @@ export async function selectTaskPage<Row extends TaskRow>(
     canReadOnlyOwnTasks(actor) ||
     filter.scope === 'mine' ||
     filter.scope === 'team' ||
-    filter.assigneeId !== undefined;
+    filter.assigneeId !== undefined ||
+    filter.contractorCompany !== undefined;
   const scan = { condition, search, hasFewUsers, sortKey, rowCount: limit + 1 };
   // One index range a stage lets a due date filter narrow each scan.
-  const idLists = stages.map((stage) => buildStageIdList(stage, scan));
+  const idQueries = stages.map((stage) => sql`SELECT unnest(${buildStageIdList(stage, scan)})`);
+  // The limit skips the scans of the later stages once the page is full.
+  const pageIds = sql`ARRAY(${join(idQueries, ' UNION ALL ')} LIMIT ${scan.rowCount})`;
   const rows = await database.queryRows<Row>(sql`
     SELECT ${join([buildTaskColumns(today), ...extraColumns])}
-    FROM unnest((${join(idLists, ' || ')})[1:${scan.rowCount}]) WITH ORDINALITY AS page (id, row_index)
+    FROM unnest(${pageIds}) WITH ORDINALITY AS page (id, row_index)
     JOIN tasks t ON t.id = page.id
     ORDER BY page.row_index
   `);
