@@ -20,7 +20,7 @@ function getApiUrl(): string {
   return testApiUrl || `http://${host}:${API_PORT}`;
 }
 
-const push = createFakePushService();
+const push = createFakePushService(console.debug);
 // In the debugger's console: emitPushMessage({ title: 'Test', body: '', data: {} })
 Object.assign(globalThis, { emitPushMessage: push.emitMessage });
 

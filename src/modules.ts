@@ -224,8 +224,8 @@ export interface RecordLink {
 /** Where a notification, search result, citation or linked record leads. */
 export const recordLinks: Record<RecordType, RecordLink> = {
   organization: { module: 'administration' },
-  site: { module: 'administration' },
-  role: { module: 'administration' },
+  site: { module: 'administration', route: 'SiteDetail', segment: 'sites' },
+  role: { module: 'administration', route: 'RoleDetail', segment: 'roles' },
   leaveType: { module: 'administration' },
   user: { module: 'administration', route: 'UserDetail', segment: 'users' },
   roster: { module: 'myShifts' },

@@ -48,7 +48,7 @@ export function createFakeServices(overrides = {}) {
       listPhotoIds: () => [...photos.keys()],
       deletePhoto: (photoId) => photos.delete(photoId),
     },
-    push: createFakePushService(),
+    push: createFakePushService(jest.fn()),
     sharing: { shareCsv: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     tokenStorage: {
       readToken: async () => token,

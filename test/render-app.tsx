@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
 import { createTestSession } from './test-session';
@@ -18,7 +18,7 @@ export async function renderApp({ path, ...options } = {}) {
 }
 
 export async function pressButton(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function typeText(label, text) {

@@ -1,11 +1,13 @@
 import type { PushMessage, PushService } from '../../src/services/push';
 
 /** Logs its calls. `emitMessage` delivers a test message to the handlers. */
-export function createFakePushService(): PushService & { emitMessage(message: PushMessage): void } {
+export function createFakePushService(
+  log: (...values: unknown[]) => void,
+): PushService & { emitMessage(message: PushMessage): void } {
   const handlers = new Set<(message: PushMessage) => void>();
   return {
     async register() {
-      console.debug('Fake push service registered');
+      log('Fake push service registered');
       return 'fake-device-token';
     },
     onMessage(handler) {
@@ -13,7 +15,7 @@ export function createFakePushService(): PushService & { emitMessage(message: Pu
       return () => handlers.delete(handler);
     },
     emitMessage(message) {
-      console.debug('Fake push message', message);
+      log('Fake push message', message);
       handlers.forEach((handler) => handler(message));
     },
   };

@@ -59,7 +59,7 @@ describe('while the app is open', () => {
   });
 
   it('opens Home although push registration never settles', async () => {
-    const push = { ...createFakePushService(), register: () => new Promise(() => {}) };
+    const push = { ...createFakePushService(jest.fn()), register: () => new Promise(() => {}) };
 
     await renderApp({ services: { push } });
 

@@ -30,11 +30,12 @@ function formatValue(
   if (DATE_PATTERN.test(value) && Date.parse(value)) return formatters.formatDate(value);
   if (TIMESTAMP_PATTERN.test(value) && Date.parse(value))
     return formatters.formatFullDateTime(value);
-  // Only an identifier can be an enum value, or a list of them. Anything else is the user's text.
-  if (!/^[\w.]+(, [\w.]+)*$/.test(value)) return value;
+  // Only an identifier can be an enum value, alone or in a list. Anything else is the user's text.
   return value
     .split(', ')
-    .map((item) => translateAuditKey(recordType, `values.${field}.${item}`, item))
+    .map((item) =>
+      /^[\w.]+$/.test(item) ? translateAuditKey(recordType, `values.${field}.${item}`, item) : item,
+    )
     .join(', ');
 }
 
@@ -61,6 +62,12 @@ export function describeAuditEvent(
   const fallback = i18next.t('audit.common.actions.updated', { name: '{{name}}' });
   return {
     summary: translateAuditKey(recordType, `actions.${event.action}`, fallback, { name }),
-    changeLines: event.changes.map((change) => describeChange(recordType, change, formatters)),
+    changeLines: event.changes.map((change) =>
+      describeChange(
+        recordType,
+        event.action === 'created' ? { ...change, from: undefined } : change,
+        formatters,
+      ),
+    ),
   };
 }
