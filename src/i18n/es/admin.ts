@@ -1,6 +1,37 @@
 import type { admin as english } from '../en/admin';
+import { adminPeople } from './admin-people';
+import { adminSettings } from './admin-settings';
+import { shared } from './shared';
 
 export const admin: typeof english = {
+  ...adminPeople,
+  ...adminSettings,
+  title: 'Administración',
+  history: 'Historial',
+  optional: 'Opcional',
+  notInUse: 'Fuera de uso',
+  daysUnit: 'días',
+  disableTitle: '¿Desactivar «{{name}}»?',
+  wholeNumberRequired: 'Escribe un número entero.',
+  countOfTotal: '{{selectedCount, number}} de {{total, number}}',
+  userCount_one: '{{count, number}} persona',
+  userCount_other: '{{count, number}} personas',
+  hub: {
+    modulesOn: 'Módulos activos',
+    withoutPassword: 'Sin contraseña',
+    access: 'Personas y acceso',
+    users: 'Altas, cambios, bajas y contraseñas',
+    imports: 'Desde un archivo CSV o Excel',
+    passwords: 'Para el primer acceso de todos',
+    roles: 'Quién puede hacer qué',
+    sites: 'Ubicación y radio para fichar',
+    modules: 'Enciende o apaga partes de la app',
+    limits: 'Gases y etiquetas de andamios',
+    organization: 'Tu organización y su reloj',
+    balances: 'Ajusta a una persona o a varias',
+    leaveTypes: 'Las ausencias que se pueden pedir',
+    auditLog: 'Quién cambió qué y cuándo',
+  },
   setup: {
     title: 'Puesta en marcha',
     progress: '{{doneCount}} de {{total}}',
@@ -16,11 +47,155 @@ export const admin: typeof english = {
     hints: {
       addSite: 'El lugar donde se ficha',
       addUsers: 'Desde una hoja de cálculo o de uno en uno',
-      assignApprover: 'Alguien debe aprobar ausencias y permisos de trabajo',
+      assignApprover: 'Da a alguien el rol de supervisor para aprobar ausencias y permisos',
       setLeaveBalances: 'Para todos a la vez',
       issuePasswords: 'Una por persona, para el primer acceso',
     },
   },
-  errors: {},
-  audit: {},
+  auditLog: {
+    title: 'Auditoría',
+    emptyTitle: 'Aún no hay cambios',
+    anyone: 'Cualquiera',
+    record: 'Registro',
+    date: 'Fecha',
+    anyDate: 'Cualquier fecha',
+    lastDays: 'Últimos {{dayCount}} días',
+    from: 'Desde',
+    to: 'Hasta',
+    showDates: 'Ver estas fechas',
+    deletedRecord: 'Registro eliminado',
+    comment: '«{{comment}}»',
+    openRecord: 'Abrir este registro',
+    filterByRecord: 'Todos los cambios de este registro',
+    filterByActor: 'Todos los cambios de {{name}}',
+  },
+  recordTypes: {
+    organization: 'Organización',
+    site: 'Centro',
+    role: 'Rol',
+    user: 'Persona',
+    roster: 'Cuadrante',
+    leaveType: 'Tipo de ausencia',
+    leaveRequest: 'Solicitud de ausencia',
+    attendanceRecord: 'Asistencia',
+    regularizationRequest: 'Corrección de horas',
+    task: 'Tarea',
+    incident: 'Incidente',
+    observation: 'Observación',
+    checklistTemplate: 'Lista de inspección',
+    inspection: 'Inspección',
+    jha: 'AST',
+    scaffold: 'Andamio',
+    deviation: 'Desviación',
+    permit: 'Permiso de trabajo',
+    muster: 'Evacuación',
+  },
+  errors: {
+    USERNAME_TAKEN: 'Ese usuario ya existe. Elige otro.',
+    LAST_ADMINISTRATOR: 'Es el único administrador. Nombra antes a otro.',
+    UNKNOWN_ROLE: 'Uno de estos roles ya no existe. Vuelve a elegirlos.',
+    UNKNOWN_SITE: 'Uno de estos centros ya no existe. Vuelve a elegirlos.',
+    SITE_REQUIRED: 'Elige al menos un centro. Solo los administradores no lo necesitan.',
+    INVALID_SUPERVISOR: 'Elige a otra persona con la cuenta activa.',
+    ROLE_NAME_TAKEN: 'Otro rol ya tiene este nombre.',
+    ROLE_IN_USE: 'Este rol sigue en uso (personas: {{userCount, number}}). Quítaselo antes.',
+    PERMISSION_NOT_ASSIGNABLE: 'Solo el rol de administrador puede administrar la organización.',
+    SITE_NAME_TAKEN: 'Otro centro ya tiene este nombre.',
+    UNKNOWN_TIMEZONE: 'El servidor no conoce esta zona horaria. Elige una ciudad cercana.',
+    SHIFT_HAS_NO_DURATION: 'El turno {{shift}} no puede empezar y acabar a la misma hora.',
+    GAS_LIMITS_INCONSISTENT: 'No puede superar el otro límite de este gas, {{maximum, number}}.',
+    IMPORT_FILE_NOT_UTF8:
+      'El archivo no está en {{encoding}} y los nombres podrían leerse mal. Guárdalo como «CSV {{encoding}}» o XLSX.',
+    IMPORT_FILE_UNREADABLE:
+      'No se pudo leer el archivo. Guárdalo como CSV o XLSX e inténtalo de nuevo.',
+    IMPORT_CSV_MALFORMED: 'No se pudo leer la fila {{rowNumber}}. Busca unas comillas sin cerrar.',
+    IMPORT_HEADER_MISSING:
+      'El archivo necesita los encabezados Usuario y Nombre completo. La plantilla los trae.',
+    IMPORT_DUPLICATE_COLUMN:
+      'Las columnas «{{otherHeading}}» y «{{heading}}» significan lo mismo. Quita una.',
+    IMPORT_NO_ROWS: 'El archivo tiene encabezados, pero ninguna persona.',
+    IMPORT_TOO_MANY_ROWS: 'El archivo tiene más de {{maximum, number}} filas. Divídelo en varios.',
+    IMPORT_HAS_REFUSED_ROWS: 'Corrige las filas con errores y vuelve a elegir el archivo.',
+    IMPORT_PREVIEW_STALE:
+      'Algo cambió tras esta revisión y no se importó nada. Vuelve a elegir el archivo.',
+    IMPORT_ALREADY_RUNNING: 'Hay una importación en curso. Espera un momento e inténtalo de nuevo.',
+    LEAVE_BALANCE_OUT_OF_RANGE:
+      'No se cambió nada. El saldo de {{displayName}} es {{remainingDays, number}} y debe quedar entre 0 y {{maximum, number}}.',
+    LEAVE_TYPE_NAME_TAKEN: 'Otro tipo de ausencia ya tiene este nombre.',
+  },
+  audit: {
+    organization: {
+      actions: {
+        created: '{{name}} creó la organización',
+        updated: '{{name}} cambió los ajustes',
+      },
+      fields: {
+        ...adminSettings.gasLimits,
+        modules: adminSettings.modules.names,
+        timezone: adminSettings.organization.timezone,
+        openRecordHours: 'Tiempo máximo sin fichar salida (horas)',
+        scaffoldValidityDays: 'Validez de la etiqueta verde (días)',
+        shiftA: 'Turno A',
+        shiftB: 'Turno B',
+        shiftC: 'Turno C',
+      },
+    },
+    site: {
+      actions: {
+        created: '{{name}} añadió el centro',
+        updated: '{{name}} cambió el centro',
+        disabled: '{{name}} desactivó el centro',
+        enabled: '{{name}} activó el centro',
+      },
+      fields: {
+        lat: shared.location.lat,
+        lng: shared.location.lng,
+        radiusM: 'Radio (m)',
+      },
+    },
+    role: {
+      actions: {
+        created: '{{name}} añadió el rol',
+        updated: '{{name}} cambió el rol',
+        deleted: '{{name}} eliminó el rol',
+      },
+      fields: {
+        permissions: adminSettings.permissions,
+      },
+    },
+    user: {
+      actions: {
+        created: '{{name}} creó la cuenta',
+        updated: '{{name}} cambió la cuenta',
+        disabled: '{{name}} desactivó la cuenta',
+        enabled: '{{name}} activó la cuenta',
+        passwordReset: '{{name}} restableció la contraseña',
+        passwordIssued: '{{name}} generó una contraseña de un solo uso',
+        passwordChanged: '{{name}} eligió una contraseña nueva',
+        leaveBalanceAdjusted: '{{name}} ajustó un saldo de ausencias',
+      },
+      fields: {
+        ...adminPeople.userFields,
+        leaveType: 'Tipo de ausencia',
+        remainingDays: adminSettings.balances.daysLeft,
+      },
+      values: {
+        roles: shared.roles,
+        language: adminPeople.languages,
+        type: {
+          employee: shared.common.employee,
+          contractor: shared.common.contractor,
+        },
+      },
+    },
+    leaveType: {
+      actions: {
+        created: '{{name}} añadió el tipo de ausencia',
+        updated: '{{name}} cambió el tipo de ausencia',
+      },
+      fields: {
+        disabled: 'Fuera de uso',
+      },
+    },
+  },
 };

@@ -1,4 +1,4 @@
-import type { ListAuditEventsParams, ListUsersParams } from '../../api/generated/lanyard.schemas';
+import type { ListUsersParams, UserReference } from '../../api/generated/lanyard.schemas';
 
 export type AdminRoutes = {
   Administration: undefined;
@@ -23,7 +23,6 @@ export type AdminRoutes = {
   LeaveTypeForm: { id?: string } | undefined;
   LeaveBalanceList: undefined;
   UserLeaveBalances: { userId: string };
-  LeaveAdjustmentForm: { user?: { id: string; displayName: string } } | undefined;
-  /** `recordLabel` names the record of `filters.recordId`. */
-  AuditLog: { filters?: ListAuditEventsParams; recordLabel?: string } | undefined;
+  LeaveAdjustmentForm: { user?: UserReference } | undefined;
+  AuditLog: { actor?: UserReference } | undefined;
 };

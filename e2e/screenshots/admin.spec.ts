@@ -1,0 +1,129 @@
+import { getVisibleText, goBack } from '../support/app';
+import { chooseFile } from '../support/choose-file';
+import { expect, test } from '../support/screenshot-test';
+
+const LIST = { maxHeight: 932 };
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+test('hub and settings', async ({ page, t, openAs, capture }) => {
+  await openAs('admin', 'admin');
+  await capture('admin-hub');
+  for (const name of ['modules', 'shifts', 'limits', 'organization', 'leaveTypes']) {
+    await pressButton(
+      page,
+      t(`admin.${name}.title`) + ' ' + (name === 'shifts' ? '' : t(`admin.hub.${name}`)),
+    );
+    await capture(`admin-${name}`);
+    await goBack(page);
+  }
+  await pressButton(page, t('admin.hub.organization'));
+  await pressButton(page, `${t('admin.organization.timezone')}:`);
+  await page.getByRole('searchbox').fill('ma');
+  await capture('admin-timezones', LIST);
+});
+
+test('users', async ({ page, t, openAs, capture }) => {
+  await openAs('admin', 'admin');
+  await pressButton(page, t('admin.hub.users'));
+  await capture('admin-users', LIST);
+  await page.getByRole('searchbox').fill('lucia ortega');
+  await pressButton(page, 'lucia.ortega');
+  await capture('admin-user');
+  await pressButton(page, t('common.edit'));
+  await capture('admin-user-form');
+});
+
+test('one-time password', async ({ page, t, openAs, capture }) => {
+  // The response is canned, because a real reset would change the shared database.
+  const admin = await openAs('admin');
+  const [{ id }] = (await admin.get('/users?search=ravi.kumar')).items;
+  const json = {
+    ...(await admin.get(`/users/${id}`)),
+    oneTimePassword: 'k7mp-x4tq-9wzd',
+    oneTimePasswordExpiresAt: new Date().toISOString(),
+  };
+  await page.route('**/reset-password', (route) => route.fulfill({ json }));
+  await openAs('admin', `admin/users/${id}`);
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('admin.users.resetPassword'));
+  await expect(getVisibleText(page, json.oneTimePassword)).toBeVisible();
+  await capture('admin-password');
+});
+
+test('sites', async ({ page, t, openAs, capture }) => {
+  const { sites } = await openAs('admin', 'admin');
+  await pressButton(page, t('admin.hub.sites'));
+  await capture('admin-sites');
+  await pressButton(page, sites[0].name);
+  await capture('admin-site');
+  await pressButton(page, t('common.edit'));
+  await pressButton(page, t('admin.sites.useMyPosition'));
+  await capture('admin-site-form');
+});
+
+test('roles', async ({ page, t, openAs, capture }) => {
+  await openAs('admin', 'admin');
+  await pressButton(page, t('admin.hub.roles'));
+  await capture('admin-roles');
+  await pressButton(page, t('admin.roles.descriptions.supervisor'));
+  await capture('admin-role', LIST);
+  await pressButton(page, t('admin.roles.copy'));
+  await capture('admin-role-form', LIST);
+});
+
+test('leave balances', async ({ page, t, openAs, capture }) => {
+  await openAs('admin', 'admin');
+  await pressButton(page, t('admin.hub.balances'));
+  await capture('admin-balances', LIST);
+  await pressButton(page, t('admin.balances.adjustMany'));
+  await capture('admin-adjustment');
+  await goBack(page);
+  await page.getByRole('searchbox').fill('ravi kumar');
+  await pressButton(page, 'Ravi Kumar');
+  await capture('admin-user-balances', LIST);
+});
+
+test('import', async ({ page, t, openAs, capture }) => {
+  const { sites } = await openAs('admin', 'admin');
+  await pressButton(page, t('admin.hub.imports'));
+  await capture('admin-import');
+  const rows = [
+    'Username,Full name,Sites,Trade,Annual leave,Shoe size',
+    `zoe.martin,Zoë Martin,${sites[0].name},Welder,18,39`,
+    'ravi.kumar,Ravi Kumar,,Pipe fitter,30,43',
+  ];
+  await chooseFile(page, t('admin.imports.chooseFile'), [...rows, 'li wei,Li Wei,Mars,,,']);
+  await expect(getVisibleText(page, t('admin.imports.refusedHint'))).toBeVisible();
+  await capture('admin-import-refused');
+  await chooseFile(page, t('admin.imports.chooseFileAgain'), rows);
+  await expect(getVisibleText(page, 'Zoë Martin')).toBeVisible();
+  await capture('admin-import-preview');
+});
+
+test('password batches', async ({ page, t, openAs, capture }) => {
+  // The responses are canned, because a real run would change the shared database.
+  const summary = { needsPasswordCount: 1980, validPasswordCount: 12 };
+  const batch = { items: Array(50).fill({}), nextCursor: 'next', remainingCount: 1930, csv: '' };
+  await page.route('**/users/one-time-passwords*', (route) => {
+    if (route.request().method() === 'GET') return route.fulfill({ json: summary });
+    return route.request().postDataJSON().cursor ? route.abort() : route.fulfill({ json: batch });
+  });
+  await openAs('admin', 'admin');
+  await pressButton(page, t('admin.hub.passwords'));
+  await capture('admin-passwords');
+  await pressButton(page, t('admin.passwords.issue', { count: 1980 }));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('admin-passwords-interrupted');
+});
+
+test('audit log', async ({ page, t, openAs, capture }) => {
+  await openAs('admin', 'admin');
+  await pressButton(page, t('admin.hub.auditLog'));
+  await capture('admin-audit', LIST);
+  await pressButton(page, t('admin.auditLog.date'));
+  await capture('admin-audit-dates');
+  await pressButton(page, t('common.close'));
+  await page.getByRole('button', { name: t('admin.recordTypes.user'), exact: true }).click();
+  await capture('admin-audit-person', LIST);
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { UserType } from '../../api/generated/lanyard.schemas';
+import { FilterPill } from '../../components/FilterPill';
+import type { Option } from '../../components/OptionPicker';
+
+interface UserTypeFilterPillProps {
+  value: UserType | undefined;
+  onChange: (type: UserType | undefined) => void;
+}
+
+export function useUserTypeOptions(): Option<UserType>[] {
+  const { t } = useTranslation();
+  return Object.values(UserType).map((type) => ({ value: type, label: t(`common.${type}`) }));
+}
+
+export function UserTypeFilterPill(props: UserTypeFilterPillProps) {
+  const { t } = useTranslation();
+  const options = useUserTypeOptions();
+  return <FilterPill label={t('admin.userFields.type')} options={options} {...props} />;
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import type { AuditLogEntry } from '../../../api/generated/lanyard.schemas';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { getRecordIcon } from '../../../features/record-links';
+import { describeAuditEvent } from '../../../features/timeline/audit-wording';
+import { useFormatters } from '../../../features/use-formatters';
+
+export function useRecordLabel() {
+  const { t } = useTranslation();
+  return ({ recordLabel }: AuditLogEntry) => recordLabel ?? t('admin.auditLog.deletedRecord');
+}
+
+export function AuditEntryCard({ entry, onPress }: { entry: AuditLogEntry; onPress: () => void }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const getRecordLabel = useRecordLabel();
+  const { recordType, comment, at } = entry;
+  const { summary, changeLines } = describeAuditEvent(recordType, entry, formatters);
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md" align="flex-start">
+        <IconTile
+          name={recordType === 'user' ? 'person' : getRecordIcon(recordType)}
+          tone="neutral"
+        />
+        <Column gap="xs" fill>
+          <Row justify="space-between">
+            <Text variant="captionStrong" color="secondary" numberOfLines={1}>
+              {t(`admin.recordTypes.${recordType}`)}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {formatters.formatTime(at)}
+            </Text>
+          </Row>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {getRecordLabel(entry)}
+          </Text>
+          <Text>{summary}</Text>
+          {changeLines.length > 0 && (
+            <Text variant="caption" color="secondary">
+              {changeLines.join('\n')}
+            </Text>
+          )}
+          {comment !== null && (
+            <Text variant="caption" numberOfLines={4}>
+              {t('admin.auditLog.comment', { comment })}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
