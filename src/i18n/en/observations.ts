@@ -48,7 +48,6 @@ export const observations = {
     submit: 'Send observation',
     submitAnonymously: 'Send without my name',
     sent: 'Observation sent. Thank you.',
-    sentAnonymously: 'Sent without your name. Thank you.',
   },
   detail: {
     anonymousNote: 'No name or time of day is stored.',

@@ -50,7 +50,6 @@ export const observations: typeof english = {
     submit: 'Enviar observación',
     submitAnonymously: 'Enviar sin mi nombre',
     sent: 'Observación enviada. Gracias.',
-    sentAnonymously: 'Enviada sin tu nombre. Gracias.',
   },
   detail: {
     anonymousNote: 'No se guardan ni el nombre ni la hora.',

@@ -4,4 +4,7 @@ export type IncidentRoutes = {
   IncidentList: { filters?: ListIncidentsParams } | undefined;
   IncidentDetail: { id: string };
   IncidentForm: { description?: string } | undefined;
+  IncidentFindings: { id: string };
+  IncidentActionForm: { id: string };
+  IncidentClosure: { id: string };
 };

@@ -4,4 +4,5 @@ export type JhaRoutes = {
   JhaList: undefined;
   JhaDetail: { id: string };
   JhaForm: { job?: string; steps?: JhaStep[] } | undefined;
+  JhaEdit: { id: string };
 };

@@ -4,4 +4,5 @@ export type ObservationRoutes = {
   ObservationList: { filters?: ListObservationsParams } | undefined;
   ObservationDetail: { id: string };
   ObservationForm: undefined;
+  ObservationActionForm: { id: string };
 };

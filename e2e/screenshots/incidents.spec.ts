@@ -1,0 +1,78 @@
+import { getVisibleText, setOffline } from '../support/app';
+import { expect, test } from '../support/screenshot-test';
+
+function findIncidentPath(query, predicate = () => true) {
+  return async (account) => {
+    const { items } = await account.get(`/incidents?limit=100&${query}`);
+    return `incidents/${items.find(predicate).id}`;
+  };
+}
+
+test('incident list', async ({ page, t, openAs, capture }) => {
+  await openAs('safetyOfficer', 'incidents');
+  await capture('incident-list', { maxHeight: 932 });
+  await page.getByRole('searchbox').fill('no such incident');
+  await expect(getVisibleText(page, t('common.noResults'))).toBeVisible();
+  await capture('incident-no-results');
+});
+
+test('incident report', async ({ page, t, openAs, capture }) => {
+  await openAs('worker', 'incidents');
+  await page.getByRole('button', { name: t('incidents.report') }).click();
+  await page.getByRole('button', { name: t('incidents.form.submit') }).click();
+  await capture('incident-form-errors');
+
+  await page.getByRole('radio', { name: t('incidents.types.injury') }).click();
+  await page.getByRole('radio', { name: t('incidents.severities.4') }).click();
+  await page
+    .getByRole('textbox', { name: t('incidents.form.description') })
+    .fill('Hand caught in the coupling of P-204');
+  await page.getByRole('button', { name: t('incidents.injured.addVisitorLabel') }).click();
+  await page
+    .getByRole('textbox', { name: t('incidents.injured.visitorName') })
+    .fill('Joseph Mathew');
+  await capture('incident-form');
+
+  await page
+    .getByRole('button', { name: t('incidents.assistantDrafts.incidentDescription.button') })
+    .click();
+  await page.getByRole('button', { name: t('incidents.assistantDrafts.generate') }).click();
+  const confirmButton = page.getByRole('button', {
+    name: t('incidents.assistantDrafts.incidentDescription.use'),
+  });
+  await expect(confirmButton).toBeVisible();
+  await capture('incident-assistant-draft');
+  await confirmButton.click();
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: t('incidents.form.submit') }).click();
+  await expect(getVisibleText(page, t('outbox.pending'), { exact: true })).toBeVisible();
+  await capture('incident-pending', { maxHeight: 932 });
+});
+
+test('incident investigation', async ({ page, t, openAs, capture }) => {
+  const openMenuAction = async (name) => {
+    await page.getByRole('button', { name: t('common.moreActions') }).click();
+    await page.getByRole('button', { name }).click();
+  };
+  await openAs('safetyOfficer', findIncidentPath('status=submitted'));
+  await capture('incident-submitted');
+
+  const investigatedPath = findIncidentPath(
+    'status=investigating',
+    ({ openTaskCount }) => openTaskCount > 0,
+  );
+  await openAs('safetyOfficer', investigatedPath);
+  await capture('incident-investigating');
+  await openMenuAction(t('incidents.detail.reviewClosure'));
+  await capture('incident-closure');
+  await openAs('safetyOfficer', investigatedPath);
+  await openMenuAction(t('incidents.detail.recordFindings'));
+  await capture('incident-findings');
+  await openAs('safetyOfficer', investigatedPath);
+  await openMenuAction(t('incidents.correctiveActions.add'));
+  await capture('incident-action');
+
+  await openAs('manager', findIncidentPath('status=closed&type=injury'));
+  await capture('incident-closed');
+});

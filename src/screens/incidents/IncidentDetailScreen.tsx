@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import type { Incident } from '../../api/generated/lanyard.schemas';
+import { getIncidentQueryKey, useIncidentQuery } from '../../api/incidents';
+import { HeaderActions, MenuButton } from '../../components/HeaderActions';
+import { Section } from '../../components/Section';
+import { useExport } from '../../features/export/use-export';
+import { LocationCard } from '../../features/location/SiteMap';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
+import { QueryScreen } from '../../features/queries/QueryScreen';
+import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
+import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
+import { useFormatters } from '../../features/use-formatters';
+import { useOperationItems } from '../../outbox/use-outbox-items';
+import type { ScreenProps } from '../../types/routes';
+import { buildIncidentPdf } from './incident-pdf';
+import {
+  FindingsSection,
+  IncidentPeople,
+  IncidentPhotos,
+  IncidentSummaryCard,
+  InjuredSection,
+} from './IncidentSections';
+import { useIncidentActions } from './use-incident-actions';
+
+function IncidentContent({ incident }: { incident: Incident }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { exportPdf, isExporting } = useExport();
+  const { actions, isAssigning } = useIncidentActions(incident);
+  const unsentItems = useOperationItems(
+    ['editIncident', 'addIncidentAction', 'addIncidentPhotos'],
+    incident.id,
+  );
+  return (
+    <>
+      <HeaderActions title={incident.number}>
+        <MenuButton
+          isLoading={isExporting || isAssigning}
+          actions={[
+            ...Object.values(actions).filter((action) => action !== undefined),
+            {
+              icon: 'share-outline',
+              label: t('common.exportPdf'),
+              onPress: () => exportPdf(buildIncidentPdf(incident, formatters)),
+            },
+          ]}
+        />
+      </HeaderActions>
+      <IncidentSummaryCard incident={incident} />
+      <UnsentRows items={unsentItems} />
+      <IncidentPeople incident={incident} onAssign={actions.assign?.onPress} />
+      <InjuredSection incident={incident} />
+      <FindingsSection incident={incident} onEdit={actions.recordFindings?.onPress} />
+      <CorrectiveActionSection tasks={incident.tasks} onAdd={actions.addAction?.onPress} />
+      <IncidentPhotos incident={incident} />
+      <Section title={t('location.title')}>
+        <LocationCard siteId={incident.site.id} lat={incident.lat} lng={incident.lng} />
+      </Section>
+      <CommentTimeline recordType="incident" recordId={incident.id} events={incident.auditEvents} />
+    </>
+  );
+}
+
+function IncidentFooter({ incident }: { incident: Incident }) {
+  const { nextAction } = useIncidentActions(incident);
+  return (
+    <RecordFooter
+      recordType="incident"
+      recordId={incident.id}
+      recordName={incident.number}
+      queryKey={getIncidentQueryKey(incident.id)}
+      nextAction={nextAction}
+    />
+  );
+}
+
+export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
+  return (
+    <QueryScreen
+      query={useIncidentQuery(route.params.id)}
+      renderFooter={(incident) => <IncidentFooter incident={incident} />}
+    >
+      {(incident) => <IncidentContent incident={incident} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exportObservations } from '../../api/generated';
+import type { ListObservationsParams } from '../../api/generated/lanyard.schemas';
+import { useObservationListQuery } from '../../api/observations';
+import { Button, IconButton } from '../../components/Button';
+import { HeaderActions } from '../../components/HeaderActions';
+import { useHasPermission } from '../../features/access';
+import { useExport } from '../../features/export/use-export';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
+import { RecordList } from '../../features/queries/RecordList';
+import { useListFilters, type ListFilters } from '../../features/safety-records/use-list-filters';
+import { useFormatters } from '../../features/use-formatters';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
+import type { ScreenProps } from '../../types/routes';
+import { ObservationCard } from './ObservationCard';
+import { ObservationFilters } from './ObservationFilters';
+import { ObservationMapView } from './ObservationMapView';
+
+function ObservationList({ filters }: { filters: ListFilters<ListObservationsParams> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRelativeDate } = useFormatters();
+  const canReport = useHasPermission('observations.report');
+  const query = useObservationListQuery(filters.params);
+  const unsentItems = useOperationItems(['reportObservation', 'reportAnonymousObservation']);
+  const drafts = useDrafts('observation.');
+  return (
+    <RecordList
+      query={query}
+      renderItem={(observation) => <ObservationCard observation={observation} />}
+      getGroupTitle={({ observedOn }) => formatRelativeDate(observedOn)}
+      header={
+        <>
+          <ObservationFilters {...filters} />
+          <UnsentRows items={unsentItems} drafts={drafts} />
+        </>
+      }
+      footer={
+        canReport && (
+          <Button
+            icon="add"
+            label={t('observations.report')}
+            onPress={() => navigation.navigate('ObservationForm')}
+          />
+        )
+      }
+      emptyState={{
+        icon: 'eye',
+        tone: 'accent',
+        title: t('observations.list.emptyTitle'),
+        message: t('observations.list.emptyMessage'),
+      }}
+      onClearFilters={filters.onClearFilters}
+    />
+  );
+}
+
+export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>) {
+  const { t } = useTranslation();
+  const { exportCsv, isExporting } = useExport();
+  const canReadSite = useHasPermission('safetyRecords.read');
+  const filters = useListFilters<ListObservationsParams>(route.params?.filters);
+  const [isMapShown, setIsMapShown] = useState(false);
+  return (
+    <>
+      <HeaderActions>
+        {canReadSite && (
+          <IconButton
+            icon={isMapShown ? 'list' : 'map-outline'}
+            label={t(isMapShown ? 'observations.map.showList' : 'observations.map.show')}
+            onPress={() => setIsMapShown(!isMapShown)}
+          />
+        )}
+        <IconButton
+          icon="share-outline"
+          label={t('common.exportCsv')}
+          isLoading={isExporting}
+          onPress={() =>
+            exportCsv('observations', (options) => exportObservations(filters.params, options))
+          }
+        />
+      </HeaderActions>
+      {isMapShown ? (
+        <ObservationMapView filters={filters} onShowList={() => setIsMapShown(false)} />
+      ) : (
+        <ObservationList filters={filters} />
+      )}
+    </>
+  );
+}
