@@ -38,3 +38,11 @@ export function buildSiteReference(column: string): Sql {
     FROM sites referenced WHERE referenced.id = ${raw(column)}
   )`;
 }
+
+/**
+ * `date`, hidden from the planner. It expects no rows on a literal date that is later than its
+ * statistics, and would then join the rows of that day in a quadratic nested loop.
+ */
+export function buildOpaqueDate(date: string): Sql {
+  return sql`(SELECT ${date}::date)`;
+}

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
-import { buildFilter } from '../../database/fragments.ts';
+import { buildFilter, buildOpaqueDate } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema, NameSchema } from '../../http/schemas.ts';
@@ -90,13 +90,10 @@ function buildTeamDayQuery(
     SELECT user_id FROM attendance_records
     WHERE site_id = ANY (${selection.siteIds}) AND work_date = ${date} AND shift = ${shift}
   )`;
-  // The subquery hides the date from the planner, which expects no rows on a date that is later
-  // than its statistics, and would then choose a nested loop over the whole day.
-  const workDate = sql`(SELECT ${date}::date)`;
   return buildDaySummaryQuery(
     context,
     sql`
-      SELECT u.id AS user_id, ${workDate} AS work_date FROM users u
+      SELECT u.id AS user_id, ${buildOpaqueDate(date)} AS work_date FROM users u
       WHERE ${buildTeamCondition(context, selection)}
         ${buildFilter(selection.shift, buildShiftCondition)} ${pageClause}
     `,

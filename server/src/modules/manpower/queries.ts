@@ -2,7 +2,12 @@ import { z } from '@hono/zod-openapi';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { requireSitePermission } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
-import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
+import {
+  buildFilter,
+  buildOpaqueDate,
+  buildSiteReference,
+  buildUserReference,
+} from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import { IdSchema, TextSchema } from '../../http/schemas.ts';
@@ -17,6 +22,9 @@ import type {
 /** After midnight, a user on a night shift still works the shift of the day before. */
 const CURRENT_SHIFT = sql`coalesce(a.shift, r.shift)`;
 
+/** `a.id IS NOT NULL` would make the join an inner one, which no longer reads users in name order. */
+const IS_ON_SITE = sql`(num_nonnulls(a.id) > 0)`;
+
 /** The users `u` that match `filters`, with today's roster entry `r` and current record `a`. */
 function buildFilteredUsers(context: RequestContext, filters: ManpowerFilters): Sql {
   const { organization, actor, now, today } = context;
@@ -24,7 +32,8 @@ function buildFilteredUsers(context: RequestContext, filters: ManpowerFilters): 
   const siteIds = filters.siteId ? [filters.siteId] : actor.siteIds;
   return sql`
     users u
-    LEFT JOIN roster_entries r ON r.org_id = u.org_id AND r.user_id = u.id AND r.work_date = ${today}
+    LEFT JOIN roster_entries r
+      ON r.org_id = u.org_id AND r.user_id = u.id AND r.work_date = ${buildOpaqueDate(today)}
     LEFT JOIN attendance_records a ON a.user_id = u.id AND a.site_id = ANY (${siteIds})
       AND ${buildCurrentRecordCondition(organization, now)}
     WHERE u.org_id = ${organization.id} AND NOT u.disabled
@@ -35,7 +44,7 @@ function buildFilteredUsers(context: RequestContext, filters: ManpowerFilters): 
       ${buildFilter(filters.contractorCompany, (name) => sql`coalesce(u.contractor_company, '') = ${name}`)}
       ${buildFilter(filters.trade, (trade) => sql`coalesce(u.trade, '') = ${trade}`)}
       ${buildFilter(filters.shift, (shift) => sql`${CURRENT_SHIFT} = ${shift}`)}
-      ${buildFilter(filters.onSite, (onSite) => sql`(a.id IS NOT NULL) = ${onSite}`)}
+      ${buildFilter(filters.onSite, (onSite) => sql`${IS_ON_SITE} = ${onSite}`)}
   `;
 }
 
