@@ -18,7 +18,8 @@ const MAX_RETRY_DELAY_MS = 300_000;
 
 export interface OutboxRequest<Name extends OperationName> extends OutboxItemOptions {
   operation: Name;
-  args: OperationArguments<Name>;
+  /** `[]` in the intersection makes TypeScript infer a literal as a tuple before `Name` is known. */
+  args: OperationArguments<Name> & ([] | unknown[]);
 }
 
 /** The latest run for each order key. A run starts when the previous one has ended. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDecideApprovalMutation } from '../../api/approvals';
+import type { ApprovalKind } from '../../api/generated/lanyard.schemas';
 import { Button } from '../../components/Button';
 import { useActionMenu } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
@@ -11,13 +12,14 @@ import { useTextPrompt } from '../forms/use-text-prompt';
 interface DecisionButtonsProps {
   /** The id of the leave request, regularization, permit or deviation. */
   id: string;
+  kind?: ApprovalKind;
   /** Names the request in the confirmation and for screen readers. */
   title: string;
   /** For a hot work permit: the approver chooses whether it needs a gas test. */
   canWaiveGasTest?: boolean;
 }
 
-export function DecisionButtons({ id, title, canWaiveGasTest }: DecisionButtonsProps) {
+export function DecisionButtons({ id, kind, title, canWaiveGasTest }: DecisionButtonsProps) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const showError = useShowError();
@@ -27,7 +29,7 @@ export function DecisionButtons({ id, title, canWaiveGasTest }: DecisionButtonsP
 
   function approve(gasTestWaived?: boolean) {
     decide
-      .mutateAsync({ decision: 'approve', gasTestWaived })
+      .mutateAsync({ decision: 'approve', kind, gasTestWaived })
       .then(() => showToast(t('approvals.approved')), showError);
   }
 
@@ -67,7 +69,7 @@ export function DecisionButtons({ id, title, canWaiveGasTest }: DecisionButtonsP
       label: t('approvals.rejectReason'),
       submitLabel: t('approvals.reject'),
       isDestructive: true,
-      onSubmit: (comment) => decide.mutateAsync({ decision: 'reject', comment }),
+      onSubmit: (comment) => decide.mutateAsync({ decision: 'reject', kind, comment }),
     });
     if (isRejected) showToast(t('approvals.rejected'));
   }

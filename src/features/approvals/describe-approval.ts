@@ -27,7 +27,7 @@ export interface ApprovalDescription {
   quote?: string;
 }
 
-function describeOthersOff({ othersOff, othersOffCount }: LeaveApprovalSummary): string {
+export function describeOthersOff({ othersOff, othersOffCount }: LeaveApprovalSummary): string {
   if (othersOffCount === 0) return t('approvals.nobodyElseOff');
   const names = [...new Set(othersOff.map(({ user }) => user.displayName))];
   const values = { names: names.join(', '), count: othersOffCount - names.length };

@@ -17,8 +17,8 @@ import { CachedDataNotice, getVisibleData, QueryPlaceholder } from './QueryStatu
 const SEARCH_DEBOUNCE_MS = 250;
 
 /** State for a `SearchField`. `search` follows the typed text, and is undefined while it is blank. */
-export function useSearchText() {
-  const [value, onChangeText] = useState('');
+export function useSearchText(initialText = '') {
+  const [value, onChangeText] = useState(initialText);
   const [debouncedText] = useDebounce(value.trim(), SEARCH_DEBOUNCE_MS);
   return { search: debouncedText || undefined, searchFieldProps: { value, onChangeText } };
 }

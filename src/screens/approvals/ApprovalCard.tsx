@@ -64,6 +64,7 @@ export function ApprovalCard({ item }: { item: ApprovalItem }) {
       <DecisionButtons
         key={item.id}
         id={item.id}
+        kind={item.kind}
         title={`${name} · ${title}`}
         canWaiveGasTest={item.kind === 'permit' && item.summary.gasTestWaivable}
       />

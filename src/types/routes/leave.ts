@@ -1,4 +1,6 @@
 export type LeaveRoutes = {
   Leave: undefined;
   LeaveDetail: { id: string };
+  LeaveForm: undefined;
+  LeaveHistory: undefined;
 };

@@ -4,10 +4,17 @@ import type { ModuleId, Permission } from '../../access/permissions.ts';
 import type { RequestContext } from '../../context.ts';
 import { TextSchema } from '../../http/schemas.ts';
 
+export const ApprovalKindSchema = z
+  .enum(['leave', 'regularization', 'permit', 'deviation'])
+  .openapi('ApprovalKind');
+export type ApprovalKind = z.infer<typeof ApprovalKindSchema>;
+
 export const ApprovalDecisionSchema = z
   .object({
     decision: z.enum(['approve', 'reject']),
     comment: TextSchema.optional(),
+    // Ids come from phones, so two kinds of request can hold the same one.
+    kind: ApprovalKindSchema.optional(),
     gasTestWaived: z.boolean().optional().openapi({
       description: 'For a hot work permit: the approver records that the area needs no gas test',
     }),

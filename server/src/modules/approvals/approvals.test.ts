@@ -199,4 +199,18 @@ describe('POST /approvals/{id}/decision', () => {
 
     expect((await decideRequest(id)).body.code).toBe('DUPLICATE_ID');
   });
+
+  it('decides the named kind when requests of two kinds share an id', async () => {
+    const { worker, supervisor, requestLeave } = await createLeaveOrganization();
+    const id = randomUUID();
+    await requestLeave({ id });
+    await worker.post('/regularization-requests', { ...REGULARIZATION, id });
+
+    const { body } = await supervisor.post(`/approvals/${id}/decision`, {
+      decision: 'approve',
+      kind: 'leave',
+    });
+
+    expect(body).toEqual({ id, kind: 'leave', status: 'approved' });
+  });
 });

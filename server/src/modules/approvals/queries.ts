@@ -5,7 +5,8 @@ import type { RequestContext } from '../../context.ts';
 import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
-import type { ApprovalCount, ApprovalItem, ApprovalKind, ApprovalListQuery } from './schemas.ts';
+import type { ApprovalKind } from './approval-source.ts';
+import type { ApprovalCount, ApprovalItem, ApprovalListQuery } from './schemas.ts';
 import {
   APPROVAL_SOURCES,
   listDecidableSources,

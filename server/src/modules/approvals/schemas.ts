@@ -10,11 +10,7 @@ import { LeaveApprovalSummarySchema } from '../leave/approval.ts';
 import { RegularizationApprovalSummarySchema } from '../regularizations/approval.ts';
 import { DeviationApprovalSummarySchema } from '../deviations/approval.ts';
 import { PermitApprovalSummarySchema } from '../permits/approval.ts';
-
-export const ApprovalKindSchema = z
-  .enum(['leave', 'regularization', 'permit', 'deviation'])
-  .openapi('ApprovalKind');
-export type ApprovalKind = z.infer<typeof ApprovalKindSchema>;
+import { ApprovalKindSchema, type ApprovalKind } from './approval-source.ts';
 
 function createItemSchema<Kind extends ApprovalKind, Summary extends z.ZodType<{ id: string }>>(
   kind: Kind,

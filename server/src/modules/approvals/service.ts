@@ -6,7 +6,7 @@ import {
   NotFoundError,
   ValidationError,
 } from '../../errors/api-error.ts';
-import type { ApprovalDecision } from './approval-source.ts';
+import type { ApprovalDecision, ApprovalKind } from './approval-source.ts';
 import {
   selectApprovalCounts,
   selectApprovalKinds,
@@ -67,13 +67,14 @@ export async function getApprovalHomeSummary(
   };
 }
 
-async function resolveSource(context: RequestContext, id: string) {
-  const kinds = await selectApprovalKinds(context, id);
+async function resolveSource(context: RequestContext, id: string, expectedKind?: ApprovalKind) {
+  const storedKinds = await selectApprovalKinds(context, id);
+  const kinds = storedKinds.filter((kind) => !expectedKind || kind === expectedKind);
   // A requester who reused another request's id must not collect the approval meant for that one.
   if (kinds.length > 1) {
     throw new ConflictError(
       'DUPLICATE_ID',
-      `id (${id}) is ambiguous between (${kinds.join(', ')})`,
+      `id (${id}) is ambiguous between (${kinds.join(', ')}), so kind is required`,
     );
   }
   const source = APPROVAL_SOURCES.find(({ kind }) => kinds.includes(kind));
@@ -89,7 +90,7 @@ export async function decideApproval(
   id: string,
   decision: ApprovalDecision,
 ): Promise<ApprovalResult> {
-  const source = await resolveSource(context, id);
+  const source = await resolveSource(context, id, decision.kind);
   const isRejection = decision.decision === 'reject';
   if (isRejection && !decision.comment) {
     throw new ValidationError(

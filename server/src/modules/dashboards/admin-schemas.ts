@@ -7,7 +7,7 @@ import {
   TimestampSchema,
   UserReferenceSchema,
 } from '../../http/schemas.ts';
-import { ApprovalKindSchema } from '../approvals/schemas.ts';
+import { ApprovalKindSchema } from '../approvals/approval-source.ts';
 import { SafetyDashboardSchema, SECTIONS_DESCRIPTION } from './schemas.ts';
 
 const UserFiguresSchema = z

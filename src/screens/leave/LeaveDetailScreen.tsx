@@ -1,0 +1,130 @@
+import { useTranslation } from 'react-i18next';
+import type { LeaveRequest } from '../../api/generated/lanyard.schemas';
+import { useCancelLeaveRequestMutation, useLeaveRequestQuery } from '../../api/leave';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card, RowGroup } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { StatusStepper } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { DecisionButtons } from '../../features/approvals/DecisionButtons';
+import { describeOthersOff } from '../../features/approvals/describe-approval';
+import { useShowError } from '../../features/error-messages';
+import { QueryScreen } from '../../features/queries/QueryScreen';
+import { Timeline } from '../../features/timeline/Timeline';
+import { useFormatters } from '../../features/use-formatters';
+import { useServices } from '../../services/services';
+import type { ScreenProps } from '../../types/routes';
+import { LeaveStatusBadge } from './LeaveStatusBadge';
+
+function CancelButton({ id, title }: { id: string; title: string }) {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const showError = useShowError();
+  const cancel = useCancelLeaveRequestMutation(id);
+
+  async function confirmCancellation() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('leave.cancelTitle'),
+      message: title,
+      confirmLabel: t('leave.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await cancel.mutateAsync().then(() => showToast(t('leave.cancelled')), showError);
+  }
+
+  return (
+    <Button
+      variant="danger"
+      label={t('leave.cancel')}
+      isLoading={cancel.isPending}
+      onPress={confirmCancellation}
+    />
+  );
+}
+
+function LeaveDetails({ request }: { request: LeaveRequest }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const { status, user, approver, comment, approvalSummary: summary } = request;
+  const isOnTrack = status === 'pending' || status === 'approved';
+  const balanceText = summary
+    ? t('approvals.balance', { before: summary.balanceBefore, after: summary.balanceAfter })
+    : t('leave.remaining', { count: request.remainingDays });
+
+  return (
+    <>
+      <Card>
+        <Row wrap>
+          <Badge tone="info" icon="sunny" label={request.leaveType.name} />
+          <LeaveStatusBadge status={status} />
+        </Row>
+        <Column gap="xs">
+          <Text variant="screenTitle">{formatDateRange(request.from, request.to)}</Text>
+          <Text variant="caption" color="secondary">
+            {`${request.halfDay ? t('leave.halfDay') : t('time.days', { count: request.days })} · ${request.site.name}`}
+          </Text>
+        </Column>
+        {request.reason !== null && <Text selectable>{request.reason}</Text>}
+        {isOnTrack && (
+          <StatusStepper
+            steps={[t('leave.requested'), t('leave.status.pending'), t('leave.status.approved')]}
+            currentIndex={status === 'pending' ? 1 : 2}
+          />
+        )}
+      </Card>
+      {comment && (
+        <Notice
+          tone={status === 'rejected' ? 'danger' : 'success'}
+          icon="chatbubble"
+          title={approver?.displayName}
+          message={comment}
+        />
+      )}
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={user.displayName} />}
+          title={user.displayName}
+          subtitle={t('leave.requestedBy')}
+        />
+        {approver && (
+          <ListRow
+            leading={<Avatar name={approver.displayName} />}
+            title={approver.displayName}
+            subtitle={t('leave.decidedBy')}
+          />
+        )}
+        <ListRow
+          icon="wallet"
+          tone="success"
+          title={balanceText}
+          subtitle={request.leaveType.name}
+        />
+        {summary && <ListRow icon="people" tone="info" title={describeOthersOff(summary)} />}
+      </RowGroup>
+      <Timeline recordType="leaveRequest" events={request.auditEvents} />
+    </>
+  );
+}
+
+export function LeaveDetailScreen({ route: { params } }: ScreenProps<'LeaveDetail'>) {
+  const { formatDateRange } = useFormatters();
+
+  function renderAction({ id, allowedActions, leaveType, from, to }: LeaveRequest) {
+    const title = `${leaveType.name}, ${formatDateRange(from, to)}`;
+    if (allowedActions.includes('decide'))
+      return <DecisionButtons id={id} kind="leave" title={title} />;
+    return allowedActions.includes('cancel') && <CancelButton id={id} title={title} />;
+  }
+
+  return (
+    <QueryScreen query={useLeaveRequestQuery(params.id)} renderFooter={renderAction}>
+      {(request) => <LeaveDetails request={request} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exportLeaveRequests } from '../../api/generated';
+import {
+  LeaveStatus,
+  ListLeaveRequestsScope,
+  type LeaveRequestListItem,
+} from '../../api/generated/lanyard.schemas';
+import { useLeaveOverviewQuery, useLeaveRequestListQuery } from '../../api/leave';
+import { Button, IconButton } from '../../components/Button';
+import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
+import { PillRow } from '../../components/Pill';
+import { RecordCard } from '../../components/RecordCard';
+import { Section, SectionHeader } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SearchField } from '../../components/TextField';
+import { useHasPermission } from '../../features/access';
+import { useExport } from '../../features/export/use-export';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
+import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { useOpenRecord } from '../../features/record-links';
+import { useFormatters } from '../../features/use-formatters';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
+import type { ScreenProps } from '../../types/routes';
+import { BalanceCards } from './BalanceCards';
+import { LeaveStatusBadge } from './LeaveStatusBadge';
+
+function LeaveRequestCard({ request }: { request: LeaveRequestListItem }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const openRecord = useOpenRecord();
+  return (
+    <RecordCard
+      overline={request.leaveType.name}
+      title={formatDateRange(request.from, request.to)}
+      badge={<LeaveStatusBadge status={request.status} />}
+      personName={request.user.displayName}
+      time={{
+        icon: 'sunny-outline',
+        label: request.halfDay ? t('leave.halfDay') : t('time.days', { count: request.days }),
+      }}
+      onPress={() => openRecord('leaveRequest', request.id)}
+    />
+  );
+}
+
+export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
+  const { t } = useTranslation();
+  const canDecide = useHasPermission('leave.decide');
+  const { exportCsv, isExporting } = useExport();
+  const { search, searchFieldProps } = useSearchText();
+  const [scope, setScope] = useState<ListLeaveRequestsScope>('mine');
+  const [status, setStatus] = useState<LeaveStatus>();
+  const isOwn = scope === 'mine';
+  const filters = isOwn ? { scope } : { scope, status, search };
+  const query = useLeaveRequestListQuery(filters);
+  const balances = useLeaveOverviewQuery().data?.balances;
+  const unsentItems = useOperationItems(['createLeaveRequest']);
+  const drafts = useDrafts('leave.');
+
+  function clearFilters() {
+    setStatus(undefined);
+    searchFieldProps.onChangeText('');
+  }
+
+  const ownHeader = (
+    <>
+      {balances && (
+        <Section
+          title={t('leave.balances')}
+          action={{ label: t('leave.history'), onPress: () => navigation.navigate('LeaveHistory') }}
+        >
+          <BalanceCards balances={balances} />
+        </Section>
+      )}
+      <SectionHeader title={t('leave.requests')} />
+      <UnsentRows items={unsentItems} drafts={drafts} />
+    </>
+  );
+  const teamHeader = (
+    <>
+      <SearchField {...searchFieldProps} placeholder={t('common.search')} />
+      <PillRow>
+        <FilterPill
+          label={t('common.status')}
+          options={Object.values(LeaveStatus).map((value) => ({
+            value,
+            label: t(`leave.status.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </PillRow>
+    </>
+  );
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton
+          icon="share-outline"
+          label={t('common.exportCsv')}
+          isLoading={isExporting}
+          onPress={() => exportCsv('leave', (options) => exportLeaveRequests(filters, options))}
+        />
+      </HeaderActions>
+      <RecordList
+        query={query}
+        header={
+          <>
+            {canDecide && (
+              <SegmentedControl
+                options={Object.values(ListLeaveRequestsScope).map((value) => ({
+                  value,
+                  label: t(`leave.scopes.${value}`),
+                }))}
+                value={scope}
+                onChange={setScope}
+              />
+            )}
+            {isOwn ? ownHeader : teamHeader}
+          </>
+        }
+        renderItem={(request) => <LeaveRequestCard request={request} />}
+        emptyState={{
+          icon: 'sunny',
+          tone: 'info',
+          title: t('leave.emptyTitle'),
+          message: t('leave.emptyMessage'),
+        }}
+        onClearFilters={!isOwn && Boolean(status ?? search) && clearFilters}
+        footer={
+          isOwn && (
+            <Button
+              icon="add"
+              label={t('leave.request')}
+              onPress={() => navigation.navigate('LeaveForm')}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
