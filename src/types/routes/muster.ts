@@ -1,4 +1,9 @@
 export type MusterRoutes = {
   MusterList: undefined;
   MusterDetail: { id: string };
+  MusterStart: undefined;
+  MusterEnd: { id: string };
+  MusterVisitorForm: { id: string };
+  MusterTimeline: { id: string };
+  MusterHeadcount: { siteId?: string } | undefined;
 };

@@ -1,0 +1,96 @@
+import { getVisibleText, setOffline } from '../support/app';
+import { expect, test } from '../support/screenshot-test';
+
+const STATUS_CYCLE = [
+  'missing',
+  'self_reported',
+  'confirmed',
+  'confirmed',
+  'confirmed',
+  'unconfirmed',
+];
+
+/** Replays a seeded report as a running muster, because starting one would change the shared data. */
+async function replayAsRunning(page, account, fields) {
+  const { id } = (await account.get('/musters?kind=emergency')).items[0];
+  const report = await account.get(`/musters/${id}`);
+  const [permit] = (await account.get('/permits?state=live')).items;
+  const startedAt = new Date(Date.now() - 360_000).toISOString();
+  const entries = report.entries.slice(0, 18).map((entry, index) => {
+    const status = STATUS_CYCLE[index % STATUS_CYCLE.length];
+    return {
+      ...entry,
+      status,
+      source: status === 'unconfirmed' ? 'rostered' : 'clocked_in',
+      selfReportedAt: status === 'self_reported' ? startedAt : null,
+      checkedInAt: status === 'confirmed' ? startedAt : null,
+      permits: index === 0 ? [permit] : [],
+    };
+  });
+  const json = {
+    ...report,
+    status: 'running',
+    startedAt,
+    endedAt: null,
+    allClearAt: null,
+    entries,
+    unaccountedCount: entries.filter(({ status }) => status !== 'confirmed').length,
+    unsuspendedPermitCount: 5,
+    allowedActions: ['checkIn', 'addVisitor', 'suspendPermits', 'end'],
+    ...fields,
+  };
+  await page.route(`${process.env.E2E_API_URL}/musters/${id}`, (route) => route.fulfill({ json }));
+  return `musters/${id}`;
+}
+
+test('muster list and report', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', 'musters');
+  await capture('musters');
+  await page.getByRole('button', { name: t('muster.start.title') }).click();
+  await capture('muster-start');
+  await openAs(
+    'supervisor',
+    async (account) => `musters/${(await account.get('/musters')).items[0].id}`,
+  );
+  await capture('muster-report', { maxHeight: 1300 });
+  await page.getByRole('button', { name: t('timeline.title') }).click();
+  await capture('muster-timeline', { maxHeight: 932 });
+});
+
+test('roll call', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', (account) => replayAsRunning(page, account));
+  await capture('muster-roll-call', { maxHeight: 1500 });
+  await page.getByRole('button', { name: /PTW-/ }).click();
+  await capture('muster-person');
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: t('muster.end.title') }).click();
+  await capture('muster-end');
+  await openAs('supervisor', (account) => replayAsRunning(page, account));
+  await page.getByRole('button', { name: t('muster.add.title') }).click();
+  await page.getByRole('button', { name: t('muster.add.visitor') }).click();
+  await capture('muster-visitor');
+});
+
+test('muster with no connection', async ({ page, t, openAs, capture }) => {
+  const headcountResponse = page.waitForResponse(/\/headcount\/users/);
+  await openAs('supervisor', (account) => replayAsRunning(page, account));
+  await headcountResponse;
+  await setOffline(page, true);
+  await page
+    .getByRole('button', { name: t('muster.entry.confirm', { name: '' }) })
+    .first()
+    .click();
+  await expect(getVisibleText(page, t('muster.unsentCount', { count: 1 }))).toBeVisible();
+  await capture('muster-offline', { maxHeight: 1300 });
+});
+
+test('own status', async ({ page, openAs, capture }) => {
+  await openAs('supervisor', (account) =>
+    replayAsRunning(page, account, {
+      entries: null,
+      ownEntry: null,
+      allowedActions: ['reportSafe'],
+    }),
+  );
+  await capture('muster-worker');
+});

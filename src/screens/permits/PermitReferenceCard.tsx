@@ -1,0 +1,17 @@
+import type { Permit } from '../../api/generated/lanyard.schemas';
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { PERMIT_TYPE_ICONS } from './PermitBadges';
+
+/** Names the permit that a form belongs to. */
+export function PermitReferenceCard({ permit }: { permit: Permit }) {
+  return (
+    <RowGroup>
+      <ListRow
+        icon={PERMIT_TYPE_ICONS[permit.type]}
+        title={permit.title}
+        subtitle={`${permit.number} · ${permit.location}`}
+      />
+    </RowGroup>
+  );
+}

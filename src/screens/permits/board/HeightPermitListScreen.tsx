@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { exportHeightPermits } from '../../../api/generated';
+import type { ListPermitsParams } from '../../../api/generated/lanyard.schemas';
+import { useHeightPermitListQuery } from '../../../api/permits';
+import { IconButton } from '../../../components/Button';
+import { HeaderActions } from '../../../components/HeaderActions';
+import { SearchField } from '../../../components/TextField';
+import { useHasPermission } from '../../../features/access';
+import { useExport } from '../../../features/export/use-export';
+import { UnsentRows } from '../../../features/outbox/UnsentRows';
+import { RecordList } from '../../../features/queries/RecordList';
+import { useListFilters } from '../../../features/safety-records/use-list-filters';
+import { useCurrentTime } from '../../../features/use-formatters';
+import { useDrafts, useOperationItems } from '../../../outbox/use-outbox-items';
+import { PermitCard } from './PermitCard';
+import { PermitFilterRow } from './PermitFilterRow';
+import { RequestPermitButton } from './RequestPermitButton';
+
+export function HeightPermitListScreen() {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const canRequest = useHasPermission('permits.request');
+  const { exportCsv, isExporting } = useExport();
+  const {
+    params: filters,
+    searchFieldProps,
+    changeFilters,
+    onClearFilters,
+  } = useListFilters<ListPermitsParams>();
+  const query = useHeightPermitListQuery(filters);
+  const unsentChecks = useOperationItems(['recordHeightCheck']);
+  const drafts = useDrafts('permit.heightCheck.');
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton
+          icon="share-outline"
+          label={t('common.exportCsv')}
+          isLoading={isExporting}
+          onPress={() =>
+            exportCsv('work-at-height', (options) => exportHeightPermits(filters, options))
+          }
+        />
+      </HeaderActions>
+      <RecordList
+        query={query}
+        renderItem={(permit) => <PermitCard permit={permit} now={now} showsHeightCheck />}
+        header={
+          <>
+            <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
+            <PermitFilterRow filters={filters} onChange={changeFilters} isHeightList />
+            <UnsentRows items={unsentChecks} drafts={drafts} />
+          </>
+        }
+        footer={canRequest && <RequestPermitButton type="work_at_height" />}
+        emptyState={{
+          icon: 'arrow-up-circle',
+          title: t('permits.height.empty.title'),
+          message: t('permits.height.empty.message'),
+        }}
+        onClearFilters={onClearFilters}
+      />
+    </>
+  );
+}

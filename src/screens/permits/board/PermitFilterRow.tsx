@@ -1,0 +1,143 @@
+import { useTranslation } from 'react-i18next';
+import {
+  HeightCheckState,
+  PermitType,
+  type ListPermitsParams,
+} from '../../../api/generated/lanyard.schemas';
+import { FilterPill } from '../../../components/FilterPill';
+import {
+  FilterRow,
+  PeriodFilterPill,
+  TogglePill,
+} from '../../../features/safety-records/FilterControls';
+import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
+import { PERMIT_TYPE_ICONS } from '../PermitBadges';
+
+const FILTERS_BY_PHASE = {
+  requested: { status: 'requested', state: undefined },
+  approved: { status: 'approved', state: undefined },
+  suspended: { status: undefined, state: 'suspended' },
+  awaitingClosureConfirmation: { status: undefined, state: 'awaiting_closure_confirmation' },
+  closed: { status: 'closed', state: undefined },
+  rejected: { status: 'rejected', state: undefined },
+} as const;
+
+const PHASES = Object.keys(FILTERS_BY_PHASE) as (keyof typeof FILTERS_BY_PHASE)[];
+const NO_PHASE = { status: undefined, state: undefined };
+
+/** The state `live` and the status `active` match the same permits. */
+export function isLiveFilter({ state, status }: ListPermitsParams): boolean {
+  return state === 'live' || status === 'active';
+}
+
+interface PermitFilterRowProps {
+  filters: ListPermitsParams;
+  /** Receives only the filters that change. */
+  onChange: (changes: ListPermitsParams) => void;
+  /** Offers the state of the height check in place of the type. */
+  isHeightList?: boolean;
+}
+
+export function PermitFilterRow({ filters, onChange, isHeightList }: PermitFilterRowProps) {
+  const { t } = useTranslation();
+  const { type, heightCheckState, mine, siteId } = filters;
+  const isLive = isLiveFilter(filters) || undefined;
+  const phase = PHASES.find(
+    (name) =>
+      FILTERS_BY_PHASE[name].status === filters.status &&
+      FILTERS_BY_PHASE[name].state === filters.state,
+  );
+  const phaseOptions = PHASES.map((value) => ({ value, label: t(`permits.phases.${value}`) }));
+  const typeOptions = Object.values(PermitType).map((value) => ({
+    value,
+    label: t(`permits.types.${value}`),
+    icon: PERMIT_TYPE_ICONS[value],
+  }));
+  const checkOptions = Object.values(HeightCheckState).map((value) => ({
+    value,
+    label: t(`permits.height.states.${value}`),
+  }));
+
+  const pills = [
+    {
+      key: 'live',
+      value: isLive,
+      pill: (
+        <TogglePill
+          label={t('permits.board.live')}
+          value={isLive}
+          onChange={(isOn) => onChange({ ...NO_PHASE, state: isOn && 'live' })}
+        />
+      ),
+    },
+    {
+      key: 'check',
+      value: heightCheckState,
+      pill: (isHeightList || heightCheckState) && (
+        <FilterPill
+          label={t('permits.height.title')}
+          options={checkOptions}
+          value={heightCheckState}
+          onChange={(value) => onChange({ heightCheckState: value })}
+        />
+      ),
+    },
+    {
+      key: 'phase',
+      value: phase,
+      pill: (
+        <FilterPill
+          label={t('common.status')}
+          options={phaseOptions}
+          value={phase}
+          onChange={(value) => onChange(value ? FILTERS_BY_PHASE[value] : NO_PHASE)}
+        />
+      ),
+    },
+    {
+      key: 'type',
+      value: type,
+      pill: !isHeightList && (
+        <FilterPill
+          label={t('permits.board.type')}
+          options={typeOptions}
+          value={type}
+          onChange={(value) => onChange({ type: value })}
+        />
+      ),
+    },
+    {
+      key: 'mine',
+      value: mine,
+      pill: (
+        <TogglePill
+          label={t('permits.board.mine')}
+          value={mine}
+          onChange={(value) => onChange({ mine: value })}
+        />
+      ),
+    },
+    {
+      key: 'site',
+      value: siteId,
+      pill: <SiteFilterPill siteId={siteId} onChange={(value) => onChange({ siteId: value })} />,
+    },
+    {
+      key: 'period',
+      value: filters.from ?? filters.to,
+      pill: <PeriodFilterPill period={filters} onChange={onChange} />,
+    },
+    ...(['jhaId', 'scaffoldId'] as const).map((name) => ({
+      key: name,
+      value: filters[name],
+      pill: filters[name] && (
+        <TogglePill
+          label={t(`permits.board.linkFilters.${name}`)}
+          value
+          onChange={() => onChange({ [name]: undefined })}
+        />
+      ),
+    })),
+  ];
+  return <FilterRow pills={pills} />;
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import type { Permit } from '../../../api/generated/lanyard.schemas';
+import { Avatar } from '../../../components/Avatar';
+import { RowGroup } from '../../../components/Card';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { useSheet } from '../../../components/Sheet';
+import { formatUserNames } from '../permit-wording';
+
+const MAX_AVATAR_COUNT = 3;
+const AVATAR_SIZE = 32;
+
+/** `showsAttendance` is false while clock-ins say nothing about the work, such as after closure. */
+export function CrewCard({
+  permit,
+  showsAttendance,
+}: {
+  permit: Permit;
+  showsAttendance: boolean;
+}) {
+  const { t } = useTranslation();
+  const openSheet = useSheet();
+  const absentUsers = showsAttendance ? permit.crewNotClockedIn : [];
+  const title = t('permits.crewOf', { count: permit.crew.length });
+
+  function getSubtitle(): string {
+    if (absentUsers.length > 0)
+      return t('permits.crew.notClockedInNames', { names: formatUserNames(absentUsers) });
+    return showsAttendance ? t('permits.crew.allClockedIn') : formatUserNames(permit.crew);
+  }
+
+  function showCrew() {
+    return openSheet({ title }, () => (
+      <RowGroup>
+        {permit.crew.map(({ id, displayName }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            subtitle={
+              absentUsers.some((user) => user.id === id)
+                ? t('permits.crew.notClockedIn')
+                : undefined
+            }
+            subtitleColor="warning"
+          />
+        ))}
+      </RowGroup>
+    ));
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={
+          <Row gap="none">
+            {permit.crew.slice(0, MAX_AVATAR_COUNT).map((user) => (
+              <Avatar key={user.id} name={user.displayName} size={AVATAR_SIZE} />
+            ))}
+          </Row>
+        }
+        title={title}
+        subtitle={getSubtitle()}
+        subtitleColor={absentUsers.length > 0 ? 'warning' : 'secondary'}
+        onPress={showCrew}
+      />
+    </RowGroup>
+  );
+}

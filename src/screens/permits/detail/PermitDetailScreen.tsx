@@ -1,0 +1,115 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Permit } from '../../../api/generated/lanyard.schemas';
+import { usePermitQuery } from '../../../api/permits';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { DecisionButtons } from '../../../features/approvals/DecisionButtons';
+import { UnsentRows } from '../../../features/outbox/UnsentRows';
+import { QueryGate } from '../../../features/queries/QueryScreen';
+import { CachedDataNotice, type QueryState } from '../../../features/queries/QueryStatus';
+import { Timeline } from '../../../features/timeline/Timeline';
+import { useCurrentTime, useFormatters } from '../../../features/use-formatters';
+import { useUser } from '../../../store/session-store';
+import type { ScreenProps } from '../../../types/routes';
+import { useUnsentReports } from '../permit-outbox';
+import { getPermitPhase, isOpenPhase, listPermitTypes } from '../permit-state';
+import { CheckHistory } from './CheckHistory';
+import { CrewCard } from './CrewCard';
+import { listFooterButtons } from './footer-buttons';
+import { HazardSection, PermitFacts } from './PermitFacts';
+import { PermitHeaderActions } from './PermitHeaderActions';
+import { NearbyPermitNotices, PhaseNotice } from './PermitNotices';
+import { PermitSummaryCard } from './PermitSummaryCard';
+import { listReadinessLines, type ReadinessLine } from './readiness';
+import { ReadinessRows } from './ReadinessRows';
+import { usePermitActions } from './use-permit-actions';
+
+function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Permit> }) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const formatters = useFormatters();
+  const { id: userId } = useUser();
+  const actions = usePermitActions(permit);
+  const unsentReports = useUnsentReports(permit.id);
+
+  // The server does not know of an unsent suspension or failed check, but work must stop for it.
+  const hasUnsentStop = unsentReports.some((item) => item.isUrgent);
+  const storedPhase = getPermitPhase(permit, now);
+  const phase = storedPhase === 'active' && hasUnsentStop ? 'suspended' : storedPhase;
+  const isOpen = isOpenPhase(phase);
+  const lines: ReadinessLine[] = listReadinessLines({ permit, userId, now, formatters });
+  if (hasUnsentStop) {
+    lines.push({
+      key: 'unsentStop',
+      status: 'failed',
+      title: t('permits.readiness.unsentStop'),
+      detail: t('permits.readiness.unsentStopHint'),
+    });
+  }
+  const blockers = lines.filter((line) => line.status !== 'met');
+
+  function renderFooter() {
+    if (phase === 'requested' && permit.allowedActions.includes('decide')) {
+      const types = listPermitTypes(permit);
+      const canWaiveGasTest = types.includes('hot_work') && !types.includes('confined_space');
+      return (
+        <DecisionButtons id={permit.id} title={permit.title} canWaiveGasTest={canWaiveGasTest} />
+      );
+    }
+    const buttons = listFooterButtons({ permit, phase, blockers, actions });
+    return (
+      buttons.length > 0 && (
+        <Row wrap>
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} style={styles.footerButton} />
+          ))}
+        </Row>
+      )
+    );
+  }
+
+  return (
+    <Screen onRefresh={query.refetch} footer={renderFooter()}>
+      <PermitHeaderActions permit={permit} phase={phase} actions={actions} />
+      <CachedDataNotice query={query} />
+      <UnsentRows items={unsentReports} />
+      <PermitSummaryCard permit={permit} phase={phase} now={now} />
+      <PhaseNotice permit={permit} phase={phase} />
+      {phase === 'requested' && <HazardSection hazards={permit.hazards} />}
+      {isOpen && (
+        <Section
+          title={t(
+            phase === 'active' ? 'permits.readiness.activeTitle' : 'permits.readiness.title',
+          )}
+          note={t('permits.readiness.progress', {
+            metCount: lines.length - blockers.length,
+            total: lines.length,
+          })}
+        >
+          <ReadinessRows lines={lines} onFix={actions.applyFix} />
+          <NearbyPermitNotices permit={permit} />
+        </Section>
+      )}
+      <CrewCard permit={permit} showsAttendance={isOpen && phase !== 'requested'} />
+      {phase !== 'requested' && <HazardSection hazards={permit.hazards} />}
+      <CheckHistory permit={permit} />
+      <PermitFacts permit={permit} showsLinks={!isOpen} />
+      <Timeline recordType="permit" events={permit.auditEvents} />
+    </Screen>
+  );
+}
+
+export function PermitDetailScreen({ route }: ScreenProps<'PermitDetail'>) {
+  const query = usePermitQuery(route.params.id, { isPolling: useIsFocused() });
+  return (
+    <QueryGate query={query}>
+      {(permit) => <PermitDetail permit={permit} query={query} />}
+    </QueryGate>
+  );
+}
+
+const styles = StyleSheet.create({ footerButton: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Permit, PermitAction } from '../../../api/generated/lanyard.schemas';
+import { IconButton } from '../../../components/Button';
+import { HeaderActions, MenuButton } from '../../../components/HeaderActions';
+import { useHasPermission } from '../../../features/access';
+import { useExport } from '../../../features/export/use-export';
+import { useFormatters } from '../../../features/use-formatters';
+import type { PermitPhase } from '../permit-state';
+import { buildPermitPdf } from './permit-pdf';
+import type { PermitActions } from './use-permit-actions';
+
+interface PermitHeaderActionsProps {
+  permit: Permit;
+  phase: PermitPhase;
+  actions: PermitActions;
+}
+
+export function PermitHeaderActions({ permit, phase, actions }: PermitHeaderActionsProps) {
+  const { id } = permit;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const canRequest = useHasPermission('permits.request');
+  const { exportPdf, isExporting } = useExport();
+  const isAllowed = (action: PermitAction) => permit.allowedActions.includes(action);
+
+  return (
+    <HeaderActions title={permit.number}>
+      <IconButton
+        icon="share-outline"
+        label={t('common.exportPdf')}
+        isLoading={isExporting}
+        onPress={() => exportPdf(buildPermitPdf(permit, phase, formatters))}
+      />
+      <MenuButton
+        actions={[
+          isAllowed('recordGasTest') && {
+            icon: 'speedometer',
+            label: t('permits.actions.recordGasTest'),
+            onPress: () => actions.applyFix({ action: 'recordGasTest' }),
+          },
+          isAllowed('recordHeightCheck') && {
+            icon: 'arrow-up-circle',
+            label: t('permits.actions.recordHeightCheck'),
+            onPress: () => actions.applyFix({ action: 'recordHeightCheck' }),
+          },
+          isAllowed('amend') && {
+            icon: 'people',
+            label: t('permits.actions.amend'),
+            onPress: () => navigation.navigate('PermitAmendment', { id }),
+          },
+          isAllowed('close') && {
+            icon: 'return-down-back',
+            label: t('permits.actions.close'),
+            onPress: actions.openClosureForm,
+          },
+          canRequest && {
+            icon: 'copy',
+            label: t('permits.actions.copy'),
+            onPress: () => navigation.navigate('PermitForm', { sourcePermitId: id }),
+          },
+          isAllowed('withdraw') && {
+            icon: 'close-circle',
+            label: t('permits.withdrawal.submit'),
+            isDestructive: true,
+            onPress: actions.withdrawPermit,
+          },
+        ]}
+      />
+    </HeaderActions>
+  );
+}

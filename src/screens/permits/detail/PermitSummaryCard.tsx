@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import type { Permit } from '../../../api/generated/lanyard.schemas';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { StatusStepper } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../features/use-formatters';
+import {
+  getRemainingMs,
+  isEndingSoon,
+  isLivePhase,
+  listPermitTypes,
+  type PermitPhase,
+} from '../permit-state';
+import { formatPermitPeriod } from '../permit-wording';
+import { PermitPhaseBadge, PermitTypeBadge } from '../PermitBadges';
+
+const STEPS = ['requested', 'approved', 'active', 'closed'] as const;
+
+/** Null for a permit that left the workflow before any work was done. */
+function getStepIndex(permit: Permit, phase: PermitPhase): number | null {
+  if (phase === 'requested' || phase === 'approved') return STEPS.indexOf(phase);
+  if (!permit.activatedAt) return null;
+  return STEPS.indexOf(phase === 'closed' ? 'closed' : 'active');
+}
+
+interface PermitSummaryCardProps {
+  permit: Permit;
+  phase: PermitPhase;
+  now: number;
+}
+
+export function PermitSummaryCard({ permit, phase, now }: PermitSummaryCardProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const stepIndex = getStepIndex(permit, phase);
+  const timeColor = isEndingSoon(permit, now) ? 'danger' : 'text';
+  return (
+    <Card>
+      <Row gap="xs" wrap>
+        {listPermitTypes(permit).map((type) => (
+          <PermitTypeBadge key={type} type={type} />
+        ))}
+        <PermitPhaseBadge phase={phase} />
+      </Row>
+      <Column gap="xs">
+        <Text role="heading" variant="screenTitle">
+          {permit.title}
+        </Text>
+        <Text
+          variant="caption"
+          color="secondary"
+        >{`${permit.location} · ${formatPermitPeriod(permit, formatters)}`}</Text>
+      </Column>
+      {permit.description !== '' && <Text selectable>{permit.description}</Text>}
+      {isLivePhase(phase) && (
+        <Row>
+          <Icon name="hourglass-outline" color={timeColor} />
+          <Text variant="cardTitle" color={timeColor}>
+            {t('permits.timeLeft', {
+              duration: formatters.formatDuration(getRemainingMs(permit, now)),
+            })}
+          </Text>
+        </Row>
+      )}
+      {stepIndex !== null && (
+        <StatusStepper
+          steps={STEPS.map((step) => t(`permits.phases.${step}`))}
+          currentIndex={stepIndex}
+        />
+      )}
+    </Card>
+  );
+}

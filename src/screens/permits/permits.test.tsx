@@ -1,0 +1,186 @@
+import { screen } from '@testing-library/react-native';
+import { COLLEAGUE } from '../../../dev/in-memory-server/account';
+import { createPermit, createPermitHandlers } from '../../../dev/in-memory-server/permits';
+import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
+
+const MINUTE_MS = 60_000;
+const HEIGHT_CHECK_NAMES = [
+  'Harness',
+  'Lanyard',
+  'Anchor',
+  'Edge protection',
+  'Dropped objects',
+  'Rescue plan',
+  'Weather',
+];
+
+const createTimestamp = (offsetMs) => new Date(Date.now() + offsetMs).toISOString();
+
+async function renderPermit(fields, handlers) {
+  const permit = createPermit(fields);
+  const session = await renderApp({
+    path: `permits/${permit.id}`,
+    handlers: { ...createPermitHandlers(permit), ...handlers },
+  });
+  await screen.findByText(permit.title);
+  return session;
+}
+
+async function chooseMenuAction(name) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+describe('a permit', () => {
+  it('explains what blocks activation and sends nothing', async () => {
+    const { server } = await renderPermit({
+      readiness: [{ kind: 'fire_watch', state: 'missing', recordId: null }],
+    });
+
+    await pressButton('Activate');
+
+    expect(await screen.findByText('This must be put right first.')).toBeOnTheScreen();
+    expect(server.listRequests('activatePermit')).toEqual([]);
+  });
+
+  it('cannot be activated offline', async () => {
+    const { server } = await renderPermit();
+    server.isReachable = false;
+
+    await pressButton('Activate');
+
+    expect(await screen.findByText('Offline – try later')).toBeOnTheScreen();
+  });
+
+  it('shows an offline stop as stopped, and says that nobody has been told', async () => {
+    const { server } = await renderPermit({ status: 'active', allowedActions: ['suspend'] });
+    server.isReachable = false;
+
+    await pressButton('Stop work');
+    await typeText('What is wrong?', 'Smell of gas');
+    await pressButton('Stop work now');
+
+    expect(await screen.findByText('Work stopped')).toBeOnTheScreen();
+    expect(screen.getByText(/^Nobody has been told yet/)).toBeOnTheScreen();
+  });
+
+  it('stops showing as active when its end passes offline', async () => {
+    const { server } = await renderPermit({ status: 'active', end: createTimestamp(MINUTE_MS) });
+    server.isReachable = false;
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(screen.getByText('Awaiting hand-back')).toBeOnTheScreen();
+  });
+
+  it('shows a gas test as due when it lapses offline', async () => {
+    const { server } = await renderPermit({
+      gasTests: [
+        {
+          id: 'test-1',
+          passed: true,
+          recorder: COLLEAGUE,
+          capturedAt: createTimestamp(-119 * MINUTE_MS),
+        },
+      ],
+      gasTestDueAt: createTimestamp(MINUTE_MS),
+      readiness: [{ kind: 'gas_test', state: 'met', recordId: 'test-1' }],
+    });
+    server.isReachable = false;
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(screen.getByText('A new gas test is due')).toBeOnTheScreen();
+  });
+
+  it('is not handed back until the area is confirmed safe', async () => {
+    const { server } = await renderPermit({ status: 'active', allowedActions: ['close'] });
+    await pressButton('Hand back');
+    await pressButton(/The whole crew is out/, 'checkbox');
+
+    await pressButton('Confirm hand-back');
+
+    expect(await screen.findByText('Confirm this before you hand back.')).toBeOnTheScreen();
+    expect(server.listRequests('closePermit')).toEqual([]);
+  });
+
+  it('sends only the end when it is extended', async () => {
+    const { server } = await renderPermit({
+      end: '2027-03-01T10:00:00.000Z',
+      allowedActions: ['amend'],
+    });
+    await chooseMenuAction('Change crew or end');
+
+    await pressButton('+2 h', 'radio');
+    await pressButton('Save');
+
+    await screen.findByText('Permit updated');
+    expect(server.listRequests('amendPermit')[0].args[1]).toEqual({
+      version: 1,
+      end: '2027-03-01T12:00:00.000Z',
+      comment: '',
+    });
+  });
+});
+
+describe('a check', () => {
+  it('marks a gas reading that equals its limit as outside it', async () => {
+    await renderPermit({ allowedActions: ['recordGasTest'] });
+    await chooseMenuAction('Record gas test');
+
+    await typeText('Flammables', '10,0');
+
+    expect(screen.getByText('Outside the limit')).toBeOnTheScreen();
+  });
+
+  it('needs a fitness declaration from each crew member', async () => {
+    const { server } = await renderPermit({ allowedActions: ['recordHeightCheck'] });
+    await chooseMenuAction('Do height check');
+    for (const name of HEIGHT_CHECK_NAMES) await pressButton(`${name}: OK`, 'radio');
+
+    await pressButton('Save height check');
+
+    expect(await screen.findByText('Choose an answer.')).toBeOnTheScreen();
+    expect(server.listRequests('recordHeightCheck')).toEqual([]);
+  });
+});
+
+describe('a request', () => {
+  it('suggests the hazards of an additional type', async () => {
+    await renderApp({ path: 'permits', handlers: createPermitHandlers(createPermit()) });
+    await pressButton('Request a permit');
+
+    await pressButton('Confined space', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Lack of oxygen' })).toBeOnTheScreen();
+  });
+
+  it('shows as pending in the list when it is sent offline', async () => {
+    const { server } = await renderApp({
+      path: 'permits',
+      handlers: createPermitHandlers(createPermit()),
+    });
+    await pressButton('Request a permit');
+    server.isReachable = false;
+    await typeText('What is the job?', 'Change filter');
+    await typeText('Area or equipment', 'Unit 2');
+    await typeText('Other hazards', 'Wasps');
+
+    await pressButton('Send for approval');
+
+    expect(await screen.findByRole('button', { name: /Change filter.*Pending/ })).toBeOnTheScreen();
+  });
+
+  it('tells the requester when nobody can approve it', async () => {
+    const permit = createPermit({ status: 'requested', allowedActions: [] });
+    await renderPermit(permit, {
+      getPermit: (id) => ({ ...permit, id }),
+      createPermit: () => ({ ...permit, hasApprover: false }),
+    });
+    await chooseMenuAction('Copy to a new request');
+
+    await pressButton('Send for approval');
+
+    expect(await screen.findByText(/nobody else at this site can approve it/)).toBeOnTheScreen();
+  });
+});
