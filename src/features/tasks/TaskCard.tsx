@@ -5,22 +5,33 @@ import { Row } from '../../components/Layout';
 import { RecordCard } from '../../components/RecordCard';
 import { OutboxBadge } from '../outbox/UnsentRows';
 import { useOpenRecord } from '../record-links';
-import { useOutboxItems } from '../../outbox/use-outbox-items';
 import { TaskStatusBadge } from './TaskStatusBadge';
+import { getExpectedStatus, useTaskOutboxItems } from './unsent-changes';
 import { isTaskUnfinished, useDueLabel } from './use-due-label';
 
 interface TaskCardProps {
   task: TaskListItem;
+  /** While the list selects tasks, a tap toggles this one instead of opening it. */
+  selection?: { isSelected: boolean; onToggle: () => void };
   onLongPress?: () => void;
 }
 
-/** A list row that opens the task. */
-export function TaskCard({ task, onLongPress }: TaskCardProps) {
+function SelectionBadge({ isSelected }: { isSelected: boolean }) {
+  const { t } = useTranslation();
+  if (isSelected)
+    return <Badge tone="accent" icon="checkbox" label={t('tasks.selection.selected')} />;
+  return <Badge tone="neutral" icon="square-outline" label={t('tasks.selection.select')} />;
+}
+
+/** A list row that opens the task. It shows the status that the user's unsent changes lead to. */
+export function TaskCard({ task, selection, onLongPress }: TaskCardProps) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const dueLabel = useDueLabel(task);
-  const [unsentItem] = useOutboxItems(task.id);
-  const isHighPriority = task.priority === 'high' && isTaskUnfinished(task);
+  const unsentItems = useTaskOutboxItems(task.id);
+  const status = getExpectedStatus(task.status, unsentItems);
+  const dueLabel = useDueLabel({ status, dueDate: task.dueDate });
+  const [unsentItem] = unsentItems;
+  const isHighPriority = task.priority === 'high' && isTaskUnfinished({ status });
   const origin =
     task.source === 'manual'
       ? task.corrective && t('tasks.correctiveAction')
@@ -29,11 +40,17 @@ export function TaskCard({ task, onLongPress }: TaskCardProps) {
     <RecordCard
       overline={[task.number, origin].filter(Boolean).join(' · ')}
       title={task.title}
-      badge={<TaskStatusBadge status={task.status} />}
+      badge={
+        selection ? (
+          <SelectionBadge isSelected={selection.isSelected} />
+        ) : (
+          <TaskStatusBadge status={status} />
+        )
+      }
       personName={task.assignee.displayName}
       time={dueLabel}
       highlight={dueLabel.isOverdue ? 'danger' : undefined}
-      onPress={() => openRecord('task', task.id)}
+      onPress={selection?.onToggle ?? (() => openRecord('task', task.id))}
       onLongPress={onLongPress}
     >
       {(isHighPriority || task.needsReassignment || unsentItem) && (

@@ -6,6 +6,9 @@ import type {
 export type TaskRoutes = {
   TaskList: { filters?: ListTasksParams } | undefined;
   ActionTracker: { filters?: ListCorrectiveActionsParams } | undefined;
+  ActionInsights: { siteId?: string } | undefined;
   TaskDetail: { id: string };
-  TaskForm: undefined;
+  TaskForm: { corrective?: boolean } | undefined;
+  TaskEdit: { id: string; outboxItemId?: string };
+  TaskCompletion: { id: string };
 };

@@ -1,0 +1,98 @@
+import { getVisibleText, setOffline } from '../support/app';
+import { expect, test } from '../support/screenshot-test';
+
+const LIST_HEIGHT = { maxHeight: 1100 };
+
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Returns a `getPath` for `openAs`: the first task of `listPath` that `isMatch` accepts. */
+function findTaskPath(listPath, isMatch = (task) => Boolean(task)) {
+  return async (account) => `tasks/${(await account.get(listPath)).items.find(isMatch).id}`;
+}
+
+const findOwnAction = findTaskPath('/tasks?scope=mine&state=unfinished', (task) => task.corrective);
+
+async function chooseMenuAction(page, t, name) {
+  await clickButton(page, t('common.moreActions'));
+  await page.getByRole('button', { name }).click();
+}
+
+test('task lists', async ({ page, t, openAs, capture }) => {
+  await openAs('worker');
+  await page.getByRole('tab', { name: t('tabs.Tasks') }).click();
+  await capture('tasks-tab', LIST_HEIGHT);
+  await page.getByRole('searchbox').fill('xylophone');
+  await expect(getVisibleText(page, t('common.noResults'))).toBeVisible();
+  await capture('tasks-no-results');
+  await openAs('supervisor', 'tasks');
+  await capture('tasks-team', LIST_HEIGHT);
+  await clickButton(page, t('tasks.fields.dueDate'));
+  await capture('tasks-due-filter');
+});
+
+test('action tracker', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', 'actions');
+  await capture('tracker', LIST_HEIGHT);
+  await chooseMenuAction(page, t, t('tasks.selection.start'));
+  await page.getByRole('button', { name: /TSK-/ }).nth(1).click();
+  await capture('tracker-selection', LIST_HEIGHT);
+  await clickButton(page, t('tasks.selection.stop'));
+  await clickButton(page, t('tasks.insights.title'));
+  await capture('tracker-insights');
+  await page.getByRole('button', { name: /^8–30/ }).click();
+  await capture('tracker-filtered', LIST_HEIGHT);
+});
+
+test('an assignee finishes an action offline', async ({ page, t, openAs, capture }) => {
+  await openAs('worker', findOwnAction);
+  await expect(getVisibleText(page, t('tasks.detail.followUp'))).toBeVisible();
+  await capture('task-detail');
+  await setOffline(page, true);
+  await clickButton(page, t('tasks.actions.complete'));
+  await clickButton(page, t('photos.camera'));
+  await clickButton(page, t('photos.shutter'));
+  await page.getByRole('textbox').fill('New guard fitted and torqued.');
+  await capture('task-completion');
+  await clickButton(page, t('tasks.completion.submit'));
+  await expect(getVisibleText(page, t('outbox.pending'))).toBeVisible();
+  await capture('task-detail-pending');
+});
+
+test('a supervisor reviews actions', async ({ page, t, openAs, capture }) => {
+  const canVerify = (task) => task.allowedActions.includes('verify');
+  await openAs('supervisor', findTaskPath('/corrective-actions?state=to_verify', canVerify));
+  await capture('task-to-verify');
+  await clickButton(page, t('tasks.actions.verify'));
+  await capture('task-verify-sheet');
+  await openAs('supervisor', findTaskPath('/tasks?state=needs_reassignment'));
+  await capture('task-needs-reassignment');
+  await clickButton(page, t('common.moreActions'));
+  await capture('task-menu');
+});
+
+test('task forms', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', 'actions');
+  await chooseMenuAction(page, t, t('tasks.newAction'));
+  await page.evaluate(() => localStorage.setItem('lanyard.cameraDenied', 'true'));
+  await clickButton(page, t('photos.camera'));
+  await capture('task-form');
+});
+
+test('an edit conflict', async ({ page, t, openAs, capture }) => {
+  let task;
+  const supervisor = await openAs('supervisor', async (account) => {
+    const fields = { title: 'Relabel the caustic line', description: 'Use the yellow labels.' };
+    task = await account.post('/tasks', { ...fields, siteId: account.sites[0].id });
+    return `tasks/${task.id}`;
+  });
+  await chooseMenuAction(page, t, t('common.edit'));
+  await page.getByLabel(t('tasks.fields.description')).fill('Labels are in the stores, bin 14.');
+  await page.getByRole('radio', { name: t('tasks.priority.high') }).click();
+  await capture('task-edit');
+  const theirEdit = { version: 1, description: 'Start at the dosing skid.', priority: 'low' };
+  await supervisor.patch(`/tasks/${task.id}`, theirEdit);
+  await clickButton(page, t('tasks.edit.save'));
+  await expect(getVisibleText(page, t('tasks.conflict.title'))).toBeVisible();
+  await capture('task-conflict');
+  await supervisor.post(`/tasks/${task.id}/delete`, {});
+});

@@ -1,0 +1,106 @@
+import type {
+  Profile,
+  Task,
+  TaskAction,
+  TaskCreation,
+  TaskListItem,
+  TaskPriority,
+} from '../../api/generated/lanyard.schemas';
+import { getExpectedStatus, type TaskOutboxItem } from '../../features/tasks/unsent-changes';
+import { isTaskUnfinished } from '../../features/tasks/use-due-label';
+import { addDaysToDate } from '../../utils/dates';
+
+/** The fields of a task that the phone can know without the server's detail response. */
+export type LocalTask = Omit<Task, 'group' | 'overdue' | 'createdAt' | 'updatedAt' | 'completedAt'>;
+
+type GetUserName = (userId: string) => string;
+
+const DEFAULT_DUE_DAYS: Record<TaskPriority, number> = { high: 1, medium: 7, low: 30 };
+
+/** The actions that go through the outbox, behind the task's earlier items. */
+const OFFLINE_ACTIONS: TaskAction[] = ['start', 'complete', 'comment', 'addPhotos'];
+
+const EMPTY_DETAILS = {
+  description: '',
+  photos: [],
+  sourceRecord: null,
+  hasVerifier: true,
+  version: 1,
+  auditEvents: [],
+};
+
+export function getDefaultDueDate(today: string, priority: TaskPriority): string {
+  return addDaysToDate(today, DEFAULT_DUE_DAYS[priority]);
+}
+
+/** A list row has no description or version, so it can be worked on but not edited. */
+export function createTaskFromRow(row: TaskListItem): LocalTask {
+  const allowedActions = row.allowedActions.filter((action) => OFFLINE_ACTIONS.includes(action));
+  return { ...EMPTY_DETAILS, ...row, allowedActions };
+}
+
+/** The task that the unsent `creation` will become. Its number is empty until then. */
+export function createUnsentTask(
+  id: string,
+  creation: TaskCreation,
+  { user, today, getUserName }: { user: Profile; today: string; getUserName: GetUserName },
+): LocalTask {
+  const { siteId = '', assigneeId = user.id, priority = 'medium' } = creation;
+  const dueDate = creation.dueDate ?? getDefaultDueDate(today, priority);
+  return {
+    ...EMPTY_DETAILS,
+    id,
+    number: '',
+    title: creation.title,
+    description: creation.description ?? '',
+    status: 'open',
+    priority,
+    corrective: creation.corrective ?? false,
+    source: 'manual',
+    sourceId: null,
+    sourceNumber: null,
+    site: { id: siteId, name: user.sites.find((site) => site.id === siteId)?.name ?? '' },
+    assignee: { id: assigneeId, displayName: getUserName(assigneeId) },
+    creator: { id: user.id, displayName: user.displayName },
+    dueDate,
+    originalDueDate: dueDate,
+    needsReassignment: false,
+    allowedActions:
+      assigneeId === user.id ? [...OFFLINE_ACTIONS, 'edit'] : ['comment', 'addPhotos', 'edit'],
+  };
+}
+
+/** `task` as it will be once `items` are sent, with only the actions that can follow them. */
+export function applyUnsentItems(
+  task: LocalTask,
+  items: TaskOutboxItem[],
+  getUserName: GetUserName,
+): LocalTask {
+  if (items.length === 0) return task;
+  const waitingItems = items.filter((item) => item.status !== 'failed');
+  const status = getExpectedStatus(task.status, items);
+  const edit = waitingItems.find((item) => item.operation === 'editTask')?.args[1];
+  const newAssigneeId = edit?.assigneeId;
+
+  function canFollowItems(action: TaskAction): boolean {
+    // A second edit would carry the same version as the first, and conflict with it.
+    if (action === 'edit') return !items.some((item) => item.operation === 'editTask');
+    if (action === 'start') return status === 'open' && !newAssigneeId;
+    if (action === 'complete') return isTaskUnfinished({ status }) && !newAssigneeId;
+    return OFFLINE_ACTIONS.includes(action) || (status === task.status && !edit);
+  }
+
+  return {
+    ...task,
+    status,
+    title: edit?.title ?? task.title,
+    description: edit?.description ?? task.description,
+    priority: edit?.priority ?? task.priority,
+    dueDate: edit?.dueDate ?? task.dueDate,
+    assignee: newAssigneeId
+      ? { id: newAssigneeId, displayName: getUserName(newAssigneeId) }
+      : task.assignee,
+    photos: [...new Set([...task.photos, ...waitingItems.flatMap((item) => item.photoIds ?? [])])],
+    allowedActions: task.allowedActions.filter(canFollowItems),
+  };
+}
