@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { radii, sizes, spacing, type Tone } from '../../theme/theme';
+import { useTheme } from '../../theme/theme-context';
+import type { IconName } from '../../types/icon-name';
+
+interface ResultButtonsProps<Value> {
+  label: string;
+  options: { value: Value; label: string; icon: IconName; tone: Tone }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** The outcomes of a check side by side. The chosen one fills with its colour. */
+export function ResultButtons<Value extends string>({ label, options, value, onChange }: ResultButtonsProps<Value>) {
+  const { colors } = useTheme();
+  return (
+    <Row role="radiogroup" aria-label={label} align="stretch">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'surface' : 'text';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.button, { backgroundColor: colors[isSelected ? option.tone : 'input'] }]}
+          >
+            <Icon name={option.icon} size={18} color={color} />
+            <Text variant="bodyStrong" color={color} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    minHeight: sizes.primaryButton,
+    padding: spacing.xs,
+    borderRadius: radii.button,
+  },
+});

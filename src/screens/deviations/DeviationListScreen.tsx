@@ -1,0 +1,186 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeviationListQuery } from '../../api/deviations';
+import { exportDeviations } from '../../api/generated';
+import {
+  DeviationStatus,
+  type Deviation,
+  type ListDeviationsParams,
+} from '../../api/generated/lanyard.schemas';
+import { Badge } from '../../components/Badge';
+import { Button, IconButton } from '../../components/Button';
+import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
+import { RecordCard } from '../../components/RecordCard';
+import { SearchField } from '../../components/TextField';
+import { useHasPermission } from '../../features/access';
+import { useExport } from '../../features/export/use-export';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
+import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import {
+  FilterRow,
+  PeriodFilterPill,
+  TogglePill,
+} from '../../features/safety-records/FilterControls';
+import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { useFormatters } from '../../features/use-formatters';
+import { useUserOptions } from '../../features/users/use-user-options';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
+import type { ScreenProps } from '../../types/routes';
+import { describeExpiry, getCurrentStatus, STATUS_TONES } from './deviation-status';
+
+function DeviationCard({ deviation, onPress }: { deviation: Deviation; onPress: () => void }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const status = getCurrentStatus(deviation, formatters.getToday());
+  const warningTone = deviation.expiringSoon ? 'warning' : undefined;
+  const expiry = {
+    label: describeExpiry(deviation, formatters),
+    icon: 'hourglass-outline',
+    color: warningTone,
+  } as const;
+  return (
+    <RecordCard
+      overline={`${deviation.number} · ${deviation.site.name}`}
+      title={deviation.standard}
+      badge={<Badge tone={STATUS_TONES[status]} label={t(`deviations.status.${status}`)} />}
+      personName={deviation.requester.displayName}
+      time={
+        status === 'rejected' ? { label: formatters.formatDateTime(deviation.createdAt) } : expiry
+      }
+      highlight={warningTone}
+      onPress={onPress}
+    />
+  );
+}
+
+interface DeviationFiltersProps {
+  filters: ListDeviationsParams;
+  onChange: (changes: ListDeviationsParams) => void;
+}
+
+function DeviationFilters({ filters, onChange }: DeviationFiltersProps) {
+  const { t } = useTranslation();
+  const userOptions = useUserOptions();
+  const statusOptions = Object.values(DeviationStatus).map((value) => ({
+    value,
+    label: t(`deviations.status.${value}`),
+  }));
+  return (
+    <FilterRow
+      pills={[
+        {
+          key: 'status',
+          value: filters.status,
+          pill: (
+            <FilterPill
+              label={t('common.status')}
+              options={statusOptions}
+              value={filters.status}
+              onChange={(status) => onChange({ status })}
+            />
+          ),
+        },
+        {
+          key: 'expiringSoon',
+          value: filters.expiringSoon,
+          pill: (
+            <TogglePill
+              label={t('deviations.expiringSoon')}
+              value={filters.expiringSoon}
+              onChange={(expiringSoon) => onChange({ expiringSoon })}
+            />
+          ),
+        },
+        {
+          key: 'period',
+          value: filters.from ?? filters.to,
+          pill: <PeriodFilterPill period={filters} onChange={onChange} />,
+        },
+        {
+          key: 'siteId',
+          value: filters.siteId,
+          pill: (
+            <SiteFilterPill siteId={filters.siteId} onChange={(siteId) => onChange({ siteId })} />
+          ),
+        },
+        {
+          key: 'requesterId',
+          value: filters.requesterId,
+          pill: (
+            <FilterPill
+              label={t('deviations.requester')}
+              options={userOptions}
+              value={filters.requesterId}
+              onChange={(requesterId) => onChange({ requesterId })}
+            />
+          ),
+        },
+      ]}
+    />
+  );
+}
+
+export function DeviationListScreen({ route, navigation }: ScreenProps<'DeviationList'>) {
+  const { t } = useTranslation();
+  const canRequest = useHasPermission('deviations.request');
+  const { search, searchFieldProps } = useSearchText();
+  const [filters, setFilters] = useState(route.params?.filters ?? {});
+  const params = { ...filters, search };
+  const query = useDeviationListQuery(params);
+  const unsentItems = useOperationItems(['createDeviation']);
+  const drafts = useDrafts('deviation.');
+  const { exportCsv, isExporting } = useExport();
+  const changeFilters = (changes: ListDeviationsParams) => setFilters({ ...filters, ...changes });
+
+  function clearFilters() {
+    searchFieldProps.onChangeText('');
+    setFilters({});
+  }
+
+  const header = (
+    <>
+      <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
+      <DeviationFilters filters={filters} onChange={changeFilters} />
+      <UnsentRows items={unsentItems} drafts={drafts} />
+    </>
+  );
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton
+          icon="share-outline"
+          label={t('common.exportCsv')}
+          isLoading={isExporting}
+          onPress={() => exportCsv('deviations', (options) => exportDeviations(params, options))}
+        />
+      </HeaderActions>
+      <RecordList
+        query={query}
+        header={header}
+        renderItem={(deviation) => (
+          <DeviationCard
+            deviation={deviation}
+            onPress={() => navigation.navigate('DeviationDetail', { id: deviation.id })}
+          />
+        )}
+        emptyState={{
+          icon: 'git-branch',
+          title: t('deviations.emptyTitle'),
+          message: t('deviations.emptyMessage'),
+        }}
+        onClearFilters={Object.values(params).some(Boolean) && clearFilters}
+        footer={
+          canRequest && (
+            <Button
+              icon="add"
+              label={t('deviations.request')}
+              onPress={() => navigation.navigate('DeviationForm')}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,208 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { InspectionDetail } from '../../api/generated/lanyard.schemas';
+import { useInspectionQuery } from '../../api/inspections';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Button, IconButton } from '../../components/Button';
+import { Card, RowGroup } from '../../components/Card';
+import { FigureStrip } from '../../components/FigureStrip';
+import { HeaderActions } from '../../components/HeaderActions';
+import { Column, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ProgressBar, StatusStepper } from '../../components/ProgressBar';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useExport } from '../../features/export/use-export';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
+import { PhotoGrid } from '../../features/photos/PhotoGrid';
+import { QueryScreen } from '../../features/queries/QueryScreen';
+import { SourceTaskRows } from '../../features/tasks/SourceTaskRows';
+import { Timeline } from '../../features/timeline/Timeline';
+import { useFormatters } from '../../features/use-formatters';
+import { useOutboxItems } from '../../outbox/use-outbox-items';
+import { spacing } from '../../theme/theme';
+import type { ScreenProps } from '../../types/routes';
+import {
+  buildInspectionPdf,
+  describeAnswerChanges,
+  listAnsweredItems,
+  type AnsweredItem,
+} from './inspection-record';
+import {
+  describeCompliance,
+  listResultSegments,
+  RESULT_STYLES,
+  STATUS_TONES,
+} from './inspection-results';
+import { ItemSections } from './ItemSections';
+import { ReturnedNotice } from './ReturnedNotice';
+import { ReviewButtons } from './ReviewButtons';
+
+function SummaryCard({ inspection }: { inspection: InspectionDetail }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { status, site, location } = inspection;
+  const steps = [
+    t('inspections.submittedStep'),
+    t(status === 'returned' ? 'inspections.status.returned' : 'inspections.status.in_review'),
+    t('inspections.status.accepted'),
+  ];
+  return (
+    <Card>
+      <Row>
+        <Badge tone={STATUS_TONES[status]} label={t(`inspections.status.${status}`)} />
+      </Row>
+      <Column gap="xs">
+        <Text role="heading" variant="screenTitle">
+          {inspection.templateName}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {[location, site.name, formatDateTime(inspection.submittedAt)]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        {inspection.recordedOffline && (
+          <Text variant="caption" color="secondary">
+            {t('inspections.recordedOffline', { time: formatDateTime(inspection.receivedAt) })}
+          </Text>
+        )}
+      </Column>
+      <StatusStepper steps={steps} currentIndex={status === 'accepted' ? 2 : 1} />
+    </Card>
+  );
+}
+
+function ComplianceCard({ inspection }: { inspection: InspectionDetail }) {
+  const { t } = useTranslation();
+  const compliance = describeCompliance(inspection, useFormatters());
+  return (
+    <Card>
+      <Text variant="screenTitle">{compliance}</Text>
+      <ProgressBar label={compliance} segments={listResultSegments(inspection)} />
+      <FigureStrip
+        figures={[
+          { label: t('inspections.result.pass'), value: inspection.passCount, color: 'success' },
+          {
+            label: t('inspections.result.fail'),
+            value: inspection.failCount,
+            color: inspection.failCount > 0 ? 'danger' : 'secondary',
+          },
+          { label: t('inspections.result.na'), value: inspection.naCount, color: 'secondary' },
+        ]}
+      />
+    </Card>
+  );
+}
+
+function AnswerRow({ item }: { item: AnsweredItem }) {
+  const { t } = useTranslation();
+  const { number, text, result, comment, photo, taskId, task } = item;
+  return (
+    <Column gap="sm" style={styles.answer}>
+      <Row align="flex-start" gap="md">
+        <Column gap="xs" fill>
+          <Text variant="bodyStrong">{`${number}. ${text}`}</Text>
+          {comment !== null && (
+            <Text color="secondary" selectable>
+              {comment}
+            </Text>
+          )}
+          {taskId !== null && !task && (
+            <Text variant="captionStrong" color="warning">
+              {t('inspections.actionDeleted')}
+            </Text>
+          )}
+        </Column>
+        <Badge {...RESULT_STYLES[result]} label={t(`inspections.result.${result}`)} />
+      </Row>
+      {photo !== null && <PhotoGrid photoIds={[photo]} />}
+    </Column>
+  );
+}
+
+function InspectionBody({ inspection }: { inspection: InspectionDetail }) {
+  const { t } = useTranslation();
+  const { inspector, reviewer, tasks } = inspection;
+  return (
+    <>
+      <ComplianceCard inspection={inspection} />
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={inspector.displayName} />}
+          title={inspector.displayName}
+          subtitle={t('inspections.inspector')}
+        />
+        {reviewer && (
+          <ListRow
+            leading={<Avatar name={reviewer.displayName} />}
+            title={reviewer.displayName}
+            subtitle={t('inspections.reviewer')}
+          />
+        )}
+      </RowGroup>
+      {tasks.length > 0 && (
+        <Section title={t('inspections.actions')}>
+          <SourceTaskRows tasks={tasks} />
+        </Section>
+      )}
+      <ItemSections
+        items={listAnsweredItems(inspection)}
+        defaultTitle={t('inspections.answers')}
+        renderItem={(item) => <AnswerRow item={item} />}
+      />
+      <Timeline recordType="inspection" events={describeAnswerChanges(inspection.auditEvents)} />
+    </>
+  );
+}
+
+export function InspectionDetailScreen({ route, navigation }: ScreenProps<'InspectionDetail'>) {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const query = useInspectionQuery(id);
+  const unsentItems = useOutboxItems(id);
+  const { exportPdf, isExporting } = useExport();
+
+  function renderFooter(inspection: InspectionDetail) {
+    if (inspection.allowedActions.includes('accept'))
+      return <ReviewButtons inspection={inspection} />;
+    return (
+      inspection.allowedActions.includes('resubmit') &&
+      unsentItems.length === 0 && (
+        <Button
+          icon="create-outline"
+          label={t('inspections.correct')}
+          onPress={() => navigation.navigate('InspectionResubmit', { id })}
+        />
+      )
+    );
+  }
+
+  return (
+    <QueryScreen query={query} renderFooter={renderFooter}>
+      {(inspection) => (
+        <>
+          <HeaderActions title={inspection.number}>
+            <IconButton
+              icon="share-outline"
+              label={t('common.exportPdf')}
+              isLoading={isExporting}
+              onPress={() => exportPdf(buildInspectionPdf(inspection, formatters))}
+            />
+          </HeaderActions>
+          <SummaryCard inspection={inspection} />
+          <ReturnedNotice inspection={inspection} />
+          {inspection.status === 'in_review' && !inspection.hasReviewer && (
+            <Notice tone="warning" message={t('inspections.noReviewer')} />
+          )}
+          <UnsentRows items={unsentItems} />
+          <InspectionBody inspection={inspection} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { paddingVertical: spacing.md } });

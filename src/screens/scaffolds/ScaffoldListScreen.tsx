@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exportScaffolds } from '../../api/generated';
+import { ScaffoldState } from '../../api/generated/lanyard.schemas';
+import { useScaffoldListQuery } from '../../api/scaffolds';
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FigureStrip, type Figure } from '../../components/FigureStrip';
+import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
+import { PillRow } from '../../components/Pill';
+import { SearchField } from '../../components/TextField';
+import { useHasPermission } from '../../features/access';
+import { useExport } from '../../features/export/use-export';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
+import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { SCAFFOLD_STATE_STYLES } from '../../features/scaffolds/scaffold-state';
+import { useCurrentScaffolds } from '../../features/scaffolds/use-scaffold-options';
+import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
+import type { ScreenProps } from '../../types/routes';
+import { ScaffoldListFooter } from './ScaffoldListFooter';
+import { ScaffoldTagRow } from './ScaffoldTag';
+
+const FIGURE_STATES = ['in_date', 'inspection_due', 'unsafe'] as const;
+
+export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) {
+  const { t } = useTranslation();
+  const canInspect = useHasPermission('scaffolds.inspect');
+  const { search, searchFieldProps } = useSearchText();
+  const [siteId, setSiteId] = useState<string>();
+  const [state, setState] = useState<ScaffoldState>();
+  const params = { search, siteId, state };
+  const query = useScaffoldListQuery(params);
+  const { scaffolds, resolveScaffold } = useCurrentScaffolds();
+  const unsentItems = useOperationItems([
+    'registerScaffold',
+    'inspectScaffold',
+    'dismantleScaffold',
+  ]);
+  const drafts = useDrafts('scaffold.');
+  const { exportCsv, isExporting } = useExport();
+
+  function createFigure(figureState: (typeof FIGURE_STATES)[number]): Figure {
+    return {
+      label: t(`scaffolds.figures.${figureState}`),
+      value: scaffolds.filter(
+        (scaffold) => scaffold.state === figureState && (!siteId || scaffold.siteId === siteId),
+      ).length,
+      color: SCAFFOLD_STATE_STYLES[figureState].tone,
+      isSelected: state === figureState,
+      onPress: () => setState(state === figureState ? undefined : figureState),
+    };
+  }
+
+  function clearFilters() {
+    searchFieldProps.onChangeText('');
+    setSiteId(undefined);
+    setState(undefined);
+  }
+
+  const header = (
+    <>
+      {scaffolds.length > 0 && (
+        <Card>
+          <FigureStrip figures={FIGURE_STATES.map(createFigure)} />
+        </Card>
+      )}
+      <SearchField {...searchFieldProps} placeholder={t('scaffolds.search')} />
+      <PillRow>
+        <FilterPill
+          label={t('common.status')}
+          options={Object.values(ScaffoldState).map((value) => ({
+            ...SCAFFOLD_STATE_STYLES[value],
+            value,
+            label: t(`scaffolds.state.${value}`),
+          }))}
+          value={state}
+          onChange={setState}
+        />
+        <SiteFilterPill siteId={siteId} onChange={setSiteId} />
+      </PillRow>
+      <UnsentRows items={unsentItems} drafts={drafts} />
+    </>
+  );
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton
+          icon="share-outline"
+          label={t('common.exportCsv')}
+          isLoading={isExporting}
+          onPress={() => exportCsv('scaffolds', (options) => exportScaffolds(params, options))}
+        />
+      </HeaderActions>
+      <RecordList
+        query={query}
+        header={header}
+        renderItem={(scaffold) => (
+          <ScaffoldTagRow
+            scaffold={resolveScaffold(scaffold, query.dataUpdatedAt)}
+            onPress={() => navigation.navigate('ScaffoldDetail', { id: scaffold.id })}
+          />
+        )}
+        emptyState={{
+          icon: 'layers',
+          title: t('scaffolds.emptyTitle'),
+          message: t('scaffolds.emptyMessage'),
+        }}
+        onClearFilters={Object.values(params).some(Boolean) && clearFilters}
+        footer={
+          <ScaffoldListFooter
+            onRegister={canInspect && (() => navigation.navigate('ScaffoldForm'))}
+          />
+        }
+      />
+    </>
+  );
+}
