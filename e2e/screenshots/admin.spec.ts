@@ -9,11 +9,15 @@ const pressButton = (page, name) => page.getByRole('button', { name }).first().c
 test('hub and settings', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
   await capture('admin-hub');
-  for (const name of ['modules', 'shifts', 'limits', 'organization', 'leaveTypes']) {
-    await pressButton(
-      page,
-      t(`admin.${name}.title`) + ' ' + (name === 'shifts' ? '' : t(`admin.hub.${name}`)),
-    );
+  const rowNames = {
+    modules: t('admin.hub.modules'),
+    shifts: t('admin.shifts.title'),
+    limits: t('admin.limits.title'),
+    organization: t('admin.organization.title'),
+    'leave-types': t('admin.leaveTypes.title'),
+  };
+  for (const [name, rowName] of Object.entries(rowNames)) {
+    await pressButton(page, rowName);
     await capture(`admin-${name}`);
     await goBack(page);
   }

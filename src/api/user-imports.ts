@@ -25,7 +25,7 @@ export function useUserImportQuery(id: string, isPolling: boolean) {
     queryKey: getImportQueryKey(id),
     async queryFn() {
       const userImport = await getUserImport(id);
-      // An import can finish after its apply request timed out, so the mutation cannot do this.
+      // An import can finish after its apply request timed out, when no `onSuccess` runs.
       if (userImport.appliedAt) invalidateDirectory();
       return userImport;
     },
@@ -49,6 +49,9 @@ export function useImportRowListQuery(id: string, outcome: UserImportOutcome | u
 export function useApplyImportMutation(id: string) {
   return useMutation({
     mutationFn: () => applyUserImport(id),
-    onSuccess: (userImport) => void queryClient.setQueryData(getImportQueryKey(id), userImport),
+    onSuccess(userImport) {
+      queryClient.setQueryData(getImportQueryKey(id), userImport);
+      invalidateDirectory();
+    },
   });
 }

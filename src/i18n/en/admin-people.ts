@@ -26,6 +26,7 @@ export const adminPeople = {
     edit: 'Edit person',
     access: 'Access',
     work: 'Work',
+    employment: 'Employment',
     statuses: {
       active: 'Active',
       needsPassword: 'Needs a password',
@@ -68,11 +69,10 @@ export const adminPeople = {
   },
   imports: {
     title: 'Import people',
-    preview: 'Check the import',
     heading: 'Start from a spreadsheet',
     formats: 'CSV or Excel (XLSX), up to 20,000 people',
     steps: {
-      file: 'Choose file',
+      file: 'Upload',
       preview: 'Check',
       done: 'Imported',
     },

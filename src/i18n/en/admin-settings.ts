@@ -14,7 +14,6 @@ export const adminSettings = {
     namePlaceholder: 'E.g. Harbour Refinery',
     centre: 'Centre of the site',
     radius: 'Radius',
-    radiusOf: '{{distance}} radius',
     radiusHint: 'Clocking in outside this circle needs a reason.',
     useMyPosition: 'Use my position',
     positionFound: 'The pin is where you are, to within {{distance}}.',

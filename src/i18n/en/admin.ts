@@ -16,6 +16,8 @@ export const admin = {
   userCount_one: '{{count, number}} person',
   userCount_other: '{{count, number}} people',
   hub: {
+    siteCount_one: 'Site',
+    siteCount_other: 'Sites',
     modulesOn: 'Modules on',
     withoutPassword: 'Need a password',
     access: 'People and access',

@@ -28,6 +28,7 @@ export const adminPeople: typeof english = {
     edit: 'Editar persona',
     access: 'Acceso',
     work: 'Trabajo',
+    employment: 'Contratación',
     statuses: {
       active: 'Activa',
       needsPassword: 'Sin contraseña',
@@ -71,7 +72,6 @@ export const adminPeople: typeof english = {
   },
   imports: {
     title: 'Importar personas',
-    preview: 'Revisar importación',
     heading: 'Parte de una hoja de cálculo',
     formats: 'CSV o Excel (XLSX), hasta 20.000 personas',
     steps: {
@@ -152,7 +152,7 @@ export const adminPeople: typeof english = {
     title: 'Contraseñas iniciales',
     heading: 'Da acceso al personal',
     intro: 'Para quienes nunca han entrado. Después cada cual elige su contraseña.',
-    unused: 'Generadas, sin usar',
+    unused: 'Aún sin usar',
     replaceUnused: 'Sustituir también las no usadas',
     replaceUnusedHint: 'Por si se perdió el archivo anterior.',
     replaceTitle_one: '¿Sustituir {{count, number}} contraseña sin usar?',

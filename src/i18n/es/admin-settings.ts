@@ -15,10 +15,9 @@ export const adminSettings: typeof english = {
     namePlaceholder: 'P. ej., Refinería del Puerto',
     centre: 'Punto central',
     radius: 'Radio',
-    radiusOf: 'radio de {{distance}}',
     radiusHint: 'Para fichar fuera de este círculo hay que dar un motivo.',
     useMyPosition: 'Usar mi posición',
-    positionFound: 'El marcador está donde tú, con un margen de {{distance}}.',
+    positionFound: 'El marcador está en tu posición, con un margen de {{distance}}.',
     positionRequired: 'Coloca el marcador o usa tu posición.',
     positionFailures: {
       denied: 'Lanyard no puede usar tu ubicación. Permítelo en Ajustes o coloca tú el marcador.',

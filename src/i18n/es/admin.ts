@@ -17,6 +17,8 @@ export const admin: typeof english = {
   userCount_one: '{{count, number}} persona',
   userCount_other: '{{count, number}} personas',
   hub: {
+    siteCount_one: 'Centro',
+    siteCount_other: 'Centros',
     modulesOn: 'Módulos activos',
     withoutPassword: 'Sin contraseña',
     access: 'Personas y acceso',

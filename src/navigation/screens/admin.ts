@@ -36,7 +36,7 @@ export const adminScreens: ScreenMap<AdminRoutes> = {
   UserImport: { component: UserImportScreen, titleKey: 'admin.imports.title', access },
   UserImportPreview: {
     component: UserImportPreviewScreen,
-    titleKey: 'admin.imports.preview',
+    titleKey: 'admin.imports.title',
     access,
   },
   OneTimePasswords: {

@@ -47,7 +47,7 @@ export function AdministrationScreen({ navigation }: ScreenProps<'Administration
 
   const figures: Figure[] = [
     {
-      label: t('admin.sites.title'),
+      label: t('admin.hub.siteCount', { count: sites.length }),
       value: sites.length,
       onPress: () => navigation.navigate('SiteList'),
     },
@@ -70,7 +70,7 @@ export function AdministrationScreen({ navigation }: ScreenProps<'Administration
       <SummaryCard
         leading={<IconTile name="business" tone="accent" size={SUMMARY_ICON_SIZE} />}
         title={organization.name}
-        subtitle={formatTimezoneName(organization.timezone)}
+        subtitle={`${t('admin.organization.timezone')}: ${formatTimezoneName(organization.timezone)}`}
       >
         <Divider />
         <FigureStrip figures={figures} />

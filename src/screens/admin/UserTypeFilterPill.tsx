@@ -16,5 +16,5 @@ export function useUserTypeOptions(): Option<UserType>[] {
 export function UserTypeFilterPill(props: UserTypeFilterPillProps) {
   const { t } = useTranslation();
   const options = useUserTypeOptions();
-  return <FilterPill label={t('admin.userFields.type')} options={options} {...props} />;
+  return <FilterPill label={t('admin.users.employment')} options={options} {...props} />;
 }

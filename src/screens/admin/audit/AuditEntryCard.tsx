@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { AuditLogEntry } from '../../../api/generated/lanyard.schemas';
+import type { AuditLogEntry, RecordType } from '../../../api/generated/lanyard.schemas';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
@@ -7,8 +7,18 @@ import { Text } from '../../../components/Text';
 import { getRecordIcon } from '../../../features/record-links';
 import { describeAuditEvent } from '../../../features/timeline/audit-wording';
 import { useFormatters } from '../../../features/use-formatters';
+import type { IconName } from '../../../types/icon-name';
 
-export function useRecordLabel() {
+/** These record types belong to one module, whose icon would not tell them apart. */
+const ADMINISTRATION_ICONS: Partial<Record<RecordType, IconName>> = {
+  organization: 'business',
+  site: 'location',
+  role: 'shield-checkmark',
+  user: 'person',
+  leaveType: 'pricetags',
+};
+
+export function useGetRecordLabel() {
   const { t } = useTranslation();
   return ({ recordLabel }: AuditLogEntry) => recordLabel ?? t('admin.auditLog.deletedRecord');
 }
@@ -16,14 +26,14 @@ export function useRecordLabel() {
 export function AuditEntryCard({ entry, onPress }: { entry: AuditLogEntry; onPress: () => void }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const getRecordLabel = useRecordLabel();
+  const getRecordLabel = useGetRecordLabel();
   const { recordType, comment, at } = entry;
   const { summary, changeLines } = describeAuditEvent(recordType, entry, formatters);
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
         <IconTile
-          name={recordType === 'user' ? 'person' : getRecordIcon(recordType)}
+          name={ADMINISTRATION_ICONS[recordType] ?? getRecordIcon(recordType)}
           tone="neutral"
         />
         <Column gap="xs" fill>

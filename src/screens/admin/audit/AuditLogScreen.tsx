@@ -15,7 +15,7 @@ import { useFormatters } from '../../../features/use-formatters';
 import { recordLinks } from '../../../modules';
 import type { ScreenProps } from '../../../types/routes';
 import { ActorFilterPill } from './ActorFilterPill';
-import { AuditEntryCard, useRecordLabel } from './AuditEntryCard';
+import { AuditEntryCard, useGetRecordLabel } from './AuditEntryCard';
 import { PeriodFilterPill, type Period } from './PeriodFilterPill';
 
 interface AuditFilters {
@@ -30,7 +30,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
   const { formatRelativeDate, getLocalDate } = useFormatters();
   const openActionMenu = useActionMenu();
   const openRecord = useOpenRecord();
-  const getRecordLabel = useRecordLabel();
+  const getRecordLabel = useGetRecordLabel();
   const [filters, setFilters] = useState<AuditFilters>({ actor: route.params?.actor });
   const { actor, recordType, record, period } = filters;
   const query = useAuditLogQuery({

@@ -63,7 +63,7 @@ function PreviewFooter({ userImport, apply }: { userImport: UserImport; apply: A
   return (
     <>
       {errorNotice}
-      {apply.isPending && (
+      {(apply.isPending || (isOutcomeUnknown(apply.error) && processedRowCount > 0)) && (
         <LabelledProgress
           label={t('admin.imports.progress', { processedRowCount, rowCount })}
           value={processedRowCount}
@@ -189,7 +189,7 @@ function ImportResult({ userImport: { counts, fileName } }: { userImport: UserIm
           figures={(['create', 'update', 'unchanged'] as const).map((outcome) => ({
             label: t(`admin.imports.outcomeCounts.${outcome}`),
             value: formatNumber(counts[outcome]),
-            color: OUTCOME_TONES[outcome],
+            color: counts[outcome] > 0 ? OUTCOME_TONES[outcome] : 'secondary',
           }))}
         />
       </SummaryCard>

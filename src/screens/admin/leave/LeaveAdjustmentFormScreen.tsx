@@ -84,7 +84,7 @@ function TargetFields({
         <FormSelectField
           control={control}
           name="type"
-          label={t('admin.userFields.type')}
+          label={t('admin.users.employment')}
           icon="briefcase-outline"
           options={[{ value: '', label: t('admin.balances.allUserTypes') }, ...typeOptions]}
         />

@@ -30,7 +30,7 @@ function getMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
 }
 
-/** The shift's place in a day that runs from midnight to midnight. */
+/** The span of a shift within a day that runs from midnight to midnight. */
 function ShiftBar({ shift, hours }: { shift: Shift; hours: ShiftHours }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();

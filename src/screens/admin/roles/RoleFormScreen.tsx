@@ -19,6 +19,7 @@ import { Field } from '../../../components/Field';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { CheckRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { NameSchema } from '../../../features/forms/field-schemas';
 import type { FormController } from '../../../features/forms/form-controller';
 import { FormTextField } from '../../../features/forms/FormFields';
@@ -68,8 +69,10 @@ function RoleFields({ controller, assignablePermissions, submitLabel }: RoleFiel
         label={t('admin.roles.name')}
         placeholder={t('admin.roles.namePlaceholder')}
       />
-      <Field {...fieldProps} hint={t('admin.roles.permissionsHint')}>
-        {null}
+      <Field {...fieldProps}>
+        <Text variant="caption" color="secondary">
+          {t('admin.roles.permissionsHint')}
+        </Text>
       </Field>
       {groupPermissions(assignablePermissions).map(({ name, permissions }) => (
         <Section

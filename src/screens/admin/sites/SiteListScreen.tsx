@@ -27,8 +27,8 @@ export function SiteListScreen({ navigation }: ScreenProps<'SiteList'>) {
             title={site.name}
             subtitle={[
               t('admin.userCount', { count: site.userCount }),
-              t('admin.sites.radiusOf', { distance: formatDistance(site.radiusM) }),
-            ].join(' · ')}
+              t('auth.siteRadius', { distance: formatDistance(site.radiusM) }),
+            ].join('\n')}
             trailing={
               site.disabled ? (
                 <Badge tone="neutral" icon="ban" label={t('admin.notInUse')} />

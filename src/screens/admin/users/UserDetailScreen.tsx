@@ -116,7 +116,7 @@ export function UserDetailScreen({ navigation, route }: ScreenProps<'UserDetail'
               icon="briefcase"
               tone="info"
               title={user.contractorCompany ?? t(`common.${user.type}`)}
-              subtitle={t(user.contractorCompany ? 'common.contractor' : 'admin.userFields.type')}
+              subtitle={t(user.contractorCompany ? 'common.contractor' : 'admin.users.employment')}
             />
             {supervisor && (
               <ListRow

@@ -68,6 +68,7 @@ export function UserFormFields({ form, roles, user }: UserFormFieldsProps) {
     if (form.getValues('username') !== '') return;
     form.setValue('username', suggestUsername(form.getValues('displayName')), {
       shouldDirty: true,
+      shouldValidate: form.getFieldState('username').invalid,
     });
   }
 
@@ -128,7 +129,7 @@ export function UserFormFields({ form, roles, user }: UserFormFieldsProps) {
       <FormChipField
         control={control}
         name="type"
-        label={t('admin.userFields.type')}
+        label={t('admin.users.employment')}
         options={typeOptions}
       />
       {type === 'contractor' && (
