@@ -5,6 +5,7 @@ import { useHomeQuery } from '../../api/home';
 import { useOperationItems } from '../../outbox/use-outbox-items';
 import { useUser } from '../../store/session-store';
 import { useCurrentTime, useFormatters } from '../use-formatters';
+import { useUnsentRegularizationDates } from './use-unsent-regularization-dates';
 
 /** Clock events share one order key, so they reach the server in the order of capture. */
 export const CLOCK_ORDER_KEY = 'clock';
@@ -35,6 +36,7 @@ export function useClockState(): ClockState {
   const pendingItem = useOperationItems(['recordClockEvent'])
     .filter((item) => item.status !== 'failed')
     .at(-1);
+  const unsentRegularizationDates = useUnsentRegularizationDates();
 
   function findLatestRecord(): LatestRecord | null | undefined {
     if (pendingItem) {
@@ -54,10 +56,12 @@ export function useClockState(): ClockState {
   const record = findLatestRecord();
   const attendance = home.data?.attendance;
   const shift = attendance?.shift ?? undefined;
+  const missedDate = attendance?.missedClockOutDate;
   const state: ClockState = {
     // A cached answer can be days old.
     shift: shift && getLocalDate(shift.endsAt) >= today ? shift : undefined,
-    missedClockOutDate: attendance?.missedClockOutDate ?? undefined,
+    missedClockOutDate:
+      missedDate && !unsentRegularizationDates.includes(missedDate) ? missedDate : undefined,
     isPending: pendingItem !== undefined,
   };
   if (!record || record.missedClockOut) return state;
@@ -67,9 +71,17 @@ export function useClockState(): ClockState {
       : state;
   }
 
+  // A request for the open record's day says that the user has left.
+  if (!pendingItem && unsentRegularizationDates.includes(record.date)) return state;
+
   const ageMs = now - Date.parse(record.clockIn);
   if (record.date < today && ageMs >= openRecordHours * millisecondsInHour) {
     return { ...state, missedClockOutDate: record.date };
   }
-  return { ...state, clockIn: record.clockIn, workDate: record.date };
+  return {
+    ...state,
+    shift: shift?.date === record.date ? shift : state.shift,
+    clockIn: record.clockIn,
+    workDate: record.date,
+  };
 }

@@ -13,6 +13,8 @@ export const clock = {
   shiftProgress: 'Progress through the shift',
   missedClockOut: 'You did not clock out on {{date}}. Tap to correct your hours.',
   forgotToClockOut: 'I forgot to clock out',
+  reminderTitle: 'Your shift has ended',
+  reminderBody: 'You are still clocked in. Clock out when you leave.',
   insideSite: 'Inside site',
   fromCentre: '{{distance}} from centre',
   accuracy: 'GPS ±{{distance}}',

@@ -15,6 +15,8 @@ export const clock: typeof english = {
   shiftProgress: 'Avance del turno',
   missedClockOut: 'No fichaste la salida el {{date}}. Toca para corregir tus horas.',
   forgotToClockOut: 'Olvidé fichar la salida',
+  reminderTitle: 'Tu turno ha terminado',
+  reminderBody: 'Aún no has fichado la salida. Hazlo al marcharte.',
   insideSite: 'Dentro del centro',
   fromCentre: 'a {{distance}} del centro',
   accuracy: 'GPS ±{{distance}}',

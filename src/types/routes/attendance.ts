@@ -1,6 +1,14 @@
+import type { TeamScope, UserReference } from '../../api/generated/lanyard.schemas';
+
 export type AttendanceRoutes = {
   Attendance: undefined;
+  /** Without `userId`, the day is the signed-in user's. */
+  AttendanceDay: { date: string; userId?: string };
+  AttendanceHistory: { user: UserReference; month: string };
   AttendanceRecord: { id: string };
+  CrewClock: { siteId: string; scope: TeamScope };
   RegularizationDetail: { id: string };
   RegularizationForm: { date: string };
+  RegularizationList: undefined;
+  TeamDay: { siteId?: string } | undefined;
 };

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+
+interface PeriodStepperProps {
+  title: string;
+  unit: 'day' | 'week' | 'month';
+  onStep: (step: -1 | 1) => void;
+  isLastPeriod?: boolean;
+}
+
+export function PeriodStepper({ title, unit, onStep, isLastPeriod }: PeriodStepperProps) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="none">
+      <Text role="heading" variant="cardTitle" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        icon="chevron-back"
+        label={t(`attendance.previous.${unit}`)}
+        onPress={() => onStep(-1)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label={t(`attendance.next.${unit}`)}
+        disabled={isLastPeriod}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Shift, TeamScope, type Site } from '../../api/generated/lanyard.schemas';
+import { FilterPill } from '../../components/FilterPill';
+import { useOptionPicker } from '../../components/OptionPicker';
+import { Pill } from '../../components/Pill';
+import { useUser } from '../../store/session-store';
+
+interface ScopePillsProps {
+  /** Undefined until the server has chosen the default. */
+  scope: TeamScope | undefined;
+  onChange: (scope: TeamScope) => void;
+}
+
+export function ScopePills({ scope, onChange }: ScopePillsProps) {
+  const { t } = useTranslation();
+  return Object.values(TeamScope).map((option) => (
+    <Pill
+      key={option}
+      label={t(`attendance.scopes.${option}`)}
+      isSelected={option === scope}
+      onPress={() => onChange(option)}
+    />
+  ));
+}
+
+/** Chooses exactly one site. It renders nothing for a user who has only one. */
+export function SitePill({ site, onChange }: { site: Site; onChange: (site: Site) => void }) {
+  const { t } = useTranslation();
+  const { sites } = useUser();
+  const { pickOption } = useOptionPicker();
+  if (sites.length < 2) return null;
+
+  async function pickSite() {
+    const options = sites.map(({ id, name }) => ({ value: id, label: name }));
+    const siteId = await pickOption(t('common.site'), options, site.id);
+    const pickedSite = sites.find(({ id }) => id === siteId);
+    if (pickedSite && pickedSite.id !== site.id) onChange(pickedSite);
+  }
+
+  return (
+    <Pill
+      role="button"
+      icon="business-outline"
+      label={site.name}
+      isSelected={false}
+      onPress={pickSite}
+    />
+  );
+}
+
+interface ShiftFilterPillProps {
+  shift: Shift | undefined;
+  onChange: (shift: Shift | undefined) => void;
+}
+
+export function ShiftFilterPill({ shift, onChange }: ShiftFilterPillProps) {
+  const { t } = useTranslation();
+  const options = Object.values(Shift).map((value) => ({
+    value,
+    label: t('common.shift', { shift: value }),
+  }));
+  return (
+    <FilterPill label={t('roster.shift')} options={options} value={shift} onChange={onChange} />
+  );
+}

@@ -1,0 +1,227 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTeamDayQuery } from '../../api/attendance';
+import { exportTimesheet } from '../../api/generated';
+import {
+  TeamDayFilter,
+  type Shift,
+  type Site,
+  type TeamDayCounts,
+  type TeamMemberDay,
+  type TeamScope,
+} from '../../api/generated/lanyard.schemas';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FigureStrip } from '../../components/FigureStrip';
+import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
+import { useOptionPicker } from '../../components/OptionPicker';
+import { PillRow } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { SearchField } from '../../components/TextField';
+import { addMonths, getMonth } from '../../features/calendar/calendar-dates';
+import { PeriodStepper } from '../../features/calendar/PeriodStepper';
+import { useExport } from '../../features/export/use-export';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
+import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { SiteGate } from '../../features/sites/SiteGate';
+import { PersonCard } from '../../features/team/PersonCard';
+import { ScopePills, ShiftFilterPill, SitePill } from '../../features/team/TeamPills';
+import { useFormatters } from '../../features/use-formatters';
+import { useOperationItems } from '../../outbox/use-outbox-items';
+import { useUser } from '../../store/session-store';
+import { spacing } from '../../theme/theme';
+import type { ScreenProps } from '../../types/routes';
+import { addDaysToDate } from '../../utils/dates';
+import { DayBadges } from './DayBadges';
+import { useFormatTimeRange } from './use-time-range';
+
+const EXPORTABLE_MONTH_COUNT = 6;
+
+const FIGURE_COLORS = [
+  ['present', 'success'],
+  ['late', 'warning'],
+  ['absent', 'danger'],
+] as const;
+
+function MemberCard({ day }: { day: TeamMemberDay }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatTimeRange = useFormatTimeRange();
+  const { date, userId, records, rosteredShift } = day;
+  const shift = records[0]?.shift ?? rosteredShift;
+  const summary = [
+    shift !== null && shift !== 'off' && t('common.shift', { shift }),
+    ...records.map((record) =>
+      formatTimeRange(record.clockIn, record.clockOut, !record.missedClockOut),
+    ),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const reason = records
+    .map((record) => record.offsiteReason ?? record.outEvidence?.reason)
+    .find(Boolean);
+  return (
+    <PersonCard
+      user={day.user}
+      onPress={() => navigation.navigate('AttendanceDay', { date, userId })}
+    >
+      <DayBadges day={day} />
+      {summary !== '' && <Text variant="captionStrong">{summary}</Text>}
+      {Boolean(reason) && (
+        <Text variant="caption" color="secondary" numberOfLines={2}>
+          {`${t('common.reason')}: ${reason}`}
+        </Text>
+      )}
+    </PersonCard>
+  );
+}
+
+function TimesheetButton(params: { siteId: string; scope?: TeamScope; search?: string }) {
+  const { t } = useTranslation();
+  const { formatDateWithPattern, getToday } = useFormatters();
+  const { pickOption } = useOptionPicker();
+  const { exportCsv, isExporting } = useExport();
+  const label = t('attendance.team.exportTimesheet');
+
+  async function exportMonth() {
+    const options = Array.from({ length: EXPORTABLE_MONTH_COUNT }, (_, index) => {
+      const value = addMonths(getMonth(getToday()), -index);
+      return { value, label: formatDateWithPattern(`${value}-01`, 'LLLL yyyy') };
+    });
+    const month = await pickOption(label, options);
+    if (!month) return;
+    await exportCsv(`timesheet-${month}`, (requestOptions) =>
+      exportTimesheet({ ...params, month }, requestOptions),
+    );
+  }
+
+  return (
+    <IconButton icon="share-outline" label={label} isLoading={isExporting} onPress={exportMonth} />
+  );
+}
+
+interface CountFilterProps {
+  counts: TeamDayCounts | undefined;
+  filter: TeamDayFilter | undefined;
+  onChange: (filter: TeamDayFilter | undefined) => void;
+}
+
+function CountFigures({ counts, filter, onChange }: CountFilterProps) {
+  const { t } = useTranslation();
+  const figures = FIGURE_COLORS.map(([name, color]) => ({
+    label: t(`attendance.team.filters.${name}`),
+    value: counts?.[name] ?? '–',
+    color: counts?.[name] ? color : undefined,
+    isSelected: filter === name,
+    onPress: () => onChange(filter === name ? undefined : name),
+  }));
+  return <FigureStrip figures={figures} />;
+}
+
+function CountFilterPill({ counts, filter, onChange }: CountFilterProps) {
+  const { t } = useTranslation();
+  const options = Object.values(TeamDayFilter)
+    .filter((name) => name !== 'all')
+    .map((name) => ({
+      value: name,
+      label: `${t(`attendance.team.filters.${name}`)} · ${counts?.[name] ?? '–'}`,
+    }));
+  return (
+    <FilterPill<TeamDayFilter>
+      label={t('common.status')}
+      options={options}
+      value={filter}
+      onChange={onChange}
+    />
+  );
+}
+
+function TeamDay({ initialSite }: { initialSite: Site }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatLongDate, getToday } = useFormatters();
+  const { search, searchFieldProps } = useSearchText();
+  const [site, setSite] = useState(initialSite);
+  const [chosenDate, setChosenDate] = useState<string>();
+  const [chosenScope, setChosenScope] = useState<TeamScope>();
+  const [shift, setShift] = useState<Shift>();
+  const [filter, setFilter] = useState<TeamDayFilter>();
+  const siteId = site.id;
+  const query = useTeamDayQuery({
+    siteId,
+    date: chosenDate,
+    scope: chosenScope,
+    shift,
+    filter,
+    search,
+  });
+  const unsentItems = useOperationItems(['recordCrewClockEvent']);
+  const firstPage = query.data?.pages[0];
+  const date = chosenDate ?? firstPage?.date ?? getToday();
+  const scope = chosenScope ?? firstPage?.scope;
+  const countFilterProps = { counts: firstPage?.counts, filter, onChange: setFilter };
+
+  function clearFilters() {
+    searchFieldProps.onChangeText('');
+    setShift(undefined);
+    setFilter(undefined);
+  }
+
+  return (
+    <RecordList
+      query={query}
+      renderItem={(day) => <MemberCard day={day} />}
+      header={
+        <>
+          <HeaderActions>
+            <TimesheetButton siteId={siteId} scope={scope} search={search} />
+          </HeaderActions>
+          <Card style={styles.summary}>
+            <PeriodStepper
+              title={formatLongDate(date)}
+              unit="day"
+              isLastPeriod={date >= getToday()}
+              onStep={(step) => setChosenDate(addDaysToDate(date, step))}
+            />
+            <CountFigures {...countFilterProps} />
+          </Card>
+          <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
+          <PillRow>
+            <ScopePills scope={scope} onChange={setChosenScope} />
+            <CountFilterPill {...countFilterProps} />
+            <ShiftFilterPill shift={shift} onChange={setShift} />
+            <SitePill site={site} onChange={setSite} />
+          </PillRow>
+          <UnsentRows items={unsentItems} />
+        </>
+      }
+      emptyState={{
+        icon: 'people',
+        title: t('attendance.team.emptyTitle'),
+        message: t('attendance.team.emptyMessage'),
+      }}
+      onClearFilters={Boolean(search ?? shift ?? filter) && clearFilters}
+      footer={
+        <Button
+          icon="people"
+          label={t('attendance.crew.title')}
+          onPress={() => navigation.navigate('CrewClock', { siteId, scope: scope ?? 'site' })}
+        />
+      }
+    />
+  );
+}
+
+export function TeamDayScreen({ route }: ScreenProps<'TeamDay'>) {
+  const requestedSite = useUser().sites.find(({ id }) => id === route.params?.siteId);
+  return (
+    <SiteGate>{(activeSite) => <TeamDay initialSite={requestedSite ?? activeSite} />}</SiteGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHeadcountQuery } from '../../api/headcount';
+import { PillRow } from '../../components/Pill';
+import { StateMessage } from '../../components/StateMessage';
+import { QueryScreen } from '../../features/queries/QueryScreen';
+import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { useActiveSite, useUser } from '../../store/session-store';
+import type { ScreenProps } from '../../types/routes';
+import { SiteHeadcountDetails, SiteHeadcountHero } from './SiteHeadcount';
+
+export function HeadcountScreen({ route }: ScreenProps<'Headcount'>) {
+  const { t } = useTranslation();
+  const hasSeveralSites = useUser().sites.length > 1;
+  const activeSite = useActiveSite();
+  const [siteId, setSiteId] = useState(route.params?.siteId ?? activeSite?.id);
+  const query = useHeadcountQuery(siteId, useIsFocused());
+  return (
+    <QueryScreen
+      query={query}
+      header={
+        hasSeveralSites && (
+          <PillRow>
+            <SiteFilterPill siteId={siteId} onChange={setSiteId} />
+          </PillRow>
+        )
+      }
+    >
+      {({ asOf, sites }) =>
+        sites.length === 0 ? (
+          <StateMessage
+            icon="business"
+            title={t('common.noSite')}
+            message={t('common.noSiteHint')}
+          />
+        ) : (
+          sites.map((headcount) => (
+            <Fragment key={headcount.site.id}>
+              <SiteHeadcountHero headcount={headcount} asOf={asOf} isLive={!query.isError} />
+              <SiteHeadcountDetails headcount={headcount} />
+            </Fragment>
+          ))
+        )
+      }
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  HeadcountUserType,
+  type HeadcountGroup,
+  type HeadcountUser,
+} from '../../api/generated/lanyard.schemas';
+import { useHeadcountUserListQuery } from '../../api/headcount';
+import { Badge } from '../../components/Badge';
+import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { PillRow } from '../../components/Pill';
+import { SearchField } from '../../components/TextField';
+import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { useOpenRecord } from '../../features/record-links';
+import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { PersonCard } from '../../features/team/PersonCard';
+import { ShiftFilterPill } from '../../features/team/TeamPills';
+import { useFormatters } from '../../features/use-formatters';
+import type { ScreenProps } from '../../types/routes';
+
+function PresenceBadge({ user, group }: { user: HeadcountUser; group: HeadcountGroup }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatTime } = useFormatters();
+  if (!user.clockIn) return <Badge tone="neutral" icon="remove" label={t('headcount.notOnSite')} />;
+  if (group === 'missed_clock_out')
+    return <Badge tone="warning" icon="log-in-outline" label={formatDateTime(user.clockIn)} />;
+  return (
+    <Badge
+      tone="success"
+      icon="ellipse"
+      label={t('attendance.since', { time: formatTime(user.clockIn) })}
+    />
+  );
+}
+
+export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
+  const { t } = useTranslation();
+  const openRecord = useOpenRecord();
+  const { filters } = route.params;
+  const { group = 'on_site' } = filters;
+  const { search, searchFieldProps } = useSearchText();
+  const [siteId, setSiteId] = useState(filters.siteId);
+  const [shift, setShift] = useState(filters.shift);
+  const [type, setType] = useState(filters.type);
+  const query = useHeadcountUserListQuery({ group, siteId, shift, type, search }, useIsFocused());
+  const typeOptions = Object.values(HeadcountUserType).map((value) => ({
+    value,
+    label: t(`headcount.types.${value}`),
+  }));
+
+  function renderUser(user: HeadcountUser) {
+    const { recordId } = user;
+    return (
+      <PersonCard
+        user={user}
+        onPress={recordId ? () => openRecord('attendanceRecord', recordId) : undefined}
+      >
+        <Row gap="xs" wrap>
+          <PresenceBadge user={user} group={group} />
+          <Badge tone="neutral" label={t('common.shift', { shift: user.shift })} />
+          {siteId === undefined && <Badge tone="neutral" label={user.site.name} />}
+        </Row>
+      </PersonCard>
+    );
+  }
+
+  function clearFilters() {
+    searchFieldProps.onChangeText('');
+    setShift(undefined);
+    setType(undefined);
+  }
+
+  return (
+    <RecordList
+      query={query}
+      renderItem={renderUser}
+      header={
+        <>
+          <HeaderActions title={t(`headcount.groups.${group}`)} />
+          {group === 'missed_clock_out' && (
+            <Notice tone="info" message={t('headcount.missedClockOutsNotice')} />
+          )}
+          <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
+          <PillRow>
+            <ShiftFilterPill shift={shift} onChange={setShift} />
+            <FilterPill
+              label={t('headcount.type')}
+              options={typeOptions}
+              value={type}
+              onChange={setType}
+            />
+            <SiteFilterPill siteId={siteId} onChange={setSiteId} />
+          </PillRow>
+        </>
+      }
+      emptyState={{
+        icon: 'people',
+        title: t('headcount.emptyTitle'),
+        message: t(`headcount.emptyMessages.${group}`),
+      }}
+      onClearFilters={Boolean(search ?? shift ?? type) && clearFilters}
+    />
+  );
+}
