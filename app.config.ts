@@ -13,7 +13,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { es: './assets/locales/es.json' },
-  ios: { bundleIdentifier: 'app.lanyard.field', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.lanyard.field',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: 'app.lanyard.field',
     // Drafts and the cache hold private records, which must stay out of personal cloud backups.

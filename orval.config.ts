@@ -9,6 +9,7 @@ export default defineConfig({
       client: 'axios-functions',
       mode: 'tags',
       clean: true,
+      urlEncodeParameters: true,
       override: { mutator: { path: '../client.ts', name: 'sendRequest' } },
     },
   },

@@ -239,7 +239,7 @@ export const recordLinks: Record<RecordType, RecordLink> = {
   task: { module: 'tasks', route: 'TaskDetail' },
   incident: { module: 'incidents', route: 'IncidentDetail' },
   observation: { module: 'observations', route: 'ObservationDetail' },
-  checklistTemplate: { module: 'inspections' },
+  checklistTemplate: { module: 'inspections', route: 'ChecklistDetail', segment: 'checklists' },
   inspection: { module: 'inspections', route: 'InspectionDetail' },
   jha: { module: 'jhas', route: 'JhaDetail' },
   scaffold: { module: 'scaffolds', route: 'ScaffoldDetail' },

@@ -62,6 +62,9 @@ export async function startApiServer({ isSeeded, environment = {} }) {
         HOST: '127.0.0.1',
         PORT: String(freeAddress.port),
         UPLOAD_DIRECTORY: uploadDirectory,
+        // These override server/.env, so that a developer's own settings do not reach the tests.
+        LOG_LEVEL: 'info',
+        OPENAI_API_KEY: '',
         ...environment,
       },
     },

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { createApp } from '../src/app.ts';
@@ -16,6 +17,7 @@ import { createFakePushSender } from './fake-push-sender.ts';
 import { printTestLogins } from './seed/logins.ts';
 import { seedDatabaseOnce } from './seed/seed.ts';
 
+if (existsSync('.env')) process.loadEnvFile();
 const environment = parseEnvironment({ DATABASE_URL: DEFAULT_DATABASE_URL, ...process.env });
 const logger = createLogger(environment.LOG_LEVEL);
 

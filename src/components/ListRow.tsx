@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { sizes, spacing, type ColorName, type Tone } from '../theme/theme';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing, type ColorName, type Tone } from '../theme/theme';
 import { useTheme } from '../theme/theme-context';
 import type { IconName } from '../types/icon-name';
 import { Icon, IconTile } from './Icon';
@@ -98,7 +98,7 @@ interface SwitchRowProps extends RowContent {
   disabled?: boolean;
 }
 
-/** The whole row toggles, because a switch alone is too small for a gloved thumb. */
+/** The whole row toggles, because a switch alone is too small for a gloved thumb. A tick marks "on". */
 export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
@@ -110,13 +110,16 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
       style={styles.row}
     >
       <RowBody {...content} />
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={value}
-          trackColor={{ true: colors.primary, false: colors.inputBorder }}
-          thumbColor={colors.onMedia}
-          ios_backgroundColor={colors.inputBorder}
-        />
+      <View
+        style={[
+          styles.track,
+          value && styles.trackOn,
+          { backgroundColor: value ? colors.primary : colors.inputBorder },
+        ]}
+      >
+        <View style={[styles.thumb, { backgroundColor: colors.onMedia }]}>
+          {value && <Icon name="checkmark" size={16} color="onPrimary" />}
+        </View>
       </View>
     </Touchable>
   );
@@ -152,6 +155,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.primaryButton,
     paddingVertical: spacing.md,
   },
-  switch: { pointerEvents: 'none' },
+  track: { width: 52, padding: 3, borderRadius: radii.pill },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: {
+    width: 26,
+    height: 26,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   fact: { paddingVertical: spacing.md },
 });

@@ -30,6 +30,15 @@ export function createFormatters(t: TFunction, language: string, timezone: strin
     );
   }
 
+  /** "7–9 Feb" within one month, otherwise both dates. */
+  function formatDateRange(from: string, to: string): string {
+    if (from === to) return formatDate(from);
+    const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
+    return isSameMonth
+      ? `${Number(from.slice(8))}–${formatDate(to)}`
+      : `${formatDate(from)} – ${formatDate(to)}`;
+  }
+
   /** "Today", "Yesterday", "Tomorrow" or the date. */
   function formatRelativeDate(date: string): string {
     const dayOffset = countDaysBetween(getToday(), date);
@@ -70,8 +79,7 @@ export function createFormatters(t: TFunction, language: string, timezone: strin
     formatDateWithPattern,
     formatDate,
     formatRelativeDate,
-    formatDateRange: (from: string, to: string) =>
-      from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`,
+    formatDateRange,
     /** "Tuesday 2 March". */
     formatLongDate: (date: string) => formatDateWithPattern(date, t('time.longDatePattern')),
     formatTime,

@@ -16,7 +16,7 @@ import { useUser } from '../store/session-store';
 import { radii, sizes, spacing } from '../theme/theme';
 import { createStyleHook } from '../theme/theme-context';
 import type { TabRoutes } from '../types/routes';
-import { useBackgroundWork } from './use-background-work';
+import { BackgroundWork } from './BackgroundWork';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -108,14 +108,21 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function TabNavigator() {
   const user = useUser();
-  useBackgroundWork();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      {hasAccess(user, appModules.tasks) && <Tab.Screen name="Tasks" component={TasksTab} />}
-      <Tab.Screen name="Modules" component={ModuleCenterScreen} />
-      {hasAccess(user, assistantAccess) && <Tab.Screen name="Assistant" component={AssistantTab} />}
-    </Tab.Navigator>
+    <>
+      <BackgroundWork />
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        {hasAccess(user, appModules.tasks) && <Tab.Screen name="Tasks" component={TasksTab} />}
+        <Tab.Screen name="Modules" component={ModuleCenterScreen} />
+        {hasAccess(user, assistantAccess) && (
+          <Tab.Screen name="Assistant" component={AssistantTab} />
+        )}
+      </Tab.Navigator>
+    </>
   );
 }
 

@@ -7,20 +7,23 @@ import { Icon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/services';
+import { useIsOnline } from '../../store/connection-store';
 
 /** Fills its parent with the photo: from the phone until it is sent, then from the server. */
 export function PhotoImage({ photoId, size }: { photoId: string; size: PhotoSize }) {
   const { t } = useTranslation();
   const { photoFiles } = useServices();
-  const [failedPhotoId, setFailedPhotoId] = useState<string>();
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
   const localUri = photoFiles.getPhotoUri(photoId);
   const source = useMemo(
     () => (localUri ? { uri: localUri } : getPhotoSource(photoId, size)),
     [localUri, photoId, size],
   );
+  // A photo that failed to load gets another attempt when the connection returns.
+  const attemptKey = `${source.uri} ${useIsOnline()}`;
   const isFullSize = size === 'full';
 
-  if (failedPhotoId === photoId) {
+  if (failedAttemptKey === attemptKey) {
     return (
       <Column fill align="center" justify="center">
         <Icon name="cloud-offline-outline" size={24} color={isFullSize ? 'onMedia' : 'secondary'} />
@@ -34,7 +37,7 @@ export function PhotoImage({ photoId, size }: { photoId: string; size: PhotoSize
       recyclingKey={photoId}
       contentFit={isFullSize ? 'contain' : 'cover'}
       style={StyleSheet.absoluteFill}
-      onError={() => setFailedPhotoId(photoId)}
+      onError={() => setFailedAttemptKey(attemptKey)}
     />
   );
 }

@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -18,17 +19,24 @@ import { PhotoImage } from './PhotoImage';
 
 const MAX_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;
+const SWIPE_DISTANCE = 60;
 
-function ZoomablePhoto({ photoId }: { photoId: string }) {
+function ZoomablePhoto({ photoId, onSwipe }: { photoId: string; onSwipe: (step: number) => void }) {
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
     scale.set(clamp(scale.get() * scaleChange, 1, MAX_ZOOM)),
   );
-  const pan = Gesture.Pan().onChange(({ changeX, changeY }) =>
-    offset.set(({ x, y }) => ({ x: x + changeX, y: y + changeY })),
-  );
+  const pan = Gesture.Pan()
+    .onChange(({ changeX, changeY }) =>
+      offset.set(({ x, y }) => ({ x: x + changeX, y: y + changeY })),
+    )
+    .onEnd(({ translationX }) => {
+      if (scale.get() > 1) return;
+      offset.set({ x: 0, y: 0 });
+      if (Math.abs(translationX) > SWIPE_DISTANCE) scheduleOnRN(onSwipe, -Math.sign(translationX));
+    });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(() => {
@@ -69,7 +77,11 @@ export function PhotoViewer({ photoIds, initialIndex, onClose, onRemove }: Photo
     // On Android, a modal screen is outside the app's own gesture root.
     <GestureHandlerRootView style={styles.overlay}>
       <StatusBar style="light" />
-      <ZoomablePhoto key={photoId} photoId={photoId} />
+      <ZoomablePhoto
+        key={photoId}
+        photoId={photoId}
+        onSwipe={(step) => photoIds[index + step] && setIndex(index + step)}
+      />
       <Row justify="space-between" style={[styles.bar, { top: insets.top }]}>
         <IconButton {...controlProps} icon="close" label={t('common.close')} onPress={onClose} />
         {onRemove && (

@@ -41,7 +41,7 @@ function TimelineEntry({ recordType, event }: { recordType: RecordType; event: A
   const { summary, changeLines } = describeAuditEvent(recordType, event, formatters);
   const time = formatters.formatDateTime(event.at);
   const changes = changeLines.map((line, index) => (
-    <Text key={index} variant="caption" numberOfLines={4}>
+    <Text key={index} variant="caption" selectable>
       {line}
     </Text>
   ));

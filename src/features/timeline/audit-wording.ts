@@ -3,6 +3,7 @@ import type { AuditEvent, FieldChange, RecordType } from '../../api/generated/la
 import type { Formatters } from '../../i18n/formatters';
 
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+const ROSTER_CELL_PATTERN = /^(\d{4}-\d\d-\d\d) (\w+)$/;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:[\d.]+(Z|[+-]\d\d:\d\d)$/;
 
 /** Looks `path` up under the record type's audit wording, then under the common wording. */
@@ -30,6 +31,10 @@ function formatValue(
   if (DATE_PATTERN.test(value) && Date.parse(value)) return formatters.formatDate(value);
   if (TIMESTAMP_PATTERN.test(value) && Date.parse(value))
     return formatters.formatFullDateTime(value);
+  const [, date, shift] = ROSTER_CELL_PATTERN.exec(value) ?? [];
+  if (recordType === 'roster' && date && shift) {
+    return `${formatters.formatDate(date)} ${formatValue(recordType, field, shift, formatters)}`;
+  }
   // Only an identifier can be an enum value, alone or in a list. Anything else is the user's text.
   return value
     .split(', ')
@@ -45,7 +50,7 @@ function describeChange(
   formatters: Formatters,
 ): string {
   const label = translateAuditKey(recordType, `fields.${field}`, i18next.t('timeline.otherField'));
-  if (from === undefined && to === undefined) return label;
+  if (from === undefined && to === undefined) return i18next.t('timeline.recorded', { label });
   const values = (from === undefined ? [to] : [from, to]).map((value) =>
     formatValue(recordType, field, value, formatters),
   );

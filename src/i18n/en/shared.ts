@@ -149,6 +149,7 @@ export const shared = {
   },
   timeline: {
     title: 'Timeline',
+    recorded: '{{label}}: recorded',
     otherField: 'Details',
   },
   roles: {

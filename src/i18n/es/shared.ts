@@ -151,6 +151,7 @@ export const shared: typeof english = {
   },
   timeline: {
     title: 'Historial',
+    recorded: '{{label}}: se registró',
     otherField: 'Detalles',
   },
   roles: {

@@ -16,6 +16,18 @@ describe('Home', () => {
     expect(server.listRequests('getHome')).toHaveLength(1);
   });
 
+  it('offers clocking and a retry when it has never loaded and the server fails', async () => {
+    const { server } = await renderApp({
+      handlers: { getHome: () => Promise.reject(new Error('No signal')) },
+    });
+
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Clock in' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(server.listRequests('getHome').length).toBeLessThan(5);
+  });
+
   it('shows the time on site', async () => {
     const openRecord = { date: '2027-03-01', clockIn: '2027-03-01T05:30:00+05:30', clockOut: null };
 

@@ -49,7 +49,9 @@ export function HomeScreen() {
   const home = query.data;
   // Clocking must stay reachable when Home has never loaded, so a failed load shows the card too.
   const showsAttendance =
-    hasAccess(user, appModules.attendance) && user.sites.length > 0 && !query.isPending;
+    hasAccess(user, appModules.attendance) &&
+    user.sites.length > 0 &&
+    (home !== undefined || query.isFetched);
   useFocusEffect(useCallback(() => void refreshStaleHome(), []));
 
   const hero = (

@@ -36,11 +36,12 @@ function useOfflinePrefetch(): void {
   }, [user, isOnline, reportError]);
 }
 
-/** What runs for as long as a user is signed in. */
-export function useBackgroundWork(): void {
+/** What runs for as long as a user is signed in. It is a component so that its renders affect no screen. */
+export function BackgroundWork() {
   useOutboxSync();
   useOfflinePrefetch();
   useNotificationDelivery();
   useClockOutReminder();
   useLanguageSync();
+  return null;
 }
