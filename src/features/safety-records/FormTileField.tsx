@@ -1,4 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
@@ -8,6 +9,9 @@ import { Touchable } from '../../components/Touchable';
 import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyleHook, useTheme } from '../../theme/theme-context';
 import { useFormField, type FormFieldProps } from '../forms/use-form-field';
+
+/** Above this text scale, a word no longer fits in half of the screen's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface TileProps {
   option: Option<string>;
@@ -19,6 +23,7 @@ interface TileProps {
 function Tile({ option: { label, icon, tone }, isSelected, isLarge, onPress }: TileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
   const selectedColor = colors[tone ?? 'text'];
   return (
     <Touchable
@@ -28,6 +33,7 @@ function Tile({ option: { label, icon, tone }, isSelected, isLarge, onPress }: T
       onPress={onPress}
       style={[
         styles.tile,
+        { flexBasis },
         isLarge && styles.largeTile,
         isSelected && { backgroundColor: selectedColor, borderColor: selectedColor },
       ]}
@@ -76,12 +82,11 @@ export function FormTileField<Values extends FieldValues>({
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minHeight: sizes.touchTarget + spacing.xs,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radii.button,

@@ -19,8 +19,8 @@ export const incidents = {
   severityFrom: '{{name}} or worse',
   severities: { '1': 'Slight', '2': 'Minor', '3': 'Moderate', '4': 'Serious', '5': 'Critical' },
   severityDescriptions: {
-    '1': 'Nobody was hurt, and there was little or no damage.',
-    '2': 'First aid was enough, or the damage was quickly put right.',
+    '1': 'At most a scratch or a splash, and little or no damage.',
+    '2': 'An injury that a first aider could treat, or damage that was quickly put right.',
     '3': 'Someone needed a doctor or lighter duties, or work stopped for repairs.',
     '4': 'Someone is off work or in hospital, or there was a large fire, release or loss.',
     '5': 'A death or a life-changing injury, or harm that reached beyond the site.',
@@ -63,7 +63,7 @@ export const incidents = {
     tier: 'Process safety tier',
     injuries: 'Injuries',
     occurredAt: 'When it happened',
-    reporter: 'Reported by',
+    reporter: 'Reporter',
     investigator: 'Investigator',
     rootCause: 'Root cause',
     closedAt: 'Closed',
@@ -84,7 +84,8 @@ export const incidents = {
   form: {
     type: 'What kind of incident?',
     severity: 'How bad was it?',
-    severityHint: 'From 1, slight, to 5, critical. Tap a number to see what it means.',
+    potentialSeverity: 'How bad could it have been?',
+    severityHint: 'Tap a level to see what it means.',
     chooseOne: 'Choose one to continue.',
     description: 'What happened?',
     descriptionPlaceholder: 'A sentence is enough. You can add more later.',
@@ -116,7 +117,7 @@ export const incidents = {
   },
   detail: {
     unassigned: 'Nobody yet',
-    delayed: 'Written at {{capturedAt}} by the phone’s clock, and received at {{receivedAt}}.',
+    delayed: 'Written: {{capturedAt}}, by the phone’s clock. Received: {{receivedAt}}.',
     findings: 'Findings',
     noRootCause: 'Not recorded yet',
     start: 'Investigate',

@@ -19,27 +19,13 @@ const ClosureSchema = z.object({ comment: OptionalTextSchema });
 function ClosureStatus({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const blockerCount = countClosureBlockers(incident);
+  const message = `${incident.number} · ${t(`incidents.types.${incident.type}`)}`;
   if (blockerCount > 0) {
-    return (
-      <Notice
-        tone="warning"
-        icon="lock-closed"
-        title={incident.number}
-        message={t('incidents.closure.blocked', { count: blockerCount })}
-      />
-    );
+    const title = t('incidents.closure.blocked', { count: blockerCount });
+    return <Notice tone="warning" icon="lock-closed" title={title} message={message} />;
   }
-  return (
-    <Notice
-      tone="success"
-      title={incident.number}
-      message={t(
-        incident.status === 'closed'
-          ? 'incidents.closure.alreadyClosed'
-          : 'incidents.closure.ready',
-      )}
-    />
-  );
+  const titleKey = incident.status === 'closed' ? 'alreadyClosed' : 'ready';
+  return <Notice tone="success" title={t(`incidents.closure.${titleKey}`)} message={message} />;
 }
 
 export function IncidentClosureScreen({ route }: ScreenProps<'IncidentClosure'>) {

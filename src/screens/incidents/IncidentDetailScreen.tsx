@@ -10,7 +10,7 @@ import { QueryScreen } from '../../features/queries/QueryScreen';
 import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
 import { useFormatters } from '../../features/use-formatters';
-import { useOperationItems } from '../../outbox/use-outbox-items';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { buildIncidentPdf } from './incident-pdf';
 import {
@@ -31,6 +31,7 @@ function IncidentContent({ incident }: { incident: Incident }) {
     ['editIncident', 'addIncidentAction', 'addIncidentPhotos'],
     incident.id,
   );
+  const drafts = useDrafts().filter(({ key }) => key.endsWith(incident.id));
   return (
     <>
       <HeaderActions title={incident.number}>
@@ -47,7 +48,7 @@ function IncidentContent({ incident }: { incident: Incident }) {
         />
       </HeaderActions>
       <IncidentSummaryCard incident={incident} />
-      <UnsentRows items={unsentItems} />
+      <UnsentRows items={unsentItems} drafts={drafts} />
       <IncidentPeople incident={incident} onAssign={actions.assign?.onPress} />
       <InjuredSection incident={incident} />
       <FindingsSection incident={incident} onEdit={actions.recordFindings?.onPress} />

@@ -6,26 +6,17 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../components/FilterPill';
 import { Pill } from '../../components/Pill';
-import { SearchField } from '../../components/TextField';
-import {
-  FilterRow,
-  PeriodFilterPill,
-  TogglePill,
-} from '../../features/safety-records/FilterControls';
+import { FilterBar } from '../../features/safety-records/FilterBar';
 import {
   getSeverityLabel,
   getSeverityName,
   SCALE_LEVELS,
 } from '../../features/safety-records/severity';
 import type { ListFilters } from '../../features/safety-records/use-list-filters';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { listTierOptions, listTypeOptions } from './incident-labels';
 
-export function IncidentFilters({
-  params,
-  searchFieldProps,
-  changeFilters,
-}: ListFilters<ListIncidentsParams>) {
+export function IncidentFilters(filters: ListFilters<ListIncidentsParams>) {
+  const { params, changeFilters } = filters;
   const { t } = useTranslation();
   const statusOptions = Object.values(IncidentStatus).map((value) => ({
     value,
@@ -91,17 +82,6 @@ export function IncidentFilters({
       ),
     },
     {
-      key: 'mine',
-      value: params.mine,
-      pill: (
-        <TogglePill
-          label={t('incidents.list.mine')}
-          value={params.mine}
-          onChange={(mine) => changeFilters({ mine })}
-        />
-      ),
-    },
-    {
       key: 'psmTier',
       value: params.psmTier,
       pill: (
@@ -125,23 +105,13 @@ export function IncidentFilters({
         />
       ),
     },
-    {
-      key: 'period',
-      value: params.from ?? params.to,
-      pill: <PeriodFilterPill period={params} onChange={changeFilters} />,
-    },
-    {
-      key: 'site',
-      value: params.siteId,
-      pill: (
-        <SiteFilterPill siteId={params.siteId} onChange={(siteId) => changeFilters({ siteId })} />
-      ),
-    },
   ];
   return (
-    <>
-      <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
-      <FilterRow pills={pills} />
-    </>
+    <FilterBar
+      filters={filters}
+      pills={pills}
+      searchPlaceholder={t('common.searchByTextOrNumber')}
+      mineLabel={t('incidents.list.mine')}
+    />
   );
 }

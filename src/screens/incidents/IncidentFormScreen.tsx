@@ -54,7 +54,7 @@ function IncidentForm({ site, initialDescription }: { site: Site; initialDescrip
   });
   const { form } = controller;
   const { control } = form;
-  const [siteId, severity] = useWatch({ control, name: ['siteId', 'severity'] });
+  const [siteId, type, severity] = useWatch({ control, name: ['siteId', 'type', 'severity'] });
 
   function applyDraft(draft: AssistantDraft) {
     if (draft.type === 'incidentDescription')
@@ -74,7 +74,13 @@ function IncidentForm({ site, initialDescription }: { site: Site; initialDescrip
           label={t('incidents.form.type')}
           options={listTypeOptions()}
         />
-        <SeverityField control={control} name="severity" label={t('incidents.form.severity')} />
+        <SeverityField
+          control={control}
+          name="severity"
+          label={t(
+            type === 'near_miss' ? 'incidents.form.potentialSeverity' : 'incidents.form.severity',
+          )}
+        />
         {severity !== null && severity >= MIN_SERIOUS_SEVERITY && (
           <Notice tone="warning" icon="megaphone" message={t('incidents.form.raiseAlarm')} />
         )}

@@ -17,6 +17,9 @@ import { useFormatters } from '../../features/use-formatters';
 import { useOperationItems } from '../../outbox/use-outbox-items';
 import { describeOutcome, findTierOption, getInjuredName, TYPE_ICONS } from './incident-labels';
 
+/** A longer description is set as body text. */
+const MAX_HEADLINE_LENGTH = 140;
+
 interface IncidentProps {
   incident: Incident;
 }
@@ -32,7 +35,10 @@ export function IncidentSummaryCard({ incident }: IncidentProps) {
         <Badge tone="accent" icon={TYPE_ICONS[type]} label={t(`incidents.types.${type}`)} />
         <Badge tone={getSeverityTone(severity)} label={getSeverityLabel(severity)} />
       </Row>
-      <Text variant="cardTitle" selectable>
+      <Text
+        variant={incident.description.length > MAX_HEADLINE_LENGTH ? 'body' : 'cardTitle'}
+        selectable
+      >
         {incident.description}
       </Text>
       <Text variant="caption" color="secondary">

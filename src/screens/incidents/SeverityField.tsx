@@ -13,7 +13,7 @@ import {
   parseScaleLevel,
   SCALE_LEVELS,
 } from '../../features/safety-records/severity';
-import { radii, sizes } from '../../theme/theme';
+import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyleHook, useTheme } from '../../theme/theme-context';
 
 /** The five levels side by side, with the meaning of the chosen one under them. */
@@ -26,7 +26,7 @@ export function SeverityField<Values extends FieldValues>(
   const { value, onChange, fieldProps } = useFormField<Values, number | null>(props);
   return (
     <Field {...fieldProps} hint={value === null ? t('incidents.form.severityHint') : undefined}>
-      <Row role="radiogroup" aria-label={props.label}>
+      <Row role="radiogroup" aria-label={props.label} gap="xs" align="stretch" wrap>
         {SCALE_LEVELS.map((severity) => {
           const tone = getSeverityTone(severity);
           const isSelected = severity === value;
@@ -46,6 +46,9 @@ export function SeverityField<Values extends FieldValues>(
               <Text variant="screenTitle" color={isSelected ? 'background' : tone}>
                 {severity}
               </Text>
+              <Text variant="badge" color={isSelected ? 'background' : 'text'}>
+                {getSeverityName(severity)}
+              </Text>
             </Touchable>
           );
         })}
@@ -53,7 +56,6 @@ export function SeverityField<Values extends FieldValues>(
       {value !== null && (
         <Notice
           tone={getSeverityTone(value)}
-          title={getSeverityName(value)}
           message={t(`incidents.severityDescriptions.${parseScaleLevel(value)}`)}
         />
       )}
@@ -63,7 +65,10 @@ export function SeverityField<Values extends FieldValues>(
 
 const useStyles = createStyleHook(({ colors }) => ({
   level: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.primaryButton,

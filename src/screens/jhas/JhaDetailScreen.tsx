@@ -4,64 +4,39 @@ import { getJhaQueryKey, useJhaQuery } from '../../api/jhas';
 import type { ButtonProps } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { useHasPermission } from '../../features/access';
-import { useShowError } from '../../features/error-messages';
 import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
-import { useOutboxAction } from '../../features/outbox/use-outbox-action';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
 import { useFormatters } from '../../features/use-formatters';
-import { useOperationItems } from '../../outbox/use-outbox-items';
-import { useServices } from '../../services/services';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { buildJhaPdf } from './jha-pdf';
 import { CrewSection, JhaSummaryCard, PermitSection, StepSection } from './JhaSections';
+import { useJhaSignature } from './use-jha-signature';
 
 export function JhaDetailScreen({ route, navigation }: ScreenProps<'JhaDetail'>) {
   const { id } = route.params;
   const { t } = useTranslation();
-  const { dialogs } = useServices();
   const formatters = useFormatters();
-  const showError = useShowError();
   const canWrite = useHasPermission('jhas.write');
   const { exportPdf, isExporting } = useExport();
-  const { submitAction, isSubmitting } = useOutboxAction();
+  const { signJha, isSigning, isSignaturePending } = useJhaSignature(id);
   const query = useJhaQuery(id);
   const unsentItems = useOperationItems(['editJha', 'signJha'], id);
-  const isSignaturePending = unsentItems.some(
-    ({ operation, status }) => operation === 'signJha' && status !== 'failed',
-  );
+  const drafts = useDrafts(`jha.edit.${id}`);
   const openEditForm = () => navigation.navigate('JhaEdit', { id });
 
-  async function signJha({ number, stepsVersion }: Jha) {
-    const isConfirmed = await dialogs.confirm({
-      title: t('jhas.detail.signTitle', { number }),
-      message: t('jhas.detail.signMessage'),
-      confirmLabel: t('jhas.detail.sign'),
-    });
-    if (!isConfirmed) return;
-    await submitAction(
-      {
-        operation: 'signJha',
-        args: [id, { stepsVersion, capturedAt: new Date().toISOString() }],
-        recordId: id,
-        title: `${t('jhas.fields.signature')} · ${number}`,
-        icon: 'create',
-        resultQueryKey: getJhaQueryKey(id),
-      },
-      t('jhas.detail.signed'),
-    );
-  }
-
   function getNextAction(jha: Jha): ButtonProps | undefined {
-    // An unsent edit replaces the steps on screen, and a refused signature holds back a new one.
-    if (unsentItems.length > 0 && !isSubmitting) return undefined;
+    // An unsent edit may replace the steps on screen, so they cannot be signed yet.
+    if (isSignaturePending || unsentItems.some(({ operation }) => operation === 'editJha'))
+      return undefined;
     if (jha.allowedActions.includes('sign')) {
       return {
         icon: 'create',
         label: t('jhas.detail.sign'),
-        isLoading: isSubmitting,
-        onPress: () => signJha(jha).catch(showError),
+        isLoading: isSigning,
+        onPress: () => signJha(jha),
       };
     }
     if (!jha.allowedActions.includes('edit') || (jha.stepCount > 0 && jha.crewCount > 0))
@@ -111,7 +86,7 @@ export function JhaDetailScreen({ route, navigation }: ScreenProps<'JhaDetail'>)
             />
           </HeaderActions>
           <JhaSummaryCard jha={jha} />
-          <UnsentRows items={unsentItems} />
+          <UnsentRows items={unsentItems} drafts={drafts} />
           <StepSection jha={jha} />
           <CrewSection jha={jha} isSignaturePending={isSignaturePending} />
           <PermitSection jha={jha} />

@@ -10,19 +10,14 @@ import { Button, IconButton } from '../../components/Button';
 import { FilterPill } from '../../components/FilterPill';
 import { HeaderActions } from '../../components/HeaderActions';
 import { RecordCard } from '../../components/RecordCard';
-import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
 import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
-import {
-  FilterRow,
-  PeriodFilterPill,
-  TogglePill,
-} from '../../features/safety-records/FilterControls';
+import { FilterBar } from '../../features/safety-records/FilterBar';
+import { TogglePill } from '../../features/safety-records/FilterControls';
 import { useListFilters, type ListFilters } from '../../features/safety-records/use-list-filters';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
@@ -52,7 +47,8 @@ function JhaCard({ jha }: { jha: JhaSummary }) {
   );
 }
 
-function JhaFilters({ params, searchFieldProps, changeFilters }: ListFilters<ListJhasParams>) {
+function JhaFilters(filters: ListFilters<ListJhasParams>) {
+  const { params, changeFilters } = filters;
   const { t } = useTranslation();
   const statusOptions = Object.values(JhaStatus).map((value) => ({
     value,
@@ -71,17 +67,6 @@ function JhaFilters({ params, searchFieldProps, changeFilters }: ListFilters<Lis
       ),
     },
     {
-      key: 'mine',
-      value: params.mine,
-      pill: (
-        <TogglePill
-          label={t('jhas.list.mine')}
-          value={params.mine}
-          onChange={(mine) => changeFilters({ mine })}
-        />
-      ),
-    },
-    {
       key: 'status',
       value: params.status,
       pill: (
@@ -93,24 +78,14 @@ function JhaFilters({ params, searchFieldProps, changeFilters }: ListFilters<Lis
         />
       ),
     },
-    {
-      key: 'period',
-      value: params.from ?? params.to,
-      pill: <PeriodFilterPill period={params} onChange={changeFilters} />,
-    },
-    {
-      key: 'site',
-      value: params.siteId,
-      pill: (
-        <SiteFilterPill siteId={params.siteId} onChange={(siteId) => changeFilters({ siteId })} />
-      ),
-    },
   ];
   return (
-    <>
-      <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
-      <FilterRow pills={pills} />
-    </>
+    <FilterBar
+      filters={filters}
+      pills={pills}
+      searchPlaceholder={t('common.searchByTextOrNumber')}
+      mineLabel={t('jhas.list.mine')}
+    />
   );
 }
 

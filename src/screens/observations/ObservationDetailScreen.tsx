@@ -17,7 +17,7 @@ import { QueryScreen } from '../../features/queries/QueryScreen';
 import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
 import { useFormatters } from '../../features/use-formatters';
-import { useOperationItems } from '../../outbox/use-outbox-items';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { getObservationName, listTimedEvents } from './observation-labels';
 import { buildObservationPdf } from './observation-pdf';
@@ -73,6 +73,7 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
   const { exportPdf, isExporting } = useExport();
   const query = useObservationQuery(id);
   const unsentItems = useOperationItems(['addObservationAction'], id);
+  const drafts = useDrafts(`correctiveAction.${id}`);
   const canAddAction = query.data?.allowedActions.includes('addCorrectiveAction');
   const openActionForm = () => navigation.navigate('ObservationActionForm', { id });
 
@@ -106,7 +107,7 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
             />
           </HeaderActions>
           <ObservationSummaryCard observation={observation} />
-          <UnsentRows items={unsentItems} />
+          <UnsentRows items={unsentItems} drafts={drafts} />
           <RowGroup>
             <ReporterRow reporter={observation.reporter} />
           </RowGroup>

@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { ListObservationsParams } from '../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../components/FilterPill';
-import { SearchField } from '../../components/TextField';
-import {
-  FilterRow,
-  PeriodFilterPill,
-  TogglePill,
-} from '../../features/safety-records/FilterControls';
+import { FilterBar } from '../../features/safety-records/FilterBar';
 import type { ListFilters } from '../../features/safety-records/use-list-filters';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { listCategoryOptions, listKindOptions } from './observation-labels';
 
-export function ObservationFilters({
-  params,
-  searchFieldProps,
-  changeFilters,
-}: ListFilters<ListObservationsParams>) {
+export function ObservationFilters(filters: ListFilters<ListObservationsParams>) {
+  const { params, changeFilters } = filters;
   const { t } = useTranslation();
   const actionOptions = [
     { value: false, label: t('observations.list.withoutAction') },
@@ -58,34 +49,13 @@ export function ObservationFilters({
         />
       ),
     },
-    {
-      key: 'mine',
-      value: params.mine,
-      pill: (
-        <TogglePill
-          label={t('observations.list.mine')}
-          value={params.mine}
-          onChange={(mine) => changeFilters({ mine })}
-        />
-      ),
-    },
-    {
-      key: 'period',
-      value: params.from ?? params.to,
-      pill: <PeriodFilterPill period={params} onChange={changeFilters} />,
-    },
-    {
-      key: 'site',
-      value: params.siteId,
-      pill: (
-        <SiteFilterPill siteId={params.siteId} onChange={(siteId) => changeFilters({ siteId })} />
-      ),
-    },
   ];
   return (
-    <>
-      <SearchField {...searchFieldProps} placeholder={t('observations.list.search')} />
-      <FilterRow pills={pills} />
-    </>
+    <FilterBar
+      filters={filters}
+      pills={pills}
+      searchPlaceholder={t('observations.list.search')}
+      mineLabel={t('observations.list.mine')}
+    />
   );
 }

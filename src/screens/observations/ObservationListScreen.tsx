@@ -14,9 +14,13 @@ import { useListFilters, type ListFilters } from '../../features/safety-records/
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
+import { addDaysToDate } from '../../utils/dates';
 import { ObservationCard } from './ObservationCard';
 import { ObservationFilters } from './ObservationFilters';
 import { ObservationMapView } from './ObservationMapView';
+
+/** The pins of every observation ever made would cover the site. */
+const DEFAULT_MAP_DAY_COUNT = 30;
 
 function ObservationList({ filters }: { filters: ListFilters<ListObservationsParams> }) {
   const { t } = useTranslation();
@@ -63,6 +67,15 @@ export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>)
   const canReadSite = useHasPermission('safetyRecords.read');
   const filters = useListFilters<ListObservationsParams>(route.params?.filters);
   const [isMapShown, setIsMapShown] = useState(false);
+  const { getToday } = useFormatters();
+
+  function toggleMap() {
+    const isUnfiltered = !filters.onClearFilters;
+    if (!isMapShown && isUnfiltered)
+      filters.changeFilters({ from: addDaysToDate(getToday(), 1 - DEFAULT_MAP_DAY_COUNT) });
+    setIsMapShown(!isMapShown);
+  }
+
   return (
     <>
       <HeaderActions>
@@ -70,7 +83,7 @@ export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>)
           <IconButton
             icon={isMapShown ? 'list' : 'map-outline'}
             label={t(isMapShown ? 'observations.map.showList' : 'observations.map.show')}
-            onPress={() => setIsMapShown(!isMapShown)}
+            onPress={toggleMap}
           />
         )}
         <IconButton

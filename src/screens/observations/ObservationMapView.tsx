@@ -11,7 +11,6 @@ import { useObservationMapQuery } from '../../api/observations';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { SectionHeader } from '../../components/Section';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import { SiteMap } from '../../features/location/SiteMap';
@@ -34,14 +33,18 @@ function PinMap({ site, map: { items, isTruncated }, onShowList }: PinMapProps) 
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState<string>();
+  // Later pins are drawn on top, so that a safe one never covers an unsafe one.
+  const stackedItems = [
+    ...items.filter(({ kind }) => kind === 'safe'),
+    ...items.filter(({ kind }) => kind === 'unsafe'),
+  ];
   const selectedObservation = items.find(({ id }) => id === selectedId);
   return (
     <>
-      {site && <SectionHeader title={site.name} />}
       <SiteMap
         site={site}
         isInteractive
-        pins={items.map((observation) => ({
+        pins={stackedItems.map((observation) => ({
           id: observation.id,
           lat: observation.lat,
           lng: observation.lng,
