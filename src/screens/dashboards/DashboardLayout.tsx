@@ -1,0 +1,138 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { DashboardFilters } from '../../api/dashboards';
+import { DashboardPeriodName, type DashboardDateRange } from '../../api/generated/lanyard.schemas';
+import { IconButton } from '../../components/Button';
+import { HeaderActions } from '../../components/HeaderActions';
+import { useOptionPicker } from '../../components/OptionPicker';
+import { Pill, PillRow } from '../../components/Pill';
+import { StateMessage } from '../../components/StateMessage';
+import { Text } from '../../components/Text';
+import { useExport } from '../../features/export/use-export';
+import { QueryScreen } from '../../features/queries/QueryScreen';
+import { getVisibleData, type QueryState } from '../../features/queries/QueryStatus';
+import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { useFormatters } from '../../features/use-formatters';
+import { useUser } from '../../store/session-store';
+import type { StackRoutes } from '../../types/routes';
+import type { DashboardContent, DashboardContext } from './dashboard-content';
+import { createPdfSection } from './dashboard-pdf';
+import { DashboardBlockView } from './DashboardBlockView';
+
+interface DashboardLayoutProps<Dashboard> {
+  title: string;
+  /** The PDF's name, before its date. */
+  fileName: string;
+  query: QueryState<Dashboard>;
+  describe: (dashboard: Dashboard, context: DashboardContext) => DashboardContent;
+  filters: DashboardFilters;
+  onFiltersChange: (filters: DashboardFilters) => void;
+}
+
+/** The filters, states and export that the three dashboards share. */
+export function DashboardLayout<Dashboard>({
+  title,
+  fileName,
+  query,
+  describe,
+  filters,
+  onFiltersChange,
+}: DashboardLayoutProps<Dashboard>) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const formatters = useFormatters();
+  const { navigate } = useNavigation<NavigationProp<StackRoutes>>();
+  const { pickOption } = useOptionPicker();
+  const { exportPdf, isExporting } = useExport();
+  const { siteId } = filters;
+  const dashboard = getVisibleData(query);
+  const content =
+    dashboard === undefined
+      ? undefined
+      : describe(dashboard, { user, formatters, navigate, siteId });
+
+  async function pickPeriod() {
+    const options = Object.values(DashboardPeriodName).map((value) => ({
+      value,
+      label: t(`dashboards.periods.${value}`),
+    }));
+    const period = await pickOption(t('dashboards.period'), options, filters.period);
+    if (period) onFiltersChange({ ...filters, period });
+  }
+
+  function describePeriods({ period, previousPeriod }: DashboardContent): string {
+    const formatDate = (date: string) => formatters.formatDateWithPattern(date, 'd MMM yyyy');
+    const formatRange = ({ from, to }: DashboardDateRange) =>
+      `${formatDate(from)} – ${formatDate(to)}`;
+    return t('dashboards.comparedWith', {
+      period: formatRange(period),
+      previousPeriod: formatRange(previousPeriod),
+    });
+  }
+
+  function exportContent(exportedContent: DashboardContent) {
+    const { period, generatedAt, blocks } = exportedContent;
+    return exportPdf({
+      fileName: `${fileName}-${period.to}`,
+      title,
+      subtitle: [
+        user.sites.find((site) => site.id === siteId)?.name ?? t('common.allSites'),
+        describePeriods(exportedContent),
+        t('dashboards.pdf.asOf', { time: formatters.formatFullDateTime(generatedAt) }),
+      ].join(' · '),
+      sections: blocks.map(createPdfSection),
+    });
+  }
+
+  return (
+    <QueryScreen
+      query={{ ...query, data: content }}
+      header={
+        <>
+          <HeaderActions>
+            {content && (
+              <IconButton
+                icon="share-outline"
+                label={t('common.exportPdf')}
+                isLoading={isExporting}
+                onPress={() => exportContent(content)}
+              />
+            )}
+          </HeaderActions>
+          <PillRow>
+            <SiteFilterPill
+              siteId={siteId}
+              onChange={(newSiteId) => onFiltersChange({ ...filters, siteId: newSiteId })}
+            />
+            <Pill
+              role="button"
+              icon="calendar-outline"
+              label={t(`dashboards.periods.${filters.period}`)}
+              isSelected={false}
+              onPress={pickPeriod}
+            />
+          </PillRow>
+        </>
+      }
+    >
+      {(loadedContent) =>
+        loadedContent.blocks.length === 0 ? (
+          <StateMessage
+            icon="stats-chart"
+            title={t('dashboards.emptyTitle')}
+            message={t('dashboards.emptyMessage')}
+          />
+        ) : (
+          <>
+            <Text variant="caption" color="secondary">
+              {describePeriods(loadedContent)}
+            </Text>
+            {loadedContent.blocks.map((block) => (
+              <DashboardBlockView key={`${block.type}:${block.title}`} block={block} />
+            ))}
+          </>
+        )
+      }
+    </QueryScreen>
+  );
+}
