@@ -1,4 +1,7 @@
+import { SearchScreen } from '../../screens/search/SearchScreen';
 import type { SearchRoutes } from '../../types/routes/search';
 import type { ScreenMap } from '../screen-map';
 
-export const searchScreens: Partial<ScreenMap<SearchRoutes>> = {};
+export const searchScreens: ScreenMap<SearchRoutes> = {
+  Search: { component: SearchScreen, titleKey: 'common.search' },
+};

@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { spacing } from '../../theme/theme';
+import { AssistantMessage } from './AssistantMessage';
+import type { ChatEntry, useChat } from './use-chat';
+import { UserMessage } from './UserMessage';
+
+export function MessageList({ chat }: { chat: ReturnType<typeof useChat> }) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ChatEntry>>(null);
+  const { entries, query, isBusy } = chat;
+  const lastEntryId = entries.at(-1)?.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToEnd();
+  }, [lastEntryId, isBusy]);
+
+  return (
+    // The keyboard and a growing composer both shorten the list, which would hide its last message.
+    <View style={styles.list} onLayout={() => listRef.current?.scrollToEnd({ animated: false })}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        extraData={isBusy}
+        keyExtractor={(entry) => entry.id}
+        getItemType={(entry) => entry.role}
+        renderItem={({ item: entry }) => (
+          <View style={styles.row}>
+            {entry.role === 'assistant' ? (
+              <AssistantMessage message={entry} />
+            ) : (
+              <UserMessage
+                entry={entry}
+                isBusy={isBusy}
+                onRetry={() => chat.sendMessage(entry.text, entry.id)}
+                onDiscard={() => chat.discardMessage(entry.id)}
+              />
+            )}
+          </View>
+        )}
+        ListHeaderComponent={
+          query.hasNextPage ? (
+            <View style={styles.row}>
+              <Button
+                variant="secondary"
+                isCompact
+                label={t('assistant.showEarlier')}
+                isLoading={query.isFetchingNextPage}
+                onPress={() => query.fetchNextPage()}
+              />
+            </View>
+          ) : null
+        }
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
