@@ -1,6 +1,7 @@
 export const assistant = {
   introTitle: 'What do you need to know?',
-  introMessage: 'Ask about your records or how to work safely. I can also draft an incident description or a JHA.',
+  introMessage:
+    'Ask about your records or how to work safely. I can also draft an incident description or a JHA.',
   tryAsking: 'Try asking',
   starters: {
     openIncidents: 'Which incidents are still open?',
@@ -18,7 +19,6 @@ export const assistant = {
   placeholder: 'Ask a question',
   disclaimer: 'Answers can be wrong and do not replace site procedures.',
   waiting: 'Working on it…',
-  unavailable: 'Assistant unavailable',
   messageKept: 'Your message is kept here.',
   rateLimited: 'You have asked a lot in a short time. Try again in {{minutes}} min.',
   showEarlier: 'Show earlier messages',

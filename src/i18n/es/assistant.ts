@@ -2,7 +2,8 @@ import type { assistant as english } from '../en/assistant';
 
 export const assistant: typeof english = {
   introTitle: '¿Qué necesitas saber?',
-  introMessage: 'Pregunta por tus registros o por cómo trabajar con seguridad. También redacto la descripción de un incidente o un AST.',
+  introMessage:
+    'Pregunta por tus registros o por cómo trabajar con seguridad. También redacto la descripción de un incidente o un AST.',
   tryAsking: 'Prueba a preguntar',
   starters: {
     openIncidents: '¿Qué incidentes siguen abiertos?',
@@ -20,13 +21,13 @@ export const assistant: typeof english = {
   placeholder: 'Haz una pregunta',
   disclaimer: 'Las respuestas pueden fallar y no sustituyen los procedimientos del centro.',
   waiting: 'Preparando la respuesta…',
-  unavailable: 'Asistente no disponible',
   messageKept: 'Tu mensaje se queda aquí.',
   rateLimited: 'Has preguntado mucho en poco tiempo. Vuelve a intentarlo en {{minutes}} min.',
   showEarlier: 'Ver mensajes anteriores',
   clear: 'Borrar el chat',
   clearTitle: '¿Borrar este chat?',
-  clearMessage: 'Sus mensajes y borradores se borran en todos tus dispositivos. Tus registros se conservan.',
+  clearMessage:
+    'Sus mensajes y borradores se borran en todos tus dispositivos. Tus registros se conservan.',
   draftTypes: { incidentDescription: 'Borrador de incidente', jhaSteps: 'Borrador de AST' },
   moreSteps_one: 'Y {{count}} paso más',
   moreSteps_other: 'Y {{count}} pasos más',

@@ -55,7 +55,8 @@ export function DraftCard({ draft }: { draft: AssistantDraft }) {
 
   function openForm() {
     if (draft.type === 'jhaSteps') {
-      navigation.navigate('JhaForm', { job: draft.job, steps: draft.steps });
+      const steps = draft.steps.map((step) => ({ ...step, riskBefore: null, riskAfter: null }));
+      navigation.navigate('JhaForm', { job: draft.job, steps });
     } else {
       navigation.navigate('IncidentForm', { description: draft.description });
     }

@@ -1,0 +1,36 @@
+import { goBack } from '../support/app';
+import { test } from '../support/screenshot-test';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+test('safety dashboard', async ({ page, t, openAs, capture }) => {
+  await openAs('manager', 'dashboards/safety');
+  await capture('dashboard-safety');
+  await pressButton(page, t('dashboards.periods.last6Months'));
+  await page.getByRole('radio', { name: t('dashboards.periods.last12Months') }).click();
+  await capture('dashboard-safety-year', { maxHeight: 1100 });
+});
+
+test('process safety dashboard', async ({ openAs, capture }) => {
+  await openAs('manager', 'dashboards/process-safety');
+  await capture('dashboard-process-safety');
+});
+
+test('dashboard without records', async ({ openAs, capture }) => {
+  await openAs('otherOrganizationAdmin', 'dashboards/safety');
+  await capture('dashboard-empty');
+});
+
+test('admin dashboard and its lists', async ({ page, t, openAs, capture }) => {
+  await openAs('admin', 'dashboards/admin');
+  await capture('dashboard-admin');
+  for (const [name, figureLabel] of [
+    ['attendance', t('dashboards.attendance.states.on_site')],
+    ['approvals', t('dashboards.approvals.title')],
+    ['actions', t('dashboards.actions.overdue')],
+  ]) {
+    await pressButton(page, `${figureLabel}:`);
+    await capture(`dashboard-${name}`, { maxHeight: 932 });
+    await goBack(page);
+  }
+});
