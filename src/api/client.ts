@@ -18,7 +18,7 @@ export interface RequestOptions {
 
 export const httpClient = axios.create({ validateStatus: null });
 
-/** Sends the request, and aborts it after REQUEST_TIMEOUT_MS without upload progress. */
+/** Sends the request, and aborts it after REQUEST_TIMEOUT_MS in which no data moves. */
 function sendWithTimeout(
   config: AxiosRequestConfig,
   options: RequestOptions,
@@ -40,6 +40,7 @@ function sendWithTimeout(
       .request({
         ...config,
         signal: controller.signal,
+        onDownloadProgress: restartTimer,
         onUploadProgress: ({ progress = 0 }) => {
           restartTimer();
           options.onUploadProgress?.(progress);
