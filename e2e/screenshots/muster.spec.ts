@@ -72,16 +72,21 @@ test('roll call', async ({ page, t, openAs, capture }) => {
 });
 
 test('muster with no connection', async ({ page, t, openAs, capture }) => {
-  const headcountResponse = page.waitForResponse(/\/headcount\/users/);
   await openAs('supervisor', (account) => replayAsRunning(page, account));
-  await headcountResponse;
+  await expect(getVisibleText(page, t('muster.outcomes.unaccounted.message'))).toBeVisible();
   await setOffline(page, true);
-  await page
-    .getByRole('button', { name: t('muster.entry.confirm', { name: '' }) })
-    .first()
-    .click();
+  await page.getByText(t('muster.entry.confirmShort'), { exact: true }).first().click();
   await expect(getVisibleText(page, t('muster.unsentCount', { count: 1 }))).toBeVisible();
   await capture('muster-offline', { maxHeight: 1300 });
+});
+
+test('cached headcount', async ({ page, t, openAs, capture }) => {
+  const headcountResponse = page.waitForResponse(/\/headcount\/users/);
+  await openAs('supervisor', 'musters');
+  await (await headcountResponse).finished();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: t('muster.headcount.open') }).click();
+  await capture('muster-headcount', { maxHeight: 932 });
 });
 
 test('own status', async ({ page, openAs, capture }) => {

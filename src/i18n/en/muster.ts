@@ -22,8 +22,8 @@ export const muster = {
     off_site: 'Off site',
   },
   sources: {
-    clocked_in: 'Clocked in',
-    late_clock_in: 'Clock-in arrived after the start',
+    clocked_in: 'Clocked in, not seen yet',
+    late_clock_in: 'New clock-in, not seen yet',
     missed_clock_out: 'Never clocked out',
     permit_crew: 'On a permit, not clocked in',
     rostered: 'Rostered, not clocked in',
@@ -60,7 +60,7 @@ export const muster = {
     },
   },
   entry: {
-    safe: 'Safe',
+    confirmShort: 'Confirm',
     confirm: 'Confirm {{name}} safe',
     call: 'Call {{name}}',
     noPhone: 'No phone number',
@@ -121,7 +121,7 @@ export const muster = {
       drill: 'Everyone is told that it is practice',
     },
     instructions: 'Instructions (optional)',
-    instructionsPlaceholder: 'Go to muster point B, upwind of the plant',
+    instructionsPlaceholder: 'Which muster point, and what to avoid',
     submit: 'Start roll call',
     success: 'Roll call started',
     openRunning: 'Open the running muster',

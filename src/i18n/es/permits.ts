@@ -2,6 +2,10 @@ import type { permits as english } from '../en/permits';
 
 export const permits: typeof english = {
   permit: 'Permiso de trabajo',
+  interruptedSteps: {
+    suspended: 'Parado',
+    awaitingClosureConfirmation: 'Vencido',
+  },
   details: 'Detalles',
   optionalComment: 'Comentario (opcional)',
   timeLeft: 'Quedan {{duration}}',
@@ -91,14 +95,14 @@ export const permits: typeof english = {
       work_at_height: 'Necesita un control de altura y la aptitud de cada persona que sube.',
       confined_space: 'Necesita vigilante exterior y medición de gases.',
     },
-    additionalTypes: '¿Incluye también…?',
+    additionalTypes: 'También incluye',
     additionalTypesHint: 'Se aplican los controles de cada tipo.',
     job: '¿Qué trabajo es?',
-    jobPlaceholder: 'Cambiar soportes de tubería',
+    jobPlaceholder: 'Por ejemplo, cambiar una junta',
     description: 'Método y herramientas (opcional)',
     whereAndWhen: 'Dónde y cuándo',
     location: 'Zona o equipo',
-    locationPlaceholder: 'Rack de tuberías 4',
+    locationPlaceholder: 'Por ejemplo, tanque 12',
     pin: 'Punto en el mapa',
     endHint: 'El permiso se cierra solo a esta hora.',
     suggestedHazards: 'Toca los que correspondan',

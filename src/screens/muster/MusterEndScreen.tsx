@@ -19,7 +19,7 @@ import { useOnlineForm } from '../../features/forms/use-online-form';
 import { QueryGate } from '../../features/queries/QueryScreen';
 import type { ScreenProps } from '../../types/routes';
 import { OutcomeNotice } from './MusterParts';
-import { isAccountedFor } from './roll-call';
+import { ENTRY_STATUSES, isAccountedFor } from './roll-call';
 import { useRollCall } from './use-roll-call';
 
 const MAX_NAMED_COUNT = 5;
@@ -44,8 +44,8 @@ function MusterEndForm({ muster, query }: { muster: Muster; query: UseQueryResul
     successMessage: t('muster.end.success'),
   });
   const { control } = controller.form;
-  const namedEntries = entries
-    .filter(({ status }) => !isAccountedFor(status))
+  const namedEntries = ENTRY_STATUSES.filter((status) => !isAccountedFor(status))
+    .flatMap((status) => entries.filter((entry) => entry.status === status))
     .slice(0, MAX_NAMED_COUNT);
 
   // An unsent "missing" would otherwise be left out of the count that the server checks.

@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { MusterEntryStatus } from '../../api/generated/lanyard.schemas';
 import { Card } from '../../components/Card';
 import { Icon, IconTile } from '../../components/Icon';
@@ -21,18 +22,24 @@ export const STATUS_TONES: Record<MusterEntryStatus, Tone> = {
   off_site: 'neutral',
 };
 
+/** Above this text scale, the buttons go under the name. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 interface RollCallRowProps {
   entry: RollCallEntry;
+  minHeight?: number;
   onOpen: () => void;
-  /** Absent for a user who only reads the roll call. */
-  onConfirm?: () => void;
+  /** Receives the row's height. Absent for a user who only reads the roll call. */
+  onConfirm?: (height: number) => void;
 }
 
-export function RollCallRow({ entry, onOpen, onConfirm }: RollCallRowProps) {
+export function RollCallRow({ entry, minHeight, onOpen, onConfirm }: RollCallRowProps) {
   const { displayName: name, status, phone } = entry;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatters = useFormatters();
+  const heightRef = useRef(0);
+  const hasLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const tone = STATUS_TONES[status];
   const affiliation = formatAffiliation(entry);
   const needsCheckIn = !isAccountedFor(status);
@@ -40,8 +47,14 @@ export function RollCallRow({ entry, onOpen, onConfirm }: RollCallRowProps) {
 
   return (
     <Card style={[styles.card, { borderLeftColor: colors[tone] }]}>
-      <Row gap="xs">
-        <Touchable onPress={onOpen} style={styles.person}>
+      <Row
+        gap="xs"
+        justify="flex-end"
+        wrap={hasLargeText}
+        style={{ minHeight }}
+        onLayout={({ nativeEvent }) => (heightRef.current = nativeEvent.layout.height)}
+      >
+        <Touchable onPress={onOpen} style={[styles.person, hasLargeText && styles.fullWidth]}>
           <Text variant="cardTitle">{name}</Text>
           {affiliation !== '' && (
             <Text variant="caption" color="secondary">
@@ -63,12 +76,12 @@ export function RollCallRow({ entry, onOpen, onConfirm }: RollCallRowProps) {
         {needsCheckIn && onConfirm && (
           <Touchable
             aria-label={t('muster.entry.confirm', { name })}
-            onPress={onConfirm}
+            onPress={() => onConfirm(heightRef.current)}
             style={[styles.confirmButton, { backgroundColor: colors.primary }]}
           >
             <Icon name="checkmark" color="onPrimary" />
             <Text variant="badge" color="onPrimary">
-              {t('muster.entry.safe')}
+              {t('muster.entry.confirmShort')}
             </Text>
           </Touchable>
         )}
@@ -97,5 +110,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.button,
   },
+  fullWidth: { minWidth: '100%' },
   mark: { minWidth: sizes.primaryButton },
 });

@@ -21,18 +21,16 @@ import { CachedDataNotice } from '../../features/queries/QueryStatus';
 import { useSearchText } from '../../features/queries/RecordList';
 import { useFormatters } from '../../features/use-formatters';
 import { useIsOnline } from '../../store/connection-store';
-import { matchesSearch } from '../../utils/search';
 import { EntrySheet } from './EntrySheet';
 import { useMusterReports } from './muster-outbox';
 import { buildMusterPdf } from './muster-pdf';
-import { formatAffiliation } from './muster-wording';
 import { PersonList } from './PersonList';
-import { countStatuses, ENTRY_STATUSES, sortByName, type RollCallEntry } from './roll-call';
+import { countStatuses, ENTRY_STATUSES, type RollCallEntry } from './roll-call';
 import { RollCallButtons } from './RollCallButtons';
 import { RollCallRow } from './RollCallRow';
 import { LivePermitsNotice, MusterReportFacts, RollCallSummary } from './RollCallSummary';
-import { usePinnedGroups } from './use-pinned-groups';
-import { useRollCall } from './use-roll-call';
+import { usePinnedRows } from './use-pinned-rows';
+import { useMatchingEntries, useRollCall } from './use-roll-call';
 
 /** The roll call of a running muster, or the report of an ended one. `muster` is the data of `query`. */
 export function RollCallView({ muster, query }: { muster: Muster; query: UseQueryResult<Muster> }) {
@@ -45,26 +43,22 @@ export function RollCallView({ muster, query }: { muster: Muster; query: UseQuer
   const [statusFilter, setStatusFilter] = useState<MusterEntryStatus>();
   const { entries, unsentItems, outcome } = useRollCall(muster, query);
   const { recordCheckIn, reportSafe } = useMusterReports(muster.id);
-  const { getGroupStatus, pinEntry } = usePinnedGroups();
+  const { pinnedRows, pinRow } = usePinnedRows();
   const isDisconnected = !useIsOnline() || query.isError;
 
   const isAllowed = (action: MusterAction) => muster.allowedActions.includes(action);
   const canCheckIn = isAllowed('checkIn');
   const counts = countStatuses(entries);
-  const matchingEntries = sortByName(
-    search
-      ? entries.filter((entry) =>
-          matchesSearch(`${entry.displayName} ${formatAffiliation(entry)}`, search),
-        )
-      : entries,
-  );
+  const matchingEntries = useMatchingEntries(muster, entries, search);
   const groups = (statusFilter ? [statusFilter] : ENTRY_STATUSES).map((status) => ({
     title: t(`muster.statuses.${status}`),
-    persons: matchingEntries.filter((entry) => getGroupStatus(entry) === status),
+    persons: matchingEntries.filter(
+      (entry) => (pinnedRows[entry.personId]?.status ?? entry.status) === status,
+    ),
   }));
 
-  function confirmEntry(entry: RollCallEntry) {
-    pinEntry(entry);
+  function confirmEntry(entry: RollCallEntry, height: number) {
+    pinRow(entry.personId, { status: entry.status, height });
     return recordCheckIn(entry, 'safe');
   }
 
@@ -116,8 +110,9 @@ export function RollCallView({ muster, query }: { muster: Muster; query: UseQuer
         renderPerson={(entry) => (
           <RollCallRow
             entry={entry}
+            minHeight={pinnedRows[entry.personId]?.height}
             onOpen={() => openEntry(entry)}
-            onConfirm={canCheckIn ? () => confirmEntry(entry) : undefined}
+            onConfirm={canCheckIn ? (height) => confirmEntry(entry, height) : undefined}
           />
         )}
         header={

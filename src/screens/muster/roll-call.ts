@@ -84,7 +84,7 @@ export function countStatuses(entries: MusterEntry[]): StatusCounts {
 }
 
 /** Compares precomputed keys, because `localeCompare` is too slow on Hermes for thousands of names. */
-export function sortByName<Entry extends MusterEntry>(entries: Entry[]): Entry[] {
+export function sortByName(entries: MusterEntry[]): MusterEntry[] {
   return entries
     .map((entry) => ({
       entry,

@@ -36,6 +36,14 @@ export function PermitSummaryCard({ permit, phase, now }: PermitSummaryCardProps
   const formatters = useFormatters();
   const stepIndex = getStepIndex(permit, phase);
   const timeColor = isEndingSoon(permit, now) ? 'danger' : 'text';
+
+  function getStepLabel(step: (typeof STEPS)[number]): string {
+    const isInterrupted = phase === 'suspended' || phase === 'awaitingClosureConfirmation';
+    return step === 'active' && isInterrupted
+      ? t(`permits.interruptedSteps.${phase}`)
+      : t(`permits.phases.${step}`);
+  }
+
   return (
     <Card>
       <Row gap="xs" wrap>
@@ -65,10 +73,7 @@ export function PermitSummaryCard({ permit, phase, now }: PermitSummaryCardProps
         </Row>
       )}
       {stepIndex !== null && (
-        <StatusStepper
-          steps={STEPS.map((step) => t(`permits.phases.${step}`))}
-          currentIndex={stepIndex}
-        />
+        <StatusStepper steps={STEPS.map(getStepLabel)} currentIndex={stepIndex} />
       )}
     </Card>
   );
