@@ -213,8 +213,6 @@ export const adminSettings = {
     title: 'Leave balances',
     daysLeft: 'Days left',
     usage: '{{takenDays, number}} taken this year · {{pendingDays, number}} pending',
-    remaining: '{{days, number}} left',
-    leaveTaken: 'Leave from {{from}} to {{to}}',
     emptyTitle: 'No changes yet',
     emptyMessage: 'Adjustments and approved leave appear here.',
     adjust: 'Adjust balance',

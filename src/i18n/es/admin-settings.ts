@@ -215,8 +215,6 @@ export const adminSettings: typeof english = {
     title: 'Saldos de ausencias',
     daysLeft: 'Días disponibles',
     usage: 'Este año: {{takenDays, number}} · por aprobar: {{pendingDays, number}}',
-    remaining: 'Saldo: {{days, number}}',
-    leaveTaken: 'Ausencia del {{from}} al {{to}}',
     emptyTitle: 'Aún no hay cambios',
     emptyMessage: 'Aquí aparecen los ajustes y las ausencias aprobadas.',
     adjust: 'Ajustar saldo',
