@@ -21,6 +21,9 @@ test('task lists', async ({ page, t, openAs, capture }) => {
   await openAs('worker');
   await page.getByRole('tab', { name: t('tabs.Tasks') }).click();
   await capture('tasks-tab', LIST_HEIGHT);
+  await chooseMenuAction(page, t, t('tasks.selection.start'));
+  await capture('tasks-tab-selection', LIST_HEIGHT);
+  await clickButton(page, t('tasks.selection.stop'));
   await page.getByRole('searchbox').fill('xylophone');
   await expect(getVisibleText(page, t('common.noResults'))).toBeVisible();
   await capture('tasks-no-results');

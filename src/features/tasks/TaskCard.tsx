@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { TaskListItem } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { RecordCard } from '../../components/RecordCard';
 import { OutboxBadge } from '../outbox/UnsentRows';
@@ -34,18 +36,25 @@ export function TaskCard({ task, selection, onLongPress }: TaskCardProps) {
   const isHighPriority = task.priority === 'high' && isTaskUnfinished({ status });
   const origin =
     task.source === 'manual'
-      ? task.corrective && t('tasks.correctiveAction')
+      ? task.corrective && t('tasks.corrective')
       : [t(`tasks.source.${task.source}`), task.sourceNumber].filter(Boolean).join(' ');
   return (
     <RecordCard
       overline={[task.number, origin].filter(Boolean).join(' · ')}
       title={task.title}
       badge={
-        selection ? (
-          <SelectionBadge isSelected={selection.isSelected} />
-        ) : (
-          <TaskStatusBadge status={status} />
-        )
+        <Row>
+          {isHighPriority && (
+            <View accessible role="img" aria-label={t('tasks.priorityBadge.high')}>
+              <Icon name="flag" size={16} color="warning" />
+            </View>
+          )}
+          {selection ? (
+            <SelectionBadge isSelected={selection.isSelected} />
+          ) : (
+            <TaskStatusBadge status={status} />
+          )}
+        </Row>
       }
       personName={task.assignee.displayName}
       time={dueLabel}
@@ -53,12 +62,9 @@ export function TaskCard({ task, selection, onLongPress }: TaskCardProps) {
       onPress={selection?.onToggle ?? (() => openRecord('task', task.id))}
       onLongPress={onLongPress}
     >
-      {(isHighPriority || task.needsReassignment || unsentItem) && (
+      {(task.needsReassignment || unsentItem) && (
         <Row wrap>
           {unsentItem && <OutboxBadge status={unsentItem.status} />}
-          {isHighPriority && (
-            <Badge tone="warning" icon="flag" label={t('tasks.priorityBadge.high')} />
-          )}
           {task.needsReassignment && (
             <Badge tone="danger" icon="person-remove" label={t('tasks.needsReassignment')} />
           )}

@@ -3,6 +3,7 @@ const priority = { low: 'Low', medium: 'Medium', high: 'High' };
 
 export const tasks = {
   task: 'Task',
+  corrective: 'Corrective',
   correctiveAction: 'Corrective action',
   needsReassignment: 'Needs reassignment',
   status,
@@ -134,7 +135,6 @@ export const tasks = {
     sentBack: 'Sent back by {{name}}',
   },
   form: {
-    titlePlaceholder: 'Replace the guard on pump P-204',
     titleHint: 'This is all that you need to fill in.',
     dueDateHint: 'Follows the priority until you choose a date.',
     correctiveHint: 'Shows in the action tracker, and someone else must verify it',
@@ -195,6 +195,14 @@ export const tasks = {
     comment: 'Comment: {{title}}',
     photos: 'Photos: {{title}}',
     edit: 'Changes: {{title}}',
+  },
+  unsentChange: {
+    createTask: 'New task',
+    editTask: 'Changes',
+    startTask: 'Started',
+    completeTask: 'Marked done',
+    addTaskComment: 'Comment',
+    addTaskPhotos: 'Photos',
   },
   toast: {
     created: 'Task created',

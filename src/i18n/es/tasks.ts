@@ -5,6 +5,7 @@ const priority = { low: 'Baja', medium: 'Media', high: 'Alta' };
 
 export const tasks: typeof english = {
   task: 'Tarea',
+  corrective: 'Correctiva',
   correctiveAction: 'Acción correctiva',
   needsReassignment: 'Hay que reasignar',
   status,
@@ -135,10 +136,9 @@ export const tasks: typeof english = {
     sentBack: 'Devuelta por {{name}}',
   },
   form: {
-    titlePlaceholder: 'Cambiar el resguardo de la bomba',
     titleHint: 'Es lo único que tienes que rellenar.',
     dueDateHint: 'Depende de la prioridad hasta que elijas una fecha.',
-    correctiveHint: 'Aparece en el seguimiento de acciones y la verifica otra persona',
+    correctiveHint: 'Tiene seguimiento y la verifica otra persona',
     create: 'Crear tarea',
     createAction: 'Crear acción',
   },
@@ -197,6 +197,14 @@ export const tasks: typeof english = {
     comment: 'Comentario: {{title}}',
     photos: 'Fotos: {{title}}',
     edit: 'Cambios: {{title}}',
+  },
+  unsentChange: {
+    createTask: 'Nueva tarea',
+    editTask: 'Cambios',
+    startTask: 'Empezada',
+    completeTask: 'Terminada',
+    addTaskComment: 'Comentario',
+    addTaskPhotos: 'Fotos',
   },
   toast: {
     created: 'Tarea creada',

@@ -1,13 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { TaskFilters } from '../../api/tasks';
-import { IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
+import { Column, Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useHasPermission } from '../../features/access';
 import { useFormatters } from '../../features/use-formatters';
+import { spacing } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
 import { TaskListView } from './TaskListView';
 import { useTaskList, type TaskListController } from './use-task-list';
@@ -23,10 +26,11 @@ const SUMMARY_FIGURES = [
 /** Each figure toggles its filter. */
 function TrackerSummary({ list }: { list: TaskListController }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatNumber } = useFormatters();
   const summary = list.summaryQuery.data;
   return (
-    <Card>
+    <Card style={styles.summary}>
       <FigureStrip
         figures={SUMMARY_FIGURES.map(({ state, countKey }) => {
           const isSelected = list.filters.state === state;
@@ -40,13 +44,27 @@ function TrackerSummary({ list }: { list: TaskListController }) {
           };
         })}
       />
-      <ProgressBar
-        label={t('tasks.summaryBar')}
-        segments={SUMMARY_FIGURES.map(({ countKey, color }) => ({
-          value: summary?.[countKey] ?? 0,
-          color,
-        }))}
-      />
+      <Row gap="lg">
+        <Column fill>
+          <ProgressBar
+            label={t('tasks.summaryBar')}
+            segments={SUMMARY_FIGURES.map(({ countKey, color }) => ({
+              value: summary?.[countKey] ?? 0,
+              color,
+            }))}
+          />
+        </Column>
+        <Button
+          variant="link"
+          icon="stats-chart"
+          label={t('tasks.insights.title')}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.push('ActionInsights', { siteId: list.filters.siteId }),
+            )
+          }
+        />
+      </Row>
     </Card>
   );
 }
@@ -64,15 +82,6 @@ function ActionTracker({ initialFilters }: { initialFilters: TaskFilters }) {
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="stats-chart-outline"
-          label={t('tasks.insights.title')}
-          onPress={() =>
-            navigation.dispatch(
-              StackActions.push('ActionInsights', { siteId: list.filters.siteId }),
-            )
-          }
-        />
         <MenuButton
           actions={[canAssign && createAction, ...list.menuActions]}
           isLoading={list.isExporting}
@@ -97,3 +106,5 @@ export function ActionTrackerScreen({ route }: ScreenProps<'ActionTracker'>) {
   const filters = route.params?.filters ?? DEFAULT_FILTERS;
   return <ActionTracker key={JSON.stringify(filters)} initialFilters={filters} />;
 }
+
+const styles = StyleSheet.create({ summary: { gap: 0, paddingBottom: spacing.xs } });

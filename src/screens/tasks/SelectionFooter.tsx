@@ -1,13 +1,18 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TaskAction } from '../../api/generated/lanyard.schemas';
 import { Button, IconButton } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { spacing } from '../../theme/theme';
 import { useBulkActions } from './use-bulk-actions';
 import type { TaskSelection } from './use-task-selection';
 
 export function SelectionFooter({ selection }: { selection: TaskSelection }) {
   const { t } = useTranslation();
+  // The Report button rises above the tab bar.
+  const marginBottom = use(BottomTabBarHeightContext) === undefined ? 0 : spacing.md;
   const { selectedTasks } = selection;
   // Skipped tasks stay selected, which shows the user which ones they are.
   const { reassign, remind, isReassigning, isReminding } = useBulkActions(
@@ -28,7 +33,7 @@ export function SelectionFooter({ selection }: { selection: TaskSelection }) {
         </Column>
         <Button variant="link" label={t('tasks.selection.all')} onPress={selection.selectAll} />
       </Row>
-      <Row align="stretch">
+      <Row align="stretch" style={{ marginBottom }}>
         <Button
           flex={1}
           variant="secondary"

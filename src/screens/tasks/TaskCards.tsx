@@ -38,7 +38,7 @@ export function TaskSummaryCard({ task }: { task: LocalTask }) {
           label={t(`tasks.priorityBadge.${task.priority}`)}
         />
         {task.corrective && task.source === 'manual' && (
-          <Badge tone="accent" label={t('tasks.correctiveAction')} />
+          <Badge tone="accent" label={t('tasks.corrective')} />
         )}
       </Row>
       <Column gap="xs">

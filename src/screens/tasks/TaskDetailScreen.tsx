@@ -50,6 +50,24 @@ function TaskNotice({ task }: { task: LocalTask }) {
   );
 }
 
+/** The rows omit the task's title, which is just above. A waiting comment shows in the follow-up. */
+function UnsentChanges({ id, items }: { id: string; items: TaskOutboxItem[] }) {
+  const { t } = useTranslation();
+  const editDrafts = useDrafts(`task.${id}.edit`);
+  const completionDrafts = useDrafts(`task.${id}.completion`);
+  return (
+    <UnsentRows
+      items={items
+        .filter((item) => item.operation !== 'addTaskComment' || item.status === 'failed')
+        .map((item) => ({ ...item, title: t(`tasks.unsentChange.${item.operation}`) }))}
+      drafts={[
+        ...editDrafts.map((draft) => ({ ...draft, title: t('tasks.unsentChange.editTask') })),
+        ...completionDrafts.map((draft) => ({ ...draft, title: t('tasks.completion.title') })),
+      ]}
+    />
+  );
+}
+
 function EvidenceSection({ task }: { task: LocalTask }) {
   const { t } = useTranslation();
   const { addPhotos } = useTaskProgressActions(task);
@@ -103,18 +121,13 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const { t } = useTranslation();
   const { id } = route.params;
   const { query, unsentItems, storedTask, isPartial } = useTask(id);
-  const drafts = useDrafts(`task.${id}`);
-  // A waiting comment shows in the follow-up instead.
-  const listedItems = unsentItems.filter(
-    (item) => item.operation !== 'addTaskComment' || item.status === 'failed',
-  );
   return (
     <QueryScreen query={query} renderFooter={(task) => <TaskFooter task={task} />}>
       {(task) => (
         <>
           <TaskMenu task={task} storedTask={storedTask} />
           <TaskSummaryCard task={task} />
-          <UnsentRows items={listedItems} drafts={drafts} />
+          <UnsentChanges id={id} items={unsentItems} />
           {isPartial && (
             <Notice
               tone="warning"

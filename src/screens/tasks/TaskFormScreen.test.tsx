@@ -1,4 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { SITE } from '../../../dev/in-memory-server/account';
 import { createRefusal } from '../../../dev/in-memory-server/server';
 import { createTaskHandlers } from '../../../dev/in-memory-server/tasks';
 import { createFakeServices } from '../../../test/fake-services';
@@ -18,6 +20,16 @@ async function createTaskOffline(server) {
   server.isReachable = false;
   await pressButton('Create task');
   await screen.findByText('Pending');
+}
+
+/** Drops the drafts from memory, so that they can only come back from storage. */
+async function restartApp(services) {
+  await screen.unmount();
+  const storedDrafts = await AsyncStorage.getItem('lanyard.drafts');
+  await draftStore.useStore.setState({ drafts: [] });
+  await AsyncStorage.setItem('lanyard.drafts', storedDrafts);
+  await draftStore.useStore.persist.rehydrate();
+  await launchApp(services, 'tasks');
 }
 
 async function reconnect(server) {
@@ -49,14 +61,24 @@ describe('creating a task', () => {
     });
   });
 
+  it('returns the task to its creator when the site changes', async () => {
+    await openTaskForm({ profile: { sites: [SITE, { ...SITE, id: 'site-2', name: 'Jetty' }] } });
+    await pressButton('Assignee: Sam Reed');
+    await pressButton(/Asha Patel/, 'radio');
+    await screen.findByRole('button', { name: 'Assignee: Asha Patel' });
+
+    await pressButton('Site: Main site');
+    await pressButton('Jetty', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Assignee: Sam Reed' })).toBeOnTheScreen();
+  });
+
   it('restores a draft after a restart', async () => {
     const { services } = await openTaskForm();
     await typeText(TITLE_LABEL, 'Fix the gate');
     await advanceTime(1000);
 
-    await screen.unmount();
-    await act(() => draftStore.useStore.setState({ drafts: [] }));
-    await launchApp(services, 'tasks');
+    await restartApp(services);
     await pressButton(/Draft/);
 
     expect(await screen.findByDisplayValue('Fix the gate')).toBeOnTheScreen();

@@ -117,7 +117,6 @@ function NewTaskForm({
         control={control}
         name="title"
         label={t('tasks.fields.title')}
-        placeholder={t('tasks.form.titlePlaceholder')}
         hint={t('tasks.form.titleHint')}
       />
       <FormSiteField control={control} name="siteId" />

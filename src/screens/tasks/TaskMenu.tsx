@@ -4,6 +4,7 @@ import type { Task, TaskAction } from '../../api/generated/lanyard.schemas';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { useExport } from '../../features/export/use-export';
 import { useFormatters } from '../../features/use-formatters';
+import { useUser } from '../../store/session-store';
 import type { LocalTask } from './local-task';
 import { buildTaskPdf } from './task-pdf';
 import { useBulkActions } from './use-bulk-actions';
@@ -15,7 +16,12 @@ export function TaskMenu({ task, storedTask }: { task: LocalTask; storedTask: Ta
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { exportPdf, isExporting } = useExport();
-  const { reassign, remind, isReassigning, isReminding } = useBulkActions([task]);
+  const { id: userId } = useUser();
+  // An assignee who hands over another user's task may no longer be able to read it.
+  const isHandover = task.assignee.id === userId && task.creator.id !== userId;
+  const { reassign, remind, isReassigning, isReminding } = useBulkActions([task], () => {
+    if (isHandover && navigation.isFocused()) navigation.goBack();
+  });
   const { deleteTask, isDeleting } = useTaskDeletion(task);
   const isAllowed = (action: TaskAction) => task.allowedActions.includes(action);
   return (
