@@ -6,6 +6,7 @@ import { PillRow } from '../../components/Pill';
 import { StateMessage } from '../../components/StateMessage';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { useIsOnline } from '../../store/connection-store';
 import { useActiveSite, useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
 import { SiteHeadcountDetails, SiteHeadcountHero } from './SiteHeadcount';
@@ -14,6 +15,7 @@ export function HeadcountScreen({ route }: ScreenProps<'Headcount'>) {
   const { t } = useTranslation();
   const hasSeveralSites = useUser().sites.length > 1;
   const activeSite = useActiveSite();
+  const isOnline = useIsOnline();
   const [siteId, setSiteId] = useState(route.params?.siteId ?? activeSite?.id);
   const query = useHeadcountQuery(siteId, useIsFocused());
   return (
@@ -37,7 +39,11 @@ export function HeadcountScreen({ route }: ScreenProps<'Headcount'>) {
         ) : (
           sites.map((headcount) => (
             <Fragment key={headcount.site.id}>
-              <SiteHeadcountHero headcount={headcount} asOf={asOf} isLive={!query.isError} />
+              <SiteHeadcountHero
+                headcount={headcount}
+                asOf={asOf}
+                isLive={isOnline && !query.isError}
+              />
               <SiteHeadcountDetails headcount={headcount} />
             </Fragment>
           ))
