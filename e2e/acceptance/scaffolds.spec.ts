@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { getVisibleText, openApp, setOffline } from '../support/app';
 import { expect, test } from '../support/test';
 
@@ -44,4 +45,22 @@ test('a red tag set offline arrives after reconnecting', async ({ page, organiza
   await setOffline(page, false);
 
   await expect.poll(async () => (await officer.get(`/scaffolds/${id}`)).state).toBe('unsafe');
+});
+
+test('the printed label holds the QR code as an image', async ({ page, organization }) => {
+  const officer = await organization.createUser('Daniel Okoye', 'safety_officer');
+  const { id } = await officer.post('/scaffolds', {
+    siteId: organization.site.id,
+    tag: 'SC-001',
+    location: 'Pipe rack 4',
+  });
+  await openApp(page, officer, `scaffolds/${id}`);
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'QR label' }).click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Print as PDF' }).click();
+
+  const html = await readFile(await (await download).path(), 'utf8');
+  expect(html).toContain('<img src="data:image/png;base64,iVBOR');
 });

@@ -16,7 +16,9 @@ export function ChangeApproverButton({ deviation }: { deviation: DeviationDetail
   const { approver, hasApprover, site } = deviation;
 
   async function changeApprover() {
-    const { data } = approversQuery.data ? approversQuery : await approversQuery.refetch({ throwOnError: true });
+    const { data } = approversQuery.data
+      ? approversQuery
+      : await approversQuery.refetch({ throwOnError: true });
     const options = listApproverOptions(data?.items ?? [], site.id);
     const approverId = await pickOption(t('deviations.approver'), options, approver?.id);
     if (approverId === undefined || approverId === approver?.id) return;

@@ -35,11 +35,9 @@ function createDeviationSchema(approvers: DeviationApprover[], today: string) {
       standard: NameSchema,
       justification: TextSchema,
       compensatingControls: TextSchema,
-      expiresAt: z
-        .string()
-        .refine((date) => date > today, {
-          error: () => i18next.t('deviations.errors.DEVIATION_EXPIRY_NOT_IN_FUTURE'),
-        }),
+      expiresAt: z.string().refine((date) => date > today, {
+        error: () => i18next.t('deviations.errors.DEVIATION_EXPIRY_NOT_IN_FUTURE'),
+      }),
       approverId: z.string(),
     })
     .refine(

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviationListQuery } from '../../api/deviations';
 import { exportDeviations } from '../../api/generated';
@@ -16,12 +15,13 @@ import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
 import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import {
   FilterRow,
   PeriodFilterPill,
   TogglePill,
 } from '../../features/safety-records/FilterControls';
+import { useListFilters } from '../../features/safety-records/use-list-filters';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
@@ -124,24 +124,17 @@ function DeviationFilters({ filters, onChange }: DeviationFiltersProps) {
 export function DeviationListScreen({ route, navigation }: ScreenProps<'DeviationList'>) {
   const { t } = useTranslation();
   const canRequest = useHasPermission('deviations.request');
-  const { search, searchFieldProps } = useSearchText();
-  const [filters, setFilters] = useState(route.params?.filters ?? {});
-  const params = { ...filters, search };
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<ListDeviationsParams>(route.params?.filters);
   const query = useDeviationListQuery(params);
   const unsentItems = useOperationItems(['createDeviation']);
   const drafts = useDrafts('deviation.');
   const { exportCsv, isExporting } = useExport();
-  const changeFilters = (changes: ListDeviationsParams) => setFilters({ ...filters, ...changes });
-
-  function clearFilters() {
-    searchFieldProps.onChangeText('');
-    setFilters({});
-  }
 
   const header = (
     <>
       <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
-      <DeviationFilters filters={filters} onChange={changeFilters} />
+      <DeviationFilters filters={params} onChange={changeFilters} />
       <UnsentRows items={unsentItems} drafts={drafts} />
     </>
   );
@@ -170,7 +163,7 @@ export function DeviationListScreen({ route, navigation }: ScreenProps<'Deviatio
           title: t('deviations.emptyTitle'),
           message: t('deviations.emptyMessage'),
         }}
-        onClearFilters={Object.values(params).some(Boolean) && clearFilters}
+        onClearFilters={onClearFilters}
         footer={
           canRequest && (
             <Button

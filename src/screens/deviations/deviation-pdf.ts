@@ -19,9 +19,15 @@ export function buildDeviationPdf(deviation: DeviationDetail, formatters: Format
     sections: [
       {
         facts: [
-          [t('common.status'), t(`deviations.status.${getCurrentStatus(deviation, formatters.getToday())}`)],
+          [
+            t('common.status'),
+            t(`deviations.status.${getCurrentStatus(deviation, formatters.getToday())}`),
+          ],
           [t('common.site'), deviation.site.name],
-          [t('deviations.expiresAt'), formatters.formatDateWithPattern(deviation.expiresAt, 'd MMM yyyy')],
+          [
+            t('deviations.expiresAt'),
+            formatters.formatDateWithPattern(deviation.expiresAt, 'd MMM yyyy'),
+          ],
           [t('deviations.requester'), deviation.requester.displayName],
           [t('deviations.approver'), deviation.approver?.displayName],
         ],

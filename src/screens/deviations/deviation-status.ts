@@ -12,11 +12,17 @@ export const STATUS_TONES: Record<DeviationStatus, Tone> = {
 };
 
 /** The status on `today`, so that a cached deviation expires offline too. */
-export function getCurrentStatus({ status, expiresAt }: Pick<Deviation, 'status' | 'expiresAt'>, today: string): DeviationStatus {
+export function getCurrentStatus(
+  { status, expiresAt }: Pick<Deviation, 'status' | 'expiresAt'>,
+  today: string,
+): DeviationStatus {
   return status !== 'rejected' && expiresAt <= today ? 'expired' : status;
 }
 
-export function describeExpiry({ expiresAt, expiringSoon }: Deviation, { getToday, formatDate }: Formatters): string {
+export function describeExpiry(
+  { expiresAt, expiringSoon }: Deviation,
+  { getToday, formatDate }: Formatters,
+): string {
   const count = countDaysBetween(getToday(), expiresAt);
   const date = formatDate(expiresAt);
   if (count <= 0) return t('deviations.expiredOn', { date });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { exportInspections } from '../../api/generated';
@@ -20,12 +19,13 @@ import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
 import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import {
   FilterRow,
   PeriodFilterPill,
   TogglePill,
 } from '../../features/safety-records/FilterControls';
+import { useListFilters } from '../../features/safety-records/use-list-filters';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
@@ -164,16 +164,10 @@ function UnsentInspections() {
 export function InspectionListScreen({ route, navigation }: ScreenProps<'InspectionList'>) {
   const { t } = useTranslation();
   const canRun = useHasPermission('inspections.run');
-  const { search, searchFieldProps } = useSearchText();
-  const [filters, setFilters] = useState(route.params?.filters ?? {});
-  const params = { ...filters, search };
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<ListInspectionsParams>(route.params?.filters);
   const query = useInspectionListQuery(params);
   const { exportCsv, isExporting } = useExport();
-
-  function clearFilters() {
-    searchFieldProps.onChangeText('');
-    setFilters({});
-  }
 
   const header = (
     <>
@@ -196,10 +190,7 @@ export function InspectionListScreen({ route, navigation }: ScreenProps<'Inspect
         />
       </Row>
       <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
-      <InspectionFilters
-        filters={filters}
-        onChange={(changes) => setFilters({ ...filters, ...changes })}
-      />
+      <InspectionFilters filters={params} onChange={changeFilters} />
       <UnsentInspections />
     </>
   );
@@ -228,7 +219,7 @@ export function InspectionListScreen({ route, navigation }: ScreenProps<'Inspect
           title: t('inspections.emptyTitle'),
           message: t('inspections.emptyMessage'),
         }}
-        onClearFilters={Object.values(params).some(Boolean) && clearFilters}
+        onClearFilters={onClearFilters}
         footer={
           canRun && (
             <Button

@@ -89,9 +89,9 @@ describe('answering an inspection', () => {
   it('restores 12 answers after the process is killed with the camera open', async () => {
     const { services } = await renderAnswering(19);
     for (let number = 1; number <= 12; number++) await answerItem(number, 'Pass');
-    await fireEvent.press(screen.getByLabelText('Photo of item 12'));
-    await fireEvent.press(screen.getByLabelText('Camera'));
-    expect(screen.getByLabelText('Take photo')).toBeOnTheScreen();
+    await pressButton('Photo of item 12');
+    await pressButton('Camera');
+    await screen.findByLabelText('Take photo');
 
     await killProcess();
     await launchApp(services, 'inspections');

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import type { ScaffoldOption } from '../../api/generated/lanyard.schemas';
-import { getScaffoldQueryKey, useScaffoldOptionsQuery, useScaffoldQuery } from '../../api/scaffolds';
+import {
+  getScaffoldQueryKey,
+  useScaffoldOptionsQuery,
+  useScaffoldQuery,
+} from '../../api/scaffolds';
 import { Button } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { Divider } from '../../components/Layout';
@@ -12,7 +16,11 @@ import { useExport } from '../../features/export/use-export';
 import { useTextPrompt } from '../../features/forms/use-text-prompt';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { useOutboxAction } from '../../features/outbox/use-outbox-action';
-import { CachedDataNotice, getVisibleData, QueryPlaceholder } from '../../features/queries/QueryStatus';
+import {
+  CachedDataNotice,
+  getVisibleData,
+  QueryPlaceholder,
+} from '../../features/queries/QueryStatus';
 import { useCurrentScaffolds } from '../../features/scaffolds/use-scaffold-options';
 import { useFormatters } from '../../features/use-formatters';
 import { useOutboxItems } from '../../outbox/use-outbox-items';
@@ -66,7 +74,8 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
 
   // A label scanned offline has no cached detail, so its tag comes from the prefetched options.
   const detail = getVisibleData(query);
-  const option = query.error instanceof ApiError ? undefined : scaffolds.find((each) => each.id === id);
+  const option =
+    query.error instanceof ApiError ? undefined : scaffolds.find((each) => each.id === id);
   const scaffold = detail ? resolveScaffold(detail, query.dataUpdatedAt) : option;
   if (!scaffold) {
     return (
@@ -77,10 +86,18 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
   }
 
   const { tag, location, state, lastInspectedAt } = scaffold;
-  const allowedActions = state === 'dismantled' ? [] : (detail?.allowedActions ?? (hasInspectPermission ? ['inspect'] : []));
-  const inspectorName = detail?.lastInspectedAt === lastInspectedAt && detail.lastInspector?.displayName;
+  const allowedActions =
+    state === 'dismantled'
+      ? []
+      : (detail?.allowedActions ?? (hasInspectPermission ? ['inspect'] : []));
+  const inspectorName =
+    detail?.lastInspectedAt === lastInspectedAt && detail.lastInspector?.displayName;
   const inspectButton = allowedActions.includes('inspect') && (
-    <Button icon="clipboard-outline" label={t('scaffolds.inspect')} onPress={() => navigation.navigate('ScaffoldInspection', { id, tag })} />
+    <Button
+      icon="clipboard-outline"
+      label={t('scaffolds.inspect')}
+      onPress={() => navigation.navigate('ScaffoldInspection', { id, tag })}
+    />
   );
   return (
     <Screen onRefresh={query.refetch} footer={inspectButton}>
@@ -119,7 +136,12 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
           <>
             <Divider />
             <Text variant="caption" color="secondary" align="center">
-              {[`${t('scaffolds.lastInspected')}: ${formatters.formatDateTime(lastInspectedAt)}`, inspectorName].filter(Boolean).join(' · ')}
+              {[
+                `${t('scaffolds.lastInspected')}: ${formatters.formatDateTime(lastInspectedAt)}`,
+                inspectorName,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
           </>
         )}

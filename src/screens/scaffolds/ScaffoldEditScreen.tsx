@@ -33,5 +33,7 @@ function ScaffoldEditForm({ scaffold }: { scaffold: ScaffoldDetail }) {
 
 export function ScaffoldEditScreen({ route }: ScreenProps<'ScaffoldEdit'>) {
   const query = useScaffoldQuery(route.params.id);
-  return <QueryGate query={query}>{(scaffold) => <ScaffoldEditForm scaffold={scaffold} />}</QueryGate>;
+  return (
+    <QueryGate query={query}>{(scaffold) => <ScaffoldEditForm scaffold={scaffold} />}</QueryGate>
+  );
 }

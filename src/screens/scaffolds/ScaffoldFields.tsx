@@ -14,8 +14,22 @@ export function IdentityFields() {
   const { control } = useFormContext<{ tag: string; location: string }>();
   return (
     <>
-      <FormTextField control={control} name="tag" label={t('scaffolds.tag')} hint={t('scaffolds.tagHint')} icon="pricetag-outline" autoCapitalize="characters" autoCorrect={false} />
-      <FormTextField control={control} name="location" label={t('scaffolds.location')} placeholder={t('scaffolds.locationPlaceholder')} icon="location-outline" />
+      <FormTextField
+        control={control}
+        name="tag"
+        label={t('scaffolds.tag')}
+        hint={t('scaffolds.tagHint')}
+        icon="pricetag-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="location"
+        label={t('scaffolds.location')}
+        placeholder={t('scaffolds.locationPlaceholder')}
+        icon="location-outline"
+      />
     </>
   );
 }
@@ -26,8 +40,13 @@ export function InspectionFields() {
   const { scaffoldValidityDays } = useUser().organization;
   const { control } = useFormContext<InspectionValues>();
   const label = t('scaffolds.resultLabel');
-  const { value, onChange, fieldProps } = useFormField<InspectionValues, InspectionValues['result']>({ control, name: 'result', label });
-  const greenHint = t('scaffolds.greenHint', { days: t('time.days', { count: scaffoldValidityDays }) });
+  const { value, onChange, fieldProps } = useFormField<
+    InspectionValues,
+    InspectionValues['result']
+  >({ control, name: 'result', label });
+  const greenHint = t('scaffolds.greenHint', {
+    days: t('time.days', { count: scaffoldValidityDays }),
+  });
   return (
     <>
       <Field {...fieldProps} hint={value === 'red' ? undefined : greenHint}>
@@ -36,12 +55,27 @@ export function InspectionFields() {
           value={value}
           onChange={onChange}
           options={[
-            { value: 'green', label: t('scaffolds.result.green'), icon: 'checkmark-circle', tone: 'success' },
-            { value: 'red', label: t('scaffolds.result.red'), icon: 'close-circle', tone: 'danger' },
+            {
+              value: 'green',
+              label: t('scaffolds.result.green'),
+              icon: 'checkmark-circle',
+              tone: 'success',
+            },
+            {
+              value: 'red',
+              label: t('scaffolds.result.red'),
+              icon: 'close-circle',
+              tone: 'danger',
+            },
           ]}
         />
       </Field>
-      <FormTextField control={control} name="reason" label={t(value === 'red' ? 'scaffolds.redReason' : 'scaffolds.note')} multiline />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t(value === 'red' ? 'scaffolds.redReason' : 'scaffolds.note')}
+        multiline
+      />
       <FormPhotoField control={control} name="photos" label={t('photos.title')} />
     </>
   );

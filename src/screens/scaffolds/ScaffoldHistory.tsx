@@ -69,7 +69,10 @@ export function ScaffoldHistory({ scaffold }: { scaffold: ScaffoldDetail }) {
         </Section>
       )}
       {inspections.length > 0 && (
-        <Section title={t('scaffolds.inspections')} action={shownInspections.length < inspections.length ? expandAction : undefined}>
+        <Section
+          title={t('scaffolds.inspections')}
+          action={shownInspections.length < inspections.length ? expandAction : undefined}
+        >
           <RowGroup>
             {shownInspections.map((inspection) => (
               <InspectionRow key={inspection.id} inspection={inspection} />

@@ -30,17 +30,35 @@ export function ScaffoldLabelScreen({ route }: ScreenProps<'ScaffoldLabel'>) {
         fileName: `${tag}-QR`,
         title: `${t('scaffolds.scaffold')} ${tag}`,
         subtitle: location,
-        sections: [{ text: t('scaffolds.labelInstruction'), imageDataUri: `data:image/png;base64,${base64}` }],
+        sections: [
+          {
+            text: t('scaffolds.labelInstruction'),
+            imageDataUri: `data:image/png;base64,${base64}`,
+          },
+        ],
       }),
     );
   }
 
   return (
-    <Screen footer={<Button icon="print-outline" label={t('scaffolds.printLabel')} isLoading={isExporting} onPress={printLabel} />}>
+    <Screen
+      footer={
+        <Button
+          icon="print-outline"
+          label={t('scaffolds.printLabel')}
+          isLoading={isExporting}
+          onPress={printLabel}
+        />
+      }
+    >
       <Card style={styles.label}>
         <Column gap="xs">
-          <Text role="heading" variant="display" align="center">{tag}</Text>
-          <Text color="secondary" align="center">{location}</Text>
+          <Text role="heading" variant="display" align="center">
+            {tag}
+          </Text>
+          <Text color="secondary" align="center">
+            {location}
+          </Text>
         </Column>
         <View accessible role="img" aria-label={t('scaffolds.labelCode', { tag })}>
           <QRCode
@@ -55,7 +73,9 @@ export function ScaffoldLabelScreen({ route }: ScreenProps<'ScaffoldLabel'>) {
             }}
           />
         </View>
-        <Text variant="caption" color="secondary" align="center">{t('scaffolds.labelInstruction')}</Text>
+        <Text variant="caption" color="secondary" align="center">
+          {t('scaffolds.labelInstruction')}
+        </Text>
       </Card>
       <Notice tone="info" message={t('scaffolds.labelHint')} />
     </Screen>

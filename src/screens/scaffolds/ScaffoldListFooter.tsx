@@ -23,9 +23,10 @@ export function ScaffoldListFooter({ onRegister }: { onRegister: (() => void) | 
     const isGranted = await camera.requestPermission();
     setIsCameraDenied(!isGranted);
     if (!isGranted) return;
-    const text = await openSheet<string>({ title: t('scaffolds.scan'), size: 'fullScreen' }, (close) => (
-      <CameraOverlay mode="qrCode" onClose={close} />
-    ));
+    const text = await openSheet<string>(
+      { title: t('scaffolds.scan'), size: 'fullScreen' },
+      (close) => <CameraOverlay mode="qrCode" onClose={close} />,
+    );
     if (text === undefined) return;
     const id = parseScaffoldLink(text);
     if (id) openRecord('scaffold', id);
@@ -36,8 +37,15 @@ export function ScaffoldListFooter({ onRegister }: { onRegister: (() => void) | 
     <>
       {isCameraDenied && <CameraDeniedNotice message={t('scaffolds.cameraDenied')} />}
       <Row>
-        {onRegister && <Button variant="secondary" label={t('scaffolds.register')} onPress={onRegister} />}
-        <Button flex={1} icon="qr-code-outline" label={t('scaffolds.scan')} onPress={() => scanLabel().catch(showError)} />
+        {onRegister && (
+          <Button variant="secondary" label={t('scaffolds.register')} onPress={onRegister} />
+        )}
+        <Button
+          flex={1}
+          icon="qr-code-outline"
+          label={t('scaffolds.scan')}
+          onPress={() => scanLabel().catch(showError)}
+        />
       </Row>
     </>
   );

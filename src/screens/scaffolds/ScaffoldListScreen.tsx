@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exportScaffolds } from '../../api/generated';
-import { ScaffoldState } from '../../api/generated/lanyard.schemas';
+import { ScaffoldState, type ListScaffoldsParams } from '../../api/generated/lanyard.schemas';
 import { useScaffoldListQuery } from '../../api/scaffolds';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,9 +12,10 @@ import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
 import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import { SCAFFOLD_STATE_STYLES } from '../../features/scaffolds/scaffold-state';
 import { useCurrentScaffolds } from '../../features/scaffolds/use-scaffold-options';
+import { useListFilters } from '../../features/safety-records/use-list-filters';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
@@ -27,10 +27,9 @@ const FIGURE_STATES = ['in_date', 'inspection_due', 'unsafe'] as const;
 export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) {
   const { t } = useTranslation();
   const canInspect = useHasPermission('scaffolds.inspect');
-  const { search, searchFieldProps } = useSearchText();
-  const [siteId, setSiteId] = useState<string>();
-  const [state, setState] = useState<ScaffoldState>();
-  const params = { search, siteId, state };
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<ListScaffoldsParams>();
+  const { siteId, state } = params;
   const query = useScaffoldListQuery(params);
   const { scaffolds, resolveScaffold } = useCurrentScaffolds();
   const unsentItems = useOperationItems([
@@ -49,14 +48,8 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
       ).length,
       color: SCAFFOLD_STATE_STYLES[figureState].tone,
       isSelected: state === figureState,
-      onPress: () => setState(state === figureState ? undefined : figureState),
+      onPress: () => changeFilters({ state: state === figureState ? undefined : figureState }),
     };
-  }
-
-  function clearFilters() {
-    searchFieldProps.onChangeText('');
-    setSiteId(undefined);
-    setState(undefined);
   }
 
   const header = (
@@ -76,9 +69,12 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
             label: t(`scaffolds.state.${value}`),
           }))}
           value={state}
-          onChange={setState}
+          onChange={(newState) => changeFilters({ state: newState })}
         />
-        <SiteFilterPill siteId={siteId} onChange={setSiteId} />
+        <SiteFilterPill
+          siteId={siteId}
+          onChange={(newSiteId) => changeFilters({ siteId: newSiteId })}
+        />
       </PillRow>
       <UnsentRows items={unsentItems} drafts={drafts} />
     </>
@@ -108,7 +104,7 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
           title: t('scaffolds.emptyTitle'),
           message: t('scaffolds.emptyMessage'),
         }}
-        onClearFilters={Object.values(params).some(Boolean) && clearFilters}
+        onClearFilters={onClearFilters}
         footer={
           <ScaffoldListFooter
             onRegister={canInspect && (() => navigation.navigate('ScaffoldForm'))}

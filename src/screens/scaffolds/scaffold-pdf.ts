@@ -5,7 +5,11 @@ import { buildTimelineSection } from '../../features/export/timeline-section';
 import type { Formatters } from '../../i18n/formatters';
 
 /** `currentTag` is the tag as the screen shows it, which may be later than `scaffold`. */
-export function buildScaffoldPdf(scaffold: ScaffoldDetail, currentTag: ScaffoldOption, formatters: Formatters): PdfDocument {
+export function buildScaffoldPdf(
+  scaffold: ScaffoldDetail,
+  currentTag: ScaffoldOption,
+  formatters: Formatters,
+): PdfDocument {
   const formatTime = (time: string | null) => time && formatters.formatFullDateTime(time);
   const { state, redReason, dueAt } = currentTag;
   return {
@@ -27,7 +31,11 @@ export function buildScaffoldPdf(scaffold: ScaffoldDetail, currentTag: ScaffoldO
         facts: scaffold.permits.map(({ number, title }) => [number, title]),
       },
       ...scaffold.inspections.map((inspection) => ({
-        heading: [t(`scaffolds.result.${inspection.result}`), formatTime(inspection.inspectedAt), inspection.inspector.displayName].join(' · '),
+        heading: [
+          t(`scaffolds.result.${inspection.result}`),
+          formatTime(inspection.inspectedAt),
+          inspection.inspector.displayName,
+        ].join(' · '),
         text: inspection.reason ?? t('scaffolds.instruction.in_date'),
         photoIds: inspection.photos,
       })),

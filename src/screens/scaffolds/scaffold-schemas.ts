@@ -1,6 +1,9 @@
 import { t } from 'i18next';
 import { z } from 'zod';
-import { ScaffoldInspectionResult, type NewScaffoldInspection } from '../../api/generated/lanyard.schemas';
+import {
+  ScaffoldInspectionResult,
+  type NewScaffoldInspection,
+} from '../../api/generated/lanyard.schemas';
 import { NameSchema, OptionalTextSchema } from '../../features/forms/field-schemas';
 
 export const ScaffoldIdentitySchema = z.object({ tag: NameSchema, location: NameSchema });
@@ -15,13 +18,20 @@ export type InspectionValues = z.infer<typeof InspectionValuesSchema>;
 export const EMPTY_INSPECTION: InspectionValues = { result: null, reason: '', photos: [] };
 
 /** Validates the inspection's fields, and converts them to the request body. */
-function convertInspection({ result, reason, photos }: InspectionValues, context: z.RefinementCtx): NewScaffoldInspection {
+function convertInspection(
+  { result, reason, photos }: InspectionValues,
+  context: z.RefinementCtx,
+): NewScaffoldInspection {
   if (result === null) {
     context.addIssue({ code: 'custom', path: ['result'], message: t('scaffolds.resultRequired') });
     return z.NEVER;
   }
   if (result === 'red' && reason === '') {
-    context.addIssue({ code: 'custom', path: ['reason'], message: t('scaffolds.errors.SCAFFOLD_REASON_REQUIRED') });
+    context.addIssue({
+      code: 'custom',
+      path: ['reason'],
+      message: t('scaffolds.errors.SCAFFOLD_REASON_REQUIRED'),
+    });
   }
   return { result, reason, photos, capturedAt: new Date().toISOString() };
 }
