@@ -25,7 +25,7 @@ export function BarChart({ data }: { data: ChartDatum[] }) {
           style={styles.row}
         >
           <Row>
-            <Row gap="none" justify="space-between" fill wrap style={styles.labels}>
+            <Row gap="none" fill wrap style={styles.labels}>
               <Text>{datum.label}</Text>
               <NoteText note={datum.note} />
             </Row>

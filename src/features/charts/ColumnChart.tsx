@@ -25,7 +25,7 @@ function Bar({ height, highlightedHeight }: { height: number; highlightedHeight:
   if (height === 0) return null;
   const shape = { width: BAR_WIDTH, rx: BAR_RADIUS };
   return (
-    <Svg width={BAR_WIDTH} height={height}>
+    <View><Svg width={BAR_WIDTH} height={height}>
       <Rect {...shape} height={height} fill={colors[COLUMN_COLOR]} />
       {highlightedHeight > 0 && (
         <Rect
@@ -35,7 +35,7 @@ function Bar({ height, highlightedHeight }: { height: number; highlightedHeight:
           stroke={colors.surface}
         />
       )}
-    </Svg>
+    </Svg></View>
   );
 }
 

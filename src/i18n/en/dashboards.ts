@@ -7,7 +7,7 @@ export const dashboards = {
     last12Months: 'Last 12 months',
     yearToDate: 'This year',
   },
-  comparedWith: '{{period}}, compared with {{previousPeriod}}',
+  comparedWith: 'Compared with {{period}}',
   rightNow: 'Right now',
   keyFigures: 'Key figures',
   total: '{{title}}: {{total}} in total',

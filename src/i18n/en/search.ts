@@ -5,6 +5,7 @@ export const search = {
   noResultsHint: 'Try other words or a number. You only find what you have access to.',
   truncated: 'These are the first {{limit}}. Add a word to narrow the search.',
   disabledUser: 'Account disabled',
+  unknownStatus: 'Unknown status',
   groups: {
     task: 'Tasks',
     incident: 'Incidents',

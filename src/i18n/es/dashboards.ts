@@ -9,7 +9,7 @@ export const dashboards: typeof english = {
     last12Months: 'Últimos 12 meses',
     yearToDate: 'Este año',
   },
-  comparedWith: '{{period}}, comparado con {{previousPeriod}}',
+  comparedWith: 'Frente a {{period}}',
   rightNow: 'Ahora mismo',
   keyFigures: 'Cifras clave',
   total: '{{title}}: {{total}} en total',
@@ -42,7 +42,7 @@ export const dashboards: typeof english = {
     title: 'Índices de lesiones',
     caption:
       'TRIR y DART son por cada 200.000 horas fichadas, y LTIF por cada 1.000.000. Cada trabajador lesionado es un caso, así que un incidente puede tener varios.',
-    trir: 'Lesiones registrables (TRIR)',
+    trir: 'Registrables (índice TRIR)',
     dart: 'Con baja o restricción (DART)',
     ltif: 'Frecuencia con baja (LTIF)',
     casesInHours_one: '{{count}} caso en {{hours}} horas',
@@ -111,7 +111,7 @@ export const dashboards: typeof english = {
     caption: 'Según el tiempo que llevan esperando',
     age: 'Tiempo de espera',
     ages: {
-      under_1_day: 'Menos de 1 día',
+      under_1_day: 'Hasta 1 día',
       '1_to_3_days': '1–3 días',
       '3_to_7_days': '3–7 días',
       over_7_days: 'Más de 7 días',

@@ -7,6 +7,7 @@ export const search: typeof english = {
   noResultsHint: 'Prueba con otras palabras o un número. Solo aparece aquello a lo que tienes acceso.',
   truncated: 'Estos son los {{limit}} primeros. Añade una palabra para afinar la búsqueda.',
   disabledUser: 'Cuenta desactivada',
+  unknownStatus: 'Estado desconocido',
   groups: {
     task: 'Tareas',
     incident: 'Incidentes',

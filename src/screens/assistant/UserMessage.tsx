@@ -41,7 +41,7 @@ function FailureNotice({ entry: { error, at }, isBusy, onRetry, onDiscard }: Use
       title={t(isOffline ? 'common.offlineTryLater' : 'errors.ASSISTANT_UNAVAILABLE')}
       message={getExplanation()}
     >
-      <Row gap="lg" wrap>
+      <Row gap="xl" wrap>
         <Button
           variant="link"
           icon="refresh"

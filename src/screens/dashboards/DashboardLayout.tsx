@@ -60,24 +60,19 @@ export function DashboardLayout<Dashboard>({
     if (period) onFiltersChange({ ...filters, period });
   }
 
-  function describePeriods({ period, previousPeriod }: DashboardContent): string {
+  function formatPeriod({ from, to }: DashboardDateRange): string {
     const formatDate = (date: string) => formatters.formatDateWithPattern(date, 'd MMM yyyy');
-    const formatRange = ({ from, to }: DashboardDateRange) =>
-      `${formatDate(from)} – ${formatDate(to)}`;
-    return t('dashboards.comparedWith', {
-      period: formatRange(period),
-      previousPeriod: formatRange(previousPeriod),
-    });
+    return `${formatDate(from)} – ${formatDate(to)}`;
   }
 
-  function exportContent(exportedContent: DashboardContent) {
-    const { period, generatedAt, blocks } = exportedContent;
+  function exportContent({ period, previousPeriod, generatedAt, blocks }: DashboardContent) {
     return exportPdf({
       fileName: `${fileName}-${period.to}`,
       title,
       subtitle: [
         user.sites.find((site) => site.id === siteId)?.name ?? t('common.allSites'),
-        describePeriods(exportedContent),
+        formatPeriod(period),
+t('dashboards.comparedWith', { period: formatPeriod(previousPeriod) }),
         t('dashboards.pdf.asOf', { time: formatters.formatFullDateTime(generatedAt) }),
       ].join(' · '),
       sections: blocks.map(createPdfSection),
@@ -125,7 +120,7 @@ export function DashboardLayout<Dashboard>({
         ) : (
           <>
             <Text variant="caption" color="secondary">
-              {describePeriods(loadedContent)}
+              {t('dashboards.comparedWith', { period: formatPeriod(loadedContent.previousPeriod) })}
             </Text>
             {loadedContent.blocks.map((block) => (
               <DashboardBlockView key={`${block.type}:${block.title}`} block={block} />

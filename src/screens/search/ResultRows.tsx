@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type {
   SearchRecord,
-  SearchRecordType,
   SearchUser,
 } from '../../api/generated/lanyard.schemas';
 import { Avatar } from '../../components/Avatar';
@@ -19,34 +18,14 @@ import { getRecordTitle } from '../../features/search/record-title';
 import { useFormatters } from '../../features/use-formatters';
 import { appModules } from '../../modules';
 import { useUser } from '../../store/session-store';
-import { spacing, type Tone } from '../../theme/theme';
-
-/** The catalogue section that words each record type's `status`. */
-export const STATUS_KEY_PREFIXES: Record<SearchRecordType, string> = {
-  task: 'tasks.status',
-  incident: 'incidents.statuses',
-  permit: 'permits.statuses',
-  inspection: 'inspections.status',
-  scaffold: 'scaffolds.state',
-  jha: 'jhas.statuses',
-  deviation: 'deviations.status',
-  observation: 'observations.kinds',
-};
-
-/** Any other status is neutral. */
-const STATUSES_BY_TONE: [Tone, string[]][] = [
-  ['danger', ['unsafe', 'not_inspected', 'rejected', 'returned']],
-  ['warning', ['submitted', 'requested', 'pending', 'inspection_due']],
-  ['info', ['in_progress', 'investigating', 'in_review']],
-  ['success', ['done', 'verified', 'approved', 'active', 'accepted', 'signed', 'in_date', 'safe']],
-];
+import { spacing } from '../../theme/theme';
+import { describeStatus } from './describe-status';
 
 export function RecordResultRow({ record }: { record: SearchRecord }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const openRecord = useOpenRecord();
-  const { recordType, id, number, status, date, site } = record;
-  const tone = STATUSES_BY_TONE.find(([, statuses]) => statuses.includes(status))?.[0];
+  const { recordType, id, number, date, site } = record;
   return (
     <Touchable onPress={() => openRecord(recordType, id)} style={styles.row}>
       <IconTile name={getRecordIcon(recordType)} tone="accent" />
@@ -55,12 +34,7 @@ export function RecordResultRow({ record }: { record: SearchRecord }) {
           <Text variant="captionStrong" color="secondary">
             {number ?? t('observations.title')}
           </Text>
-          <Badge
-            tone={tone ?? 'neutral'}
-            label={t(`${STATUS_KEY_PREFIXES[recordType]}.${status}`, {
-              defaultValue: t('common.status'),
-            })}
-          />
+          <Badge {...describeStatus(record)} />
         </Row>
         <Text variant="bodyStrong" numberOfLines={2}>
           {getRecordTitle(record)}
