@@ -9,6 +9,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     // Some dependencies ship only ES modules, so they need the transform too.
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(d3-|internmap|@rnmapbox|@shopify|react-error-boundary|'),
     ),

@@ -1,4 +1,7 @@
-import type { DashboardInjuryRates, SafetyDashboard } from '../../src/api/generated/lanyard.schemas';
+import type {
+  DashboardInjuryRates,
+  SafetyDashboard,
+} from '../../src/api/generated/lanyard.schemas';
 
 /** The rates of a period without a case. There is no rate when `hours` is 0. */
 export function createInjuryRates(hours: number): DashboardInjuryRates {

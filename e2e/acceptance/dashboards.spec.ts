@@ -2,7 +2,10 @@ import { SITE_CENTRE } from '../support/api';
 import { getVisibleText, openApp } from '../support/app';
 import { expect, test } from '../support/test';
 
-test('check 11: a user without the admin role does not see the admin dashboard tile', async ({ page, organization }) => {
+test('check 11: a user without the admin role does not see the admin dashboard tile', async ({
+  page,
+  organization,
+}) => {
   const manager = await organization.createUser('Anita Desai', 'manager');
 
   await openApp(page, manager, 'modules');

@@ -25,17 +25,19 @@ function Bar({ height, highlightedHeight }: { height: number; highlightedHeight:
   if (height === 0) return null;
   const shape = { width: BAR_WIDTH, rx: BAR_RADIUS };
   return (
-    <View><Svg width={BAR_WIDTH} height={height}>
-      <Rect {...shape} height={height} fill={colors[COLUMN_COLOR]} />
-      {highlightedHeight > 0 && (
-        <Rect
-          {...shape}
-          height={highlightedHeight}
-          fill={colors[HIGHLIGHT_COLOR]}
-          stroke={colors.surface}
-        />
-      )}
-    </Svg></View>
+    <View>
+      <Svg width={BAR_WIDTH} height={height}>
+        <Rect {...shape} height={height} fill={colors[COLUMN_COLOR]} />
+        {highlightedHeight > 0 && (
+          <Rect
+            {...shape}
+            height={highlightedHeight}
+            fill={colors[HIGHLIGHT_COLOR]}
+            stroke={colors.surface}
+          />
+        )}
+      </Svg>
+    </View>
   );
 }
 
@@ -68,7 +70,11 @@ export function ColumnChart({ columns, data }: { columns: ChartColumn[]; data: C
           >
             <View style={styles.plot}>
               <View style={styles.gridLines} />
-              <Text variant="captionStrong" color={column.value > 0 ? 'text' : 'secondary'} style={styles.value}>
+              <Text
+                variant="captionStrong"
+                color={column.value > 0 ? 'text' : 'secondary'}
+                style={styles.value}
+              >
                 {formatNumber(column.value)}
               </Text>
               <Bar

@@ -69,7 +69,11 @@ export const dashboards = {
     emptyTitle: 'No open actions',
     emptyMessage: 'Every corrective action has been done.',
   },
-  tiers: { title: 'Incidents by tier', caption: 'Tier 1 is the most serious', label: 'Tier {{tier}}' },
+  tiers: {
+    title: 'Incidents by tier',
+    caption: 'Tier 1 is the most serious',
+    label: 'Tier {{tier}}',
+  },
   deviations: {
     title: 'Deviations by status',
     caption: 'Requested in this period',

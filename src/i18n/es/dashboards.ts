@@ -71,7 +71,11 @@ export const dashboards: typeof english = {
     emptyTitle: 'No hay acciones abiertas',
     emptyMessage: 'Todas las acciones correctivas están hechas.',
   },
-  tiers: { title: 'Incidentes por nivel', caption: 'El nivel 1 es el más grave', label: 'Nivel {{tier}}' },
+  tiers: {
+    title: 'Incidentes por nivel',
+    caption: 'El nivel 1 es el más grave',
+    label: 'Nivel {{tier}}',
+  },
   deviations: {
     title: 'Desviaciones por estado',
     caption: 'Solicitadas en este periodo',
@@ -92,7 +96,8 @@ export const dashboards: typeof english = {
     pushRelayHint:
       'Con la app cerrada, los avisos pueden llegar tarde. Pide a quien gestiona tu servidor que lo configure.',
     assistantModel: 'El asistente no está configurado',
-    assistantModelHint: 'Aún no puede responder. Pide a quien gestiona tu servidor que conecte OpenAI.',
+    assistantModelHint:
+      'Aún no puede responder. Pide a quien gestiona tu servidor que conecte OpenAI.',
   },
   attendance: {
     title: 'Asistencia de hoy',

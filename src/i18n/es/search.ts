@@ -4,7 +4,8 @@ export const search: typeof english = {
   introTitle: 'Encuentra un registro o una persona',
   introMessage:
     'Tareas, incidentes, permisos, inspecciones, andamios y más. Escribe una palabra, un nombre o un número como PTW-0087.',
-  noResultsHint: 'Prueba con otras palabras o un número. Solo aparece aquello a lo que tienes acceso.',
+  noResultsHint:
+    'Prueba con otras palabras o un número. Solo aparece aquello a lo que tienes acceso.',
   truncated: 'Estos son los {{limit}} primeros. Añade una palabra para afinar la búsqueda.',
   disabledUser: 'Cuenta desactivada',
   unknownStatus: 'Estado desconocido',

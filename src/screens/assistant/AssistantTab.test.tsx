@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createAssistantHandlers, createChatMessage } from '../../../dev/in-memory-server/assistant';
+import {
+  createAssistantHandlers,
+  createChatMessage,
+} from '../../../dev/in-memory-server/assistant';
 import { createRefusal } from '../../../dev/in-memory-server/server';
 import { pressButton, renderApp, typeText } from '../../../test/render-app';
 
@@ -16,7 +19,9 @@ async function sendMessage(message = QUESTION) {
 }
 
 function refuseNextMessage({ handlers }, ...refusal) {
-  handlers.sendChatMessage = jest.fn(handlers.sendChatMessage).mockRejectedValueOnce(createRefusal(...refusal));
+  handlers.sendChatMessage = jest
+    .fn(handlers.sendChatMessage)
+    .mockRejectedValueOnce(createRefusal(...refusal));
 }
 
 describe('the assistant chat', () => {
@@ -25,7 +30,9 @@ describe('the assistant chat', () => {
 
     await pressButton('When is my next shift?');
 
-    expect(server.listRequests('sendChatMessage')[0].args[0].message).toBe('When is my next shift?');
+    expect(server.listRequests('sendChatMessage')[0].args[0].message).toBe(
+      'When is my next shift?',
+    );
   });
 
   it.each([

@@ -38,7 +38,7 @@ function FailureNotice({ entry: { error, at }, isBusy, onRetry, onDiscard }: Use
     <Notice
       tone={isOffline ? 'warning' : 'danger'}
       icon={isOffline ? 'cloud-offline-outline' : undefined}
-      title={t(isOffline ? 'common.offlineTryLater' : 'errors.ASSISTANT_UNAVAILABLE')}
+      title={t(isOffline ? 'common.offlineTryLater' : 'incidents.errors.ASSISTANT_UNAVAILABLE')}
       message={getExplanation()}
     >
       <Row gap="xl" wrap>

@@ -72,7 +72,7 @@ export function DashboardLayout<Dashboard>({
       subtitle: [
         user.sites.find((site) => site.id === siteId)?.name ?? t('common.allSites'),
         formatPeriod(period),
-t('dashboards.comparedWith', { period: formatPeriod(previousPeriod) }),
+        t('dashboards.comparedWith', { period: formatPeriod(previousPeriod) }),
         t('dashboards.pdf.asOf', { time: formatters.formatFullDateTime(generatedAt) }),
       ].join(' · '),
       sections: blocks.map(createPdfSection),

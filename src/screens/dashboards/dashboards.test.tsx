@@ -19,14 +19,18 @@ function renderDashboard(fields) {
 const findButton = (name) => screen.findByRole('button', { name });
 
 async function expectLastParams(server, operation, expectedParams) {
-  await waitFor(() => expect(server.listRequests(operation).at(-1)?.args).toEqual([expectedParams]));
+  await waitFor(() =>
+    expect(server.listRequests(operation).at(-1)?.args).toEqual([expectedParams]),
+  );
 }
 
 describe('the safety dashboard', () => {
   it('compares compliance with the previous period', async () => {
     await renderDashboard();
 
-    expect(await findButton('Inspection compliance: 92%, 2 inspections, Up 3 points')).toBeOnTheScreen();
+    expect(
+      await findButton('Inspection compliance: 92%, 2 inspections, Up 3 points'),
+    ).toBeOnTheScreen();
   });
 
   it('shows the cases and hours of a rate', async () => {
@@ -37,9 +41,13 @@ describe('the safety dashboard', () => {
 
   it('shows no rate without clocked hours', async () => {
     const rates = createInjuryRates(0);
-    await renderDashboard({ injuries: { current: rates, previous: rates, lastLostTimeInjury: null } });
+    await renderDashboard({
+      injuries: { current: rates, previous: rates, lastLostTimeInjury: null },
+    });
 
-    expect(await findButton('Lost-time frequency (LTIF): –, 0 cases, no clocked hours')).toBeOnTheScreen();
+    expect(
+      await findButton('Lost-time frequency (LTIF): –, 0 cases, no clocked hours'),
+    ).toBeOnTheScreen();
   });
 
   it('reads an empty month to a screen reader', async () => {

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type {
-  SearchRecord,
-  SearchUser,
-} from '../../api/generated/lanyard.schemas';
+import type { SearchRecord, SearchUser } from '../../api/generated/lanyard.schemas';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/Icon';

@@ -7,7 +7,9 @@ const RECORD = { id: 'record-1', number: null, title: 'Pump', date: '2027-03-01'
 function createResults(record) {
   const user = { ...COLLEAGUE, trade: null, contractorCompany: null, disabled: false };
   return {
-    groups: record ? [{ recordType: record.recordType, items: [{ ...RECORD, ...record }], hasMore: true }] : [],
+    groups: record
+      ? [{ recordType: record.recordType, items: [{ ...RECORD, ...record }], hasMore: true }]
+      : [],
     users: { items: [user], hasMore: false },
   };
 }
@@ -41,7 +43,9 @@ describe('search', () => {
   });
 
   it('words the category that titles an observation without a note', async () => {
-    await renderSearch({ record: { recordType: 'observation', status: 'safe', title: 'tools_equipment' } });
+    await renderSearch({
+      record: { recordType: 'observation', status: 'safe', title: 'tools_equipment' },
+    });
 
     expect(screen.getByText('Tools and equipment')).toBeOnTheScreen();
   });

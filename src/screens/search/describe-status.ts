@@ -23,10 +23,15 @@ const STATUSES_BY_TONE: [Tone, string[]][] = [
   ['success', ['done', 'verified', 'approved', 'active', 'accepted', 'signed', 'in_date', 'safe']],
 ];
 
-export function describeStatus({ recordType, status }: Pick<SearchRecord, 'recordType' | 'status'>): BadgeProps {
+export function describeStatus({
+  recordType,
+  status,
+}: Pick<SearchRecord, 'recordType' | 'status'>): BadgeProps {
   const tone = STATUSES_BY_TONE.find(([, statuses]) => statuses.includes(status))?.[0];
   return {
     tone: tone ?? 'neutral',
-    label: t(`${STATUS_KEY_PREFIXES[recordType]}.${status}`, { defaultValue: t('search.unknownStatus') }),
+    label: t(`${STATUS_KEY_PREFIXES[recordType]}.${status}`, {
+      defaultValue: t('search.unknownStatus'),
+    }),
   };
 }
