@@ -18,6 +18,14 @@ describe('createFormatters', () => {
   });
 
   it.each([
+    ['en', 1, '12,345.7'],
+    ['en', 2, '12,345.68'],
+    ['es', 1, '12.345,7'],
+  ])('writes a number in %s with %i decimals', (language, digitCount, expected) => {
+    expect(createKolkataFormatters(language).formatNumber(12345.678, digitCount)).toBe(expected);
+  });
+
+  it.each([
     ['en', 'Tuesday 2 March'],
     ['es', 'Martes 2 de marzo'],
   ])('writes a long date in %s', (language, expected) => {

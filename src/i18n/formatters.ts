@@ -8,6 +8,9 @@ import { countDaysBetween } from '../utils/dates';
 
 type Instant = string | number | Date;
 
+/** Cached, because Hermes constructs them slowly and a list formats many numbers. */
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
 /** Formats dates, times and numbers in `language`, on the wall clock of the organization's `timezone`. */
 export function createFormatters(t: TFunction, language: string, timezone: string) {
   const locale = language === 'es' ? es : enGB;
@@ -67,7 +70,9 @@ export function createFormatters(t: TFunction, language: string, timezone: strin
   }
 
   function formatNumber(value: number, maximumFractionDigits = 1): string {
-    return new Intl.NumberFormat(language, { maximumFractionDigits }).format(value);
+    const key = `${language} ${maximumFractionDigits}`;
+    numberFormats[key] ??= new Intl.NumberFormat(language, { maximumFractionDigits });
+    return numberFormats[key].format(value);
   }
 
   return {

@@ -1,6 +1,6 @@
 import Mapbox from '@rnmapbox/maps';
 import { computeDestinationPoint } from 'geolib';
-import { useRef, type ComponentType } from 'react';
+import { useEffect, useRef, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme/theme';
 import { useTheme } from '../theme/theme-context';
@@ -28,6 +28,14 @@ function movePoint({ lat, lng }: Coordinates, distanceM: number, bearing: number
   return [longitude, latitude];
 }
 
+let isTelemetryDisabled = false;
+
+/** On Android the call builds a native map, so it waits for the first real one and runs once. */
+function disableTelemetry(): void {
+  if (!isTelemetryDisabled) Mapbox.setTelemetryEnabled(false);
+  isTelemetryDisabled = true;
+}
+
 function MapboxView({
   viewport,
   geofence,
@@ -39,6 +47,7 @@ function MapboxView({
 }: MapViewProps) {
   const { colors, isDark } = useTheme();
   const hasLoadedRef = useRef(false);
+  useEffect(disableTelemetry, []);
   const cornerDistanceM = viewport.radiusM * Math.SQRT2;
   const bounds = {
     ne: movePoint(viewport, cornerDistanceM, 45),
@@ -111,6 +120,5 @@ export function createMapboxView(
 ): ComponentType<MapViewProps> | null {
   if (!accessToken) return null;
   void Mapbox.setAccessToken(accessToken);
-  Mapbox.setTelemetryEnabled(false);
   return MapboxView;
 }

@@ -65,7 +65,7 @@ export function SignInScreen({ expiredUsername }: { expiredUsername: string | nu
           colors={[colors.heroEnd, colors.dusk]}
           style={[styles.hero, { paddingTop: insets.top + spacing.xxl }]}
         >
-          <Column fill align="center" justify="center" gap="xs" style={styles.brand}>
+          <Column align="center" justify="center" gap="xs" style={styles.brand}>
             <LogoMark size={72} />
             <Text role="heading" variant="display" color="onHero">
               {t('common.appName')}
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.silhouette },
   content: { flexGrow: 1 },
   hero: { flexGrow: 1 },
-  brand: { flexBasis: 'auto', padding: spacing.xl },
+  brand: { flexGrow: 1, padding: spacing.xl },
   form: { padding: spacing.xl },
   note: { paddingHorizontal: spacing.xxl },
 });
