@@ -44,7 +44,7 @@ export async function createTeam(database: Database) {
   return { siteId, supervisor, workers, leaveTypeId: leaveType.id };
 }
 
-export type Team = Awaited<ReturnType<typeof createTeam>>;
+type Team = Awaited<ReturnType<typeof createTeam>>;
 
 /**
  * One write of each kind, with `label` as its text. None has a client-generated id, so only the

@@ -1,6 +1,7 @@
 import { Cron } from 'croner';
 import type { Dependencies } from '../dependencies.ts';
 import { deviationJobs } from '../modules/deviations/jobs.ts';
+import { musterJobs } from '../modules/muster/jobs.ts';
 import { notificationJobs } from '../modules/notifications/jobs.ts';
 import { permitJobs } from '../modules/permits/jobs.ts';
 import { taskJobs } from '../modules/tasks/jobs.ts';
@@ -12,6 +13,7 @@ import { runJob, type Job } from './job.ts';
 const JOBS = [
   cleanupJob,
   ...deviationJobs,
+  ...musterJobs,
   ...notificationJobs,
   ...permitJobs,
   ...taskJobs,

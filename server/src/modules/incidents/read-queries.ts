@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import sql, { type Sql } from 'sql-template-tag';
+import { listPermittedSiteIds, type Actor } from '../../access/actor.ts';
 import { buildHasPermissionCondition } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import {
@@ -35,10 +36,16 @@ const SUMMARY_COLUMNS = sql`
   ${buildPhotoIdList('incident', 'i.id')} AS photos
 `;
 
-function buildHasInjuryCondition(injuryClass: InjuryClass): Sql {
+/** A match reveals an outcome, so it counts only the injuries that `actor` reads or sees rates of. */
+function buildHasInjuryCondition(actor: Actor, injuryClass: InjuryClass): Sql {
+  const siteIds = [
+    ...listPermittedSiteIds(actor, 'incidents.investigate'),
+    ...listPermittedSiteIds(actor, 'dashboards.read'),
+  ];
   return sql`EXISTS (
     SELECT FROM injured_persons ip
     WHERE ip.org_id = i.org_id AND ip.incident_id = i.id AND ${buildInjuryClassCondition(injuryClass)}
+      AND (i.site_id = ANY (${siteIds}) OR ${actor.id} IN (i.reporter_id, ip.user_id))
   )`;
 }
 
@@ -59,7 +66,7 @@ export async function selectIncidentPage(
       ${buildFilter(query.severity, (severity) => sql`i.severity = ${severity}`)}
       ${buildFilter(query.minSeverity, (severity) => sql`i.severity >= ${severity}`)}
       ${buildFilter(query.psmTier, (psmTier) => sql`i.psm_tier = ${psmTier}`)}
-      ${buildFilter(query.injuryClass, buildHasInjuryCondition)}
+      ${buildFilter(query.injuryClass, (injuryClass) => buildHasInjuryCondition(actor, injuryClass))}
       ${buildFilter(query.mine, (value) => sql`${isMine} = ${value}`)}
       ${buildFilter(sortKey, ([time, id]) => sql`(i.occurred_at, i.id) < (${new Date(time)}, ${id})`)}
     ORDER BY i.occurred_at DESC, i.id DESC

@@ -215,6 +215,15 @@ describe('GET /incidents', () => {
     expect(matchingClasses).toEqual(expectedClasses);
   });
 
+  it('does not reveal an outcome to a supervisor through injuryClass', async () => {
+    const { worker, officer, supervisor, reportIncident } = await createIncidentScenario();
+    const { body } = await reportIncident();
+    const injured = [{ userId: worker.id, outcome: 'lost_time', dayCount: 3 }];
+    await officer.patch(`/incidents/${body.id}`, { version: 1, injured });
+
+    expect(await listNumbers(supervisor, 'injuryClass=lost_time')).toEqual([]);
+  });
+
   it('pages through incidents of the same time without a gap or repeat', async () => {
     const { worker, reportIncident } = await createIncidentScenario();
     await Promise.all([reportIncident(), reportIncident(), reportIncident()]);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { requireSitePermission } from '../../access/actor.ts';
-import { selectPermissionHolderIds } from '../../access/permission-holders.ts';
 import { requireSiteMembers } from '../../access/site-members.ts';
 import type { RequestContext } from '../../context.ts';
 import { ConflictError } from '../../errors/api-error.ts';
@@ -12,11 +11,12 @@ import {
   isUserId,
   selectStoredEntries,
   updateCheckIns,
-  upsertLateClockIns,
   upsertSelfReport,
 } from './entry-queries.ts';
+import { processLateClockIns } from './late-clock-in-service.ts';
 import { createReportChangedText } from './messages.ts';
-import { getMuster, notifyOfMuster, notifyOfStart, requireRunning } from './muster-service.ts';
+import { getMuster, requireRunning } from './muster-service.ts';
+import { notifyRunners } from './notifications.ts';
 import { lockMuster, type LockedMuster } from './queries.ts';
 import type { MusterSelfReport, NewMusterCheckIn, NewMusterVisitor } from './schemas.ts';
 
@@ -36,13 +36,12 @@ export async function reportSafe(context: RequestContext, id: string, input: Mus
   return getMuster(context, id);
 }
 
-/** Locks the muster for a supervisor's entry captured at `time`, and calls in late arrivals. */
+/** Locks the muster for a supervisor's entry captured at `time`, and stores late clock-ins. */
 async function lockMusterForCheckIn(context: RequestContext, id: string, time: Date) {
   const muster = await lockMuster(context, id);
   requireSitePermission(context.actor, 'muster.run', muster.siteId);
   requireRunning(muster, time);
-  const lateUserIds = await upsertLateClockIns(context, id);
-  if (muster.endedAt === null) await notifyOfStart(context, muster, lateUserIds);
+  await processLateClockIns(context, muster);
   return muster;
 }
 
@@ -67,10 +66,7 @@ async function applyCheckIn(
     },
   ]);
   if (muster.endedAt !== null && checkIn.status === 'missing') {
-    await notifyOfMuster(context, muster, {
-      userIds: await selectPermissionHolderIds(context, 'muster.run', muster.siteId),
-      text: createReportChangedText(muster),
-    });
+    await notifyRunners(context, muster, createReportChangedText(muster));
   }
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createMusterFixtures, getStatuses } from '../../../test/muster-fixtures.ts';
 import { getTimestamp } from '../../../test/permit-fixtures.ts';
+import { lateClockInJob } from './jobs.ts';
 
 /** A muster that started at 09:15 with Ravi on its list. The time is 09:30. */
 async function createRunningMuster() {
@@ -147,6 +148,36 @@ describe('the all-clear', () => {
     expect(await muster.get()).toMatchObject({ missingCount: 1, allClearAt: null });
   });
 
+  it('is revoked by a clock-in made just before the end that arrives just after it', async () => {
+    const { site, muster } = await createClearedMuster();
+    await muster.end();
+    site.setTime('09:36');
+
+    await site.sendClockEvent(site.crewMember, 'in', { capturedAt: getTimestamp('09:34') });
+
+    expect((await muster.get()).allClearAt).toBeNull();
+  });
+
+  it('is revoked when an offline clock-in arrives for someone confirmed off site', async () => {
+    const { site, muster } = await createClearedMuster();
+    await muster.checkIn(site.crewMember, 'off_site');
+    site.setTime('09:40');
+
+    await site.sendClockEvent(site.crewMember, 'in', { capturedAt: getTimestamp('06:00') });
+
+    expect(getStatuses(await muster.get()).Lucia).toBe('missing');
+  });
+
+  it('survives the confirmation that a clocked-in user is off site', async () => {
+    const { site, muster } = await createClearedMuster();
+    await site.sendClockEvent(site.crewMember, 'in', { capturedAt: getTimestamp('06:00') });
+    site.setTime('09:40');
+
+    const { body } = await muster.checkIn(site.crewMember, 'off_site');
+
+    expect(body.allClearAt).toBe(getTimestamp('09:40'));
+  });
+
   it('survives a clock-in made after the end', async () => {
     const { site, muster } = await createClearedMuster();
     await muster.end();
@@ -190,5 +221,50 @@ describe('the all-clear', () => {
     const { body: confirmed } = await muster.checkIn(visitor, 'safe');
 
     expect([listed.allClearAt, confirmed.allClearAt]).toEqual([null, getTimestamp('09:40')]);
+  });
+});
+
+describe('lateClockInJob', () => {
+  async function runJobTwice({ organization }) {
+    await organization.runJob(lateClockInJob);
+    await organization.runJob(lateClockInJob);
+  }
+
+  /** A muster that ended at 09:30, and Lucia's clock-in of 06:00, which arrived at 10:00. */
+  async function createDelayedClockIn({ isConfirmedSafe }) {
+    const { site, muster } = await createRunningMuster();
+    await muster.checkIn(site.requester, 'safe');
+    if (isConfirmedSafe) await muster.checkIn(site.crewMember, 'safe');
+    await muster.end();
+    site.setTime('10:00');
+    await site.sendClockEvent(site.crewMember, 'in', { capturedAt: getTimestamp('06:00') });
+    return site;
+  }
+
+  it('notifies a user who clocks in during a muster, once', async () => {
+    const { site } = await createRunningMuster();
+    await site.sendClockEvent(site.crewMember, 'in');
+
+    await runJobTwice(site);
+
+    expect(await site.listTitles(site.crewMember)).toEqual(['Muster drill at Main site']);
+  });
+
+  it('notifies the supervisors once when a clock-in changes an ended muster', async () => {
+    const site = await createDelayedClockIn({ isConfirmedSafe: false });
+
+    await runJobTwice(site);
+
+    expect(await site.listTitles(site.supervisor)).toEqual([
+      'Someone is not accounted for in MUS-0001',
+    ]);
+  });
+
+  it('notifies nobody of the delayed clock-in of a user who was confirmed safe', async () => {
+    const site = await createDelayedClockIn({ isConfirmedSafe: true });
+
+    await runJobTwice(site);
+
+    expect(await site.listTitles(site.supervisor)).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { addMinutes, subHours, subMinutes } from 'date-fns';
 import sql from 'sql-template-tag';
-import type { RequestContext } from '../../context.ts';
+import type { RequestContext, ServiceContext } from '../../context.ts';
 import type { CaptureTime } from '../../time/capture-time.ts';
 import { addDaysToDate } from '../../time/dates.ts';
 import { ShiftSchema } from '../organizations/schemas.ts';
@@ -73,7 +73,7 @@ export async function insertInitialEntries(context: RequestContext, musterId: st
 }
 
 /** Stores the clock-ins that reads derive. Returns the ids of the users whom that adds or changes. */
-export async function upsertLateClockIns(context: RequestContext, musterId: string) {
+export async function upsertLateClockIns(context: ServiceContext, musterId: string) {
   const rows = await context.database.queryRows<{ personId: string }>(sql`
     INSERT INTO muster_entries AS e (org_id, muster_id, person_id, source)
     SELECT m.org_id, m.id, clocked_in.user_id, 'late_clock_in'

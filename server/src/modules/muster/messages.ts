@@ -41,3 +41,16 @@ export function createReportChangedText({ number }: LockedMuster): NotificationT
     },
   };
 }
+
+export function createLateClockInText({ number }: LockedMuster): NotificationText {
+  return {
+    en: {
+      title: `Someone is not accounted for in ${number}`,
+      body: 'Their clock-in arrived after the roll call ended. Check the list now.',
+    },
+    es: {
+      title: `Hay una persona sin localizar en ${number}`,
+      body: 'Su fichaje de entrada llegó después de terminar el recuento. Revisa la lista ahora.',
+    },
+  };
+}

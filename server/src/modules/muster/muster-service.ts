@@ -5,10 +5,10 @@ import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
 import { ConflictError, ValidationError } from '../../errors/api-error.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
-import { notifyUsers, type NotificationText } from '../notifications/notify.ts';
 import { suspendPermitsOfSite } from '../permits/suspension-service.ts';
 import { insertInitialEntries, upsertLateClockIns } from './entry-queries.ts';
-import { createEndedText, createStartedText } from './messages.ts';
+import { createEndedText } from './messages.ts';
+import { notifyOfMuster, notifyOfStart } from './notifications.ts';
 import {
   insertMuster,
   lockMuster,
@@ -54,27 +54,6 @@ export function requireRunning(muster: LockedMuster, time?: Date): void {
   const { id, endedAt } = muster;
   if (endedAt === null || (time && time < new Date(endedAt))) return;
   throw new ConflictError('MUSTER_ENDED', `muster (${id}) ended at (${endedAt})`, { endedAt });
-}
-
-export function notifyOfMuster(
-  context: RequestContext,
-  muster: LockedMuster,
-  notification: { userIds: string[]; text: NotificationText; deduplicationKey?: string },
-): Promise<void> {
-  return notifyUsers(context, {
-    ...notification,
-    kind: 'muster',
-    recordType: 'muster',
-    recordId: muster.id,
-  });
-}
-
-export function notifyOfStart(context: RequestContext, muster: LockedMuster, userIds: string[]) {
-  return notifyOfMuster(context, muster, {
-    userIds,
-    text: createStartedText(muster),
-    deduplicationKey: `musterStart:${muster.id}`,
-  });
 }
 
 async function suspendSitePermits(context: RequestContext, muster: LockedMuster): Promise<void> {

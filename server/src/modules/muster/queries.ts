@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import sql, { type Sql } from 'sql-template-tag';
 import { requireVisibleRow } from '../../access/actor.ts';
-import type { RequestContext } from '../../context.ts';
+import type { RequestContext, ServiceContext } from '../../context.ts';
 import {
   buildFilter,
   buildLocalDateFilter,
@@ -94,6 +94,20 @@ export type LockedMuster = Pick<
   'id' | 'number' | 'kind' | 'siteId' | 'site' | 'instructions' | 'endedAt'
 >;
 
+const LOCKED_MUSTER_COLUMNS = sql`
+  m.id, m.number, m.kind, m.site_id, ${buildSiteReference('m.site_id')} AS site, m.instructions,
+  m.ended_at
+`;
+
+/** Locks the musters that are running or ended after `endedAfter`. */
+export function lockRecentMusters({ database, organization }: ServiceContext, endedAfter: Date) {
+  return database.queryRows<LockedMuster>(sql`
+    SELECT ${LOCKED_MUSTER_COLUMNS} FROM musters m
+    WHERE m.org_id = ${organization.id} AND (m.ended_at IS NULL OR m.ended_at > ${endedAfter})
+    ORDER BY m.id FOR UPDATE OF m
+  `);
+}
+
 /** A `SHARE` lock lets many people report at once, and still excludes the muster's end. */
 export async function lockMuster(
   { database, actor }: RequestContext,
@@ -101,8 +115,7 @@ export async function lockMuster(
   lockMode: 'SHARE' | 'UPDATE' = 'UPDATE',
 ): Promise<LockedMuster> {
   const row = await database.queryOptionalRow<LockedMuster & { isVisible: boolean }>(sql`
-    SELECT m.id, m.number, m.kind, m.site_id, ${buildSiteReference('m.site_id')} AS site,
-      m.instructions, m.ended_at, ${buildMusterVisibilityCondition(actor)} AS is_visible
+    SELECT ${LOCKED_MUSTER_COLUMNS}, ${buildMusterVisibilityCondition(actor)} AS is_visible
     FROM musters m WHERE m.org_id = ${actor.orgId} AND m.id = ${id}
     FOR ${lockMode === 'SHARE' ? sql`SHARE` : sql`UPDATE`} OF m
   `);

@@ -4,16 +4,24 @@ import { buildUserReference } from '../../database/fragments.ts';
 import { PERMIT_WORKER_IDS } from '../permits/visibility.ts';
 import { MusterEntryStatusSchema, type MusterEntry } from './schemas.ts';
 
+/** When the server received the clock-in of the `attendance_records` row aliased `a`. */
+const CLOCK_IN_RECEIVED_AT = sql`(a.in_evidence ->> 'receivedAt')::timestamptz`;
+
 /**
- * What the reports on the `muster_entries` row aliased `e` say, or NULL if it has none. A clock-in
- * during the muster `m` contradicts an earlier "off site".
+ * What the reports on the `muster_entries` row aliased `e` say, or NULL if it has none. "Off site"
+ * is contradicted by a clock-in that its recorder could not see: a later one during the muster `m`,
+ * or a delayed one whose record was still open.
  */
 export const ENTRY_REPORT_STATUS = sql`(CASE
   WHEN e.check_in_status = 'safe' THEN 'confirmed'
   WHEN e.check_in_status = 'off_site' AND NOT EXISTS (
     SELECT FROM attendance_records a
     WHERE a.user_id = e.person_id AND a.site_id = m.site_id
-      AND a.clock_in BETWEEN e.checked_in_at AND coalesce(m.ended_at, 'infinity')
+      AND a.clock_in BETWEEN m.started_at - interval '2 days' AND coalesce(m.ended_at, 'infinity')
+      AND (a.clock_in >= e.checked_in_at OR (
+        ${CLOCK_IN_RECEIVED_AT} > e.checked_in_at AND NOT a.missed_clock_out
+        AND coalesce(a.clock_out, 'infinity') > e.checked_in_at
+      ))
   ) THEN 'off_site'
   WHEN e.self_reported_at > coalesce(e.checked_in_at, '-infinity') THEN 'self_reported'
   WHEN e.check_in_status IS NOT NULL THEN 'missing'
@@ -34,11 +42,11 @@ export function buildClockedInQuery({ organization, now }: ServiceContext): Sql 
         AND (a.work_date >= ${startDate} OR a.clock_in > ${earliestClockIn})
       ))
   `;
-  // Ending a muster stores its list, which then only a delayed clock-in can extend.
+  // Ending a muster stores its list, which then only a clock-in that was still in transit can extend.
   return sql`
     ${records} AND m.ended_at IS NULL
     UNION
-    ${records} AND m.ended_at IS NOT NULL AND a.in_evidence ->> 'recordedOffline' = 'true'
+    ${records} AND m.ended_at IS NOT NULL AND ${CLOCK_IN_RECEIVED_AT} >= m.started_at
   `;
 }
 

@@ -83,6 +83,16 @@ describe('GET /notifications/new', () => {
     expect(listTitles(body)).toEqual(['Second', 'Third']);
   });
 
+  it('returns an unseen one that precedes afterId because it committed later', async () => {
+    const { user, ids } = await createNotifiedUser();
+
+    const { body } = await user.get(
+      `/notifications/new?afterId=${ids[2]}&seenIds=${ids[0]},${ids[2]}`,
+    );
+
+    expect(listTitles(body)).toEqual(['Second']);
+  });
+
   it('returns none after the latest', async () => {
     const { user, ids } = await createNotifiedUser();
 

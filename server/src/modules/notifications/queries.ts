@@ -5,7 +5,12 @@ import type { RequestContext } from '../../context.ts';
 import { buildFilter } from '../../database/fragments.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import { IdSchema } from '../../http/schemas.ts';
-import type { NotificationDigest, NotificationListQuery, UserNotification } from './schemas.ts';
+import type {
+  NewNotificationQuery,
+  NotificationDigest,
+  NotificationListQuery,
+  UserNotification,
+} from './schemas.ts';
 
 const HOME_NOTIFICATION_COUNT = 3;
 const MAX_NEW_NOTIFICATION_COUNT = 20;
@@ -66,16 +71,32 @@ export function selectLatestNotifications({ database, actor }: RequestContext) {
   `);
 }
 
-/** The unread count and the latest unread notifications stored after `afterId`, oldest first. */
-export function selectNewNotifications({ database, actor }: RequestContext, afterId?: string) {
+/**
+ * True when the row aliased `n` is new to the client. A transaction can commit after one with a
+ * higher `sequence_number`, so a client that sends `seenIds` is also offered the preceding minute.
+ */
+function buildNewCondition(actor: Actor, { afterId, seenIds }: NewNotificationQuery): Sql {
+  const buildCursorValue = (column: Sql) =>
+    sql`(SELECT ${column} FROM ${buildOwnNotifications(actor)} AND n.id = ${afterId ?? null})`;
+  const followsCursor = sql`n.sequence_number > coalesce(${buildCursorValue(sql`n.sequence_number`)}, 0)`;
+  if (!seenIds) return followsCursor;
+  // An anonymous report has a negative number, and raises no alert.
+  return sql`n.id <> ALL (${seenIds}) AND (${followsCursor} OR (
+    n.sequence_number > 0 AND n.created_at > ${buildCursorValue(sql`n.created_at`)} - interval '1 minute'
+  ))`;
+}
+
+/** The unread count and the latest unread notifications that are new to the client, oldest first. */
+export function selectNewNotifications(
+  { database, actor }: RequestContext,
+  query: NewNotificationQuery,
+) {
   return database.queryRow<NotificationDigest>(sql`
     SELECT ${buildUnreadCount(actor)} AS unread_count,
       coalesce(json_agg(${buildNotificationJson(actor)} ORDER BY n.sequence_number), '[]') AS items
     FROM (
       SELECT * FROM ${buildOwnNotifications(actor)} AND n.read_at IS NULL
-        AND n.sequence_number > coalesce((
-          SELECT n.sequence_number FROM ${buildOwnNotifications(actor)} AND n.id = ${afterId ?? null}
-        ), 0)
+        AND ${buildNewCondition(actor, query)}
       ORDER BY n.sequence_number DESC LIMIT ${MAX_NEW_NOTIFICATION_COUNT}
     ) n
   `);

@@ -41,7 +41,7 @@ export const notificationOperations = [
     permissions: [],
     query: NewNotificationQuerySchema,
     response: NotificationDigestSchema,
-    handler: (context, { query }) => selectNewNotifications(context, query.afterId),
+    handler: (context, { query }) => selectNewNotifications(context, query),
   }),
   defineOperation({
     operationId: 'markAllNotificationsRead',

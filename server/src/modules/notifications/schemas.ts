@@ -9,6 +9,7 @@ import {
 import { NotificationKindSchema } from './notify.ts';
 
 const MAX_TOKEN_LENGTH = 2048;
+const MAX_SEEN_ID_COUNT = 100;
 
 const NotificationSchema = z
   .object({
@@ -42,7 +43,18 @@ export const NewNotificationQuerySchema = z.object({
   afterId: IdSchema.optional().openapi({
     description: 'The last item of the previous response. Without it, any unread one is new.',
   }),
+  seenIds: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(IdSchema).max(MAX_SEEN_ID_COUNT))
+    .optional()
+    .openapi({
+      description:
+        'The latest ids already received, comma-separated. With it, the response also holds the ' +
+        'others from the minute before afterId, which may have committed after it.',
+    }),
 });
+export type NewNotificationQuery = z.infer<typeof NewNotificationQuerySchema>;
 
 export const NotificationDigestSchema = z
   .object({ unreadCount: z.int(), items: z.array(NotificationSchema) })

@@ -8,12 +8,18 @@ import { buildPermitTypeCondition } from './visibility.ts';
 /** Puts the gas test in force first: the latest by capture time, and a failure in a tie. */
 export const GAS_TEST_ORDER = sql`g.captured_at DESC, g.passed, g.received_at DESC, g.id`;
 
-/** Like `GAS_TEST_ORDER`, but a failure stays first until someone else records a later check. */
+/**
+ * Like `GAS_TEST_ORDER`, but a failure stays first until a later pass by someone who neither
+ * recorded it nor was declared unfit in it.
+ */
 const HEIGHT_CHECK_ORDER = sql`
   NOT h.passed AND NOT EXISTS (
     SELECT FROM height_checks later
     WHERE later.permit_id = h.permit_id AND later.captured_at > h.captured_at
-      AND later.recorder_id <> h.recorder_id
+      AND later.passed AND later.recorder_id <> h.recorder_id
+      AND NOT h.declarations @> jsonb_build_array(jsonb_build_object(
+        'user', jsonb_build_object('id', later.recorder_id), 'fitness', 'unfit'
+      ))
   ) DESC,
   h.captured_at DESC, h.passed, h.received_at DESC, h.id
 `;

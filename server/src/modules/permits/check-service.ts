@@ -6,7 +6,7 @@ import { requireCapturedAction } from './actions.ts';
 import { insertGasTest, insertHeightCheck } from './check-queries.ts';
 import type { NewGasTest, NewHeightCheck } from './check-schemas.ts';
 import { lockPermit, selectPermit } from './detail-queries.ts';
-import { createCheckFailedText } from './messages.ts';
+import { createCheckFailedText, createFitnessMissingText } from './messages.ts';
 import { notifyPermitRecipients } from './notifications.ts';
 import { createNotifiablePermit, getPermit, recordPermitEvent } from './permit-service.ts';
 import { getGasLimits, hasPermitType, listFailedReadings } from './readiness.ts';
@@ -34,6 +34,22 @@ async function applyFailedCheck(
   } else if (permit.status === 'approved') {
     await notifyPermitRecipients(context, notifiablePermit, createCheckFailedText(permit));
   }
+}
+
+/** Stops work at height when the check in force no longer declares fitness for the whole crew. */
+export async function suspendIfFitnessMissing(
+  context: RequestContext,
+  permitId: string,
+): Promise<void> {
+  const permit = await selectPermit(context, permitId);
+  const isRunning = permit.status === 'active' && permit.suspendedAt === null;
+  if (!isRunning || permit.heightCheckState !== 'fitness_missing') return;
+  await suspendLockedPermits(context, [createNotifiablePermit(permit)], {
+    cause: 'height_check',
+    reason: null,
+    time: context.now,
+    notificationText: createFitnessMissingText(permit),
+  });
 }
 
 function createCheckRow(
@@ -98,6 +114,7 @@ export async function recordHeightCheck(
     action: passed ? 'heightCheckPassed' : 'heightCheckFailed',
     comment: check.comment,
   });
-  if (!passed) await applyFailedCheck(context, 'height_check', check);
+  if (passed) await suspendIfFitnessMissing(context, permitId);
+  else await applyFailedCheck(context, 'height_check', check);
   return getPermit(context, permitId);
 }

@@ -87,6 +87,16 @@ export function createSuspendedText(
   });
 }
 
+export function createFitnessMissingText(permit: PermitReference) {
+  return createText(permit, {
+    en: [`Stop work: ${permit.number} is suspended`, 'Declare fitness for the whole crew'],
+    es: [
+      `Detén el trabajo: ${permit.number} está suspendido`,
+      'Declara la aptitud de toda la cuadrilla',
+    ],
+  });
+}
+
 export function createDelayedSuspensionText(permit: PermitReference, reason: string) {
   return createText(permit, {
     en: [`An earlier stop on ${permit.number} arrived late`, reason],

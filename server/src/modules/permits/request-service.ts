@@ -4,30 +4,23 @@ import { selectApproverIds } from '../../access/permission-holders.ts';
 import { requireSiteMembers } from '../../access/site-members.ts';
 import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
-import { requireCurrentVersion, ValidationError } from '../../errors/api-error.ts';
+import { ValidationError } from '../../errors/api-error.ts';
 import type { ApprovalDecision } from '../approvals/approval-source.ts';
 import { listFieldChanges } from '../audit/changes.ts';
 import { listParticipantIds, requireAction } from './actions.ts';
 import { lockPermit, selectPermit } from './detail-queries.ts';
-import {
-  createAmendedText,
-  createApprovedText,
-  createRejectedText,
-  createRequestedText,
-  createStandbyText,
-} from './messages.ts';
+import { createApprovedText, createRejectedText, createRequestedText } from './messages.ts';
 import { getPermit, recordPermitEvent } from './permit-service.ts';
 import { getScaffoldReadiness, isGasTestWaivable } from './readiness.ts';
-import type { NewPermit, PermitAmendment, PermitStandby, StoredPermit } from './schemas.ts';
+import type { NewPermit, PermitStandby } from './schemas.ts';
 import {
   insertPermit,
   lockSiteScaffolds,
-  replaceCrew,
   selectRequestState,
   updatePermit,
 } from './write-queries.ts';
 
-function requireValidPeriod({ now }: RequestContext, start: string, end: string): void {
+export function requireValidPeriod({ now }: RequestContext, start: string, end: string): void {
   if (new Date(end) <= new Date(start)) {
     const message = `end (${end}) must be later than start (${start})`;
     throw new ValidationError('PERMIT_END_BEFORE_START', message, { field: 'end' });
@@ -38,7 +31,11 @@ function requireValidPeriod({ now }: RequestContext, start: string, end: string)
   }
 }
 
-async function requireStandbyAtSite(context: RequestContext, siteId: string, input: PermitStandby) {
+export async function requireStandbyAtSite(
+  context: RequestContext,
+  siteId: string,
+  input: PermitStandby,
+) {
   for (const field of ['attendantId', 'fireWatchId'] as const) {
     const userId = input[field];
     if (userId) await requireSiteMembers(context, { siteId, userIds: [userId], field });
@@ -110,67 +107,4 @@ export async function decidePermit(context: RequestContext, id: string, input: A
     notificationText: isApproved ? createApprovedText(permit) : createRejectedText(permit, comment),
     recipientIds: isApproved ? listParticipantIds(permit) : [permit.requester.id],
   });
-}
-
-function getAuditValues(permit: StoredPermit) {
-  return {
-    crew: permit.crew.map((user) => user.displayName).join(', '),
-    end: permit.end,
-    attendant: permit.attendant?.displayName ?? null,
-    fireWatch: permit.fireWatch?.displayName ?? null,
-  };
-}
-
-export async function amendPermit(context: RequestContext, id: string, input: PermitAmendment) {
-  const permit = await lockPermit(context, id);
-  requireAction(context, permit, 'amend');
-  requireCurrentVersion(input.version, permit.version);
-  const { crewIds, end, comment } = input;
-  if (!crewIds && !end) return getPermit(context, id);
-
-  if (end) requireValidPeriod(context, permit.start, end);
-  if (end && permit.status !== 'requested' && new Date(end) < new Date(permit.end)) {
-    const message = `end (${end}) must not be earlier than the approved end (${permit.end})`;
-    throw new ValidationError('PERMIT_END_NOT_EXTENDED', message, { field: 'end' });
-  }
-  if (crewIds) {
-    const userIds = crewIds.filter((userId) => !permit.crew.some((user) => user.id === userId));
-    await requireSiteMembers(context, { siteId: permit.siteId, userIds, field: 'crewIds' });
-    await replaceCrew(context, id, crewIds);
-  }
-  await updatePermit(context, id, { ends_at: end ? new Date(end) : undefined });
-
-  const amendedPermit = await selectPermit(context, id);
-  await recordPermitEvent(context, permit, {
-    action: 'amended',
-    changes: listFieldChanges(getAuditValues(permit), getAuditValues(amendedPermit)),
-    comment,
-    notificationText: permit.status === 'requested' ? undefined : createAmendedText(permit),
-    recipientIds: [...listParticipantIds(permit), ...listParticipantIds(amendedPermit)],
-  });
-  return getPermit(context, id);
-}
-
-export async function assignStandby(context: RequestContext, id: string, input: PermitStandby) {
-  const permit = await lockPermit(context, id);
-  requireAction(context, permit, 'assignStandby');
-  const assignedIds = [
-    input.attendantId === permit.attendant?.id ? undefined : input.attendantId,
-    input.fireWatchId === permit.fireWatch?.id ? undefined : input.fireWatchId,
-  ].filter((userId) => userId !== undefined);
-  if (assignedIds.length === 0) return getPermit(context, id);
-
-  await requireStandbyAtSite(context, permit.siteId, input);
-  await updatePermit(context, id, {
-    attendant_id: input.attendantId,
-    fire_watch_id: input.fireWatchId,
-  });
-  const amendedPermit = await selectPermit(context, id);
-  await recordPermitEvent(context, permit, {
-    action: 'amended',
-    changes: listFieldChanges(getAuditValues(permit), getAuditValues(amendedPermit)),
-    notificationText: createStandbyText(permit),
-    recipientIds: assignedIds,
-  });
-  return getPermit(context, id);
 }

@@ -2,11 +2,12 @@ import { defineFileOperation, defineOperation } from '../../http/operation.ts';
 import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
 import { NewGasTestSchema, NewHeightCheckSchema } from './check-schemas.ts';
+import { amendPermit, assignStandby } from './amendment-service.ts';
 import { recordGasTest, recordHeightCheck } from './check-service.ts';
 import { exportPermits } from './csv.ts';
 import { selectPermitPage } from './list-queries.ts';
 import { getPermit } from './permit-service.ts';
-import { amendPermit, assignStandby, createPermit } from './request-service.ts';
+import { createPermit } from './request-service.ts';
 import {
   CreatedPermitSchema,
   NewPermitSchema,

@@ -1,6 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { ServiceContext } from '../../context.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
+import type { NotificationText } from '../notifications/notify.ts';
 import { createSuspendedText } from './messages.ts';
 import {
   NOTIFIABLE_PERMIT_COLUMNS,
@@ -15,13 +16,18 @@ interface Suspension {
   /** The user's words, or the tag or number of the record that causes the suspension. */
   reason: string | null;
   time: Date;
+  /** Replaces the wording of `cause` in the notification. */
+  notificationText?: NotificationText;
 }
 
-/** Suspends locked, active `permits`. One that is already suspended keeps the later suspension. */
+/**
+ * Suspends locked, active `permits`. Of two suspensions, a permit keeps the manual one, because no
+ * readiness check would show its reason again before a resumption. Otherwise it keeps the later one.
+ */
 export async function suspendLockedPermits(
   context: ServiceContext,
   permits: NotifiablePermit[],
-  { cause, reason, time }: Suspension,
+  { cause, reason, time, notificationText }: Suspension,
 ): Promise<void> {
   const { database, organization, actor, now } = context;
   if (permits.length === 0) return;
@@ -30,7 +36,10 @@ export async function suspendLockedPermits(
     SET suspended_at = ${time}, suspension_cause = ${cause}, suspension_reason = ${reason},
       suspender_id = ${actor?.id ?? null}
     WHERE org_id = ${organization.id} AND id = ANY (${permits.map((permit) => permit.id)})
-      AND (suspended_at IS NULL OR suspended_at <= ${time})
+      AND (
+        suspended_at IS NULL
+        OR (suspension_cause = 'manual', suspended_at) <= (${cause === 'manual'}, ${time})
+      )
   `);
   const changes = [
     { field: 'suspensionCause', to: cause },
@@ -47,7 +56,8 @@ export async function suspendLockedPermits(
     })),
   );
   for (const permit of permits) {
-    await notifyPermitRecipients(context, permit, createSuspendedText(permit, cause, reason));
+    const text = notificationText ?? createSuspendedText(permit, cause, reason);
+    await notifyPermitRecipients(context, permit, text);
   }
 }
 

@@ -71,6 +71,90 @@ describe('suspending a permit', () => {
   });
 });
 
+describe('a suspension by a person', () => {
+  it('keeps its reason when a muster suspends the site', async () => {
+    const site = await createPermitFixtures();
+    const permit = await site.createActivePermit();
+    await site.suspendPermit(permit);
+    site.setTime('09:30');
+
+    const muster = { siteId: permit.siteId, kind: 'drill', suspendPermits: true };
+    await requireSuccess(site.supervisor.post('/musters', muster));
+
+    expect((await site.getPermit(permit)).suspensionReason).toBe('Smell of gas');
+  });
+
+  it('replaces a later automatic suspension when it arrives late', async () => {
+    const site = await createPermitFixtures();
+    const permit = await site.createActivePermit({ type: 'confined_space' });
+    site.setTime('09:30');
+    await site.recordGasTest(permit, { hydrogenSulphidePpm: 14 });
+
+    const { body } = await site.suspendPermit(permit, { capturedAt: getTimestamp('09:20') });
+
+    expect(body.suspensionReason).toBe('Smell of gas');
+  });
+});
+
+describe('an active work-at-height permit', () => {
+  async function createHeightPermit() {
+    const site = await createPermitFixtures();
+    const permit = await site.createActivePermit({ type: 'work_at_height' });
+    const amendPermit = (fields) =>
+      site.supervisor.patch(`/permits/${permit.id}`, { version: permit.version, ...fields });
+    site.setTime('09:30');
+    return { site, permit, amendPermit };
+  }
+
+  it('is suspended when a user without a fitness declaration joins the crew', async () => {
+    const { site, amendPermit } = await createHeightPermit();
+
+    const { body } = await amendPermit({ crewIds: [site.crewMember.id, site.requester.id] });
+
+    expect(body).toMatchObject({ suspensionCause: 'height_check' });
+    expect(await site.listTitles(site.crewMember)).toContain(SUSPENDED_TITLE);
+  });
+
+  it('is suspended by a check that omits a crew member', async () => {
+    const { site, permit } = await createHeightPermit();
+
+    const { body } = await site.recordHeightCheck(permit, { declarations: [] });
+
+    expect(body.suspensionCause).toBe('height_check');
+  });
+
+  it('is not suspended by an extension', async () => {
+    const { amendPermit } = await createHeightPermit();
+
+    const { body } = await amendPermit({ end: getTimestamp('18:00') });
+
+    expect(body.suspendedAt).toBeNull();
+  });
+
+  it("keeps a failure whose recorder passes it after another user's failure", async () => {
+    const { site, permit } = await createHeightPermit();
+    await site.recordHeightCheck(permit, { failedLabel: 'anchor' });
+    site.setTime('09:40');
+    await site.recordHeightCheck(permit, { failedLabel: 'anchor' }, site.officer);
+    site.setTime('09:50');
+
+    const { body } = await site.recordHeightCheck(permit);
+
+    expect(body.heightCheckState).toBe('failed');
+  });
+
+  it('keeps a failure that the user declared unfit tries to supersede', async () => {
+    const { site, permit } = await createHeightPermit();
+    const declarations = [{ userId: site.crewMember.id, fitness: 'unfit' }];
+    await site.recordHeightCheck(permit, { declarations }, site.officer);
+    site.setTime('09:40');
+
+    const { body } = await site.recordHeightCheck(permit, {}, site.crewMember);
+
+    expect(body.heightCheckState).toBe('failed');
+  });
+});
+
 describe('resuming a permit', () => {
   it('clears the suspension and notifies the crew', async () => {
     const site = await createPermitFixtures();

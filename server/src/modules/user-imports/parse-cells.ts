@@ -29,6 +29,9 @@ const BOOLEANS = createKeywordMap([
 /** Spreadsheets mark an absent value in these ways. */
 const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|null)$/i;
 
+/** The result of a broken formula, such as #REF! or #¿NOMBRE?. */
+const FORMULA_ERROR_PATTERN = /(^| )#[¡¿]?[A-Z/0]+[!?]/;
+
 export function truncateValue(value: string | undefined): string | null {
   return value?.slice(0, MAX_REPORTED_VALUE_LENGTH).toWellFormed() ?? null;
 }
@@ -54,6 +57,10 @@ export function parseScalarFields({ cells }: SourceRow, errors: RowError[]): Par
   function parseText(field: ImportField, cell: string | undefined, schema: z.ZodType<string>) {
     const text = omitPlaceholder(cell)?.replaceAll('\n', ' ');
     if (text === undefined) return undefined;
+    if (FORMULA_ERROR_PATTERN.test(text)) {
+      errors.push(createRowError('INVALID_VALUE', field, text));
+      return undefined;
+    }
     const { data, error } = schema.safeParse(text);
     const isTooLong = error?.issues[0]?.code === 'too_big';
     if (error)

@@ -35,6 +35,28 @@ describe('reading a file', () => {
     ]);
   });
 
+  it('refuses a row with a formula error in an XLSX cell', async () => {
+    const { previewRows } = await createImportFixture();
+
+    const rows = await previewRows(await readFixture('users-with-error-cell.xlsx'), 'users.xlsx');
+
+    expect(rows).toMatchObject([
+      { errors: [{ code: 'INVALID_VALUE', field: 'trade', value: '#REF!' }] },
+    ]);
+  });
+
+  it('refuses a row with a formula error in a CSV cell', async () => {
+    const { previewRows } = await createImportFixture();
+
+    const rows = await previewRows('Username,Name\n{zoe},#¡VALOR!');
+
+    expect(rows[0].errors).toContainEqual({
+      code: 'INVALID_VALUE',
+      field: 'displayName',
+      value: '#¡VALOR!',
+    });
+  });
+
   it('rejects a workbook that expands beyond the memory limit', async () => {
     const { uploadFile } = await createImportFixture();
 

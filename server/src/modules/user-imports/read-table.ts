@@ -54,7 +54,8 @@ async function collectTable(records: AsyncIterable<TableRow>): Promise<Table | u
       continue;
     }
     const { headings, rows } = table;
-    const isBlank = cells.every((cell) => cell === '');
+    // A lookup formula that was filled down past the last user gives #N/A.
+    const isBlank = cells.every((cell) => cell === '' || cell === '#N/A');
     const isRepeatedHeader = headings.every((heading, index) => heading === cells[index]);
     if (!isBlank && !isRepeatedHeader) rows.push({ rowNumber, cells });
     if (rows.length > MAX_ROW_COUNT) {
