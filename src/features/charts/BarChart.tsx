@@ -25,7 +25,7 @@ export function BarChart({ data }: { data: ChartDatum[] }) {
           style={styles.row}
         >
           <Row>
-            <Row gap="none" fill wrap style={styles.labels}>
+            <Row fill wrap>
               <Text>{datum.label}</Text>
               <NoteText note={datum.note} />
             </Row>
@@ -47,5 +47,4 @@ export function BarChart({ data }: { data: ChartDatum[] }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
-  labels: { columnGap: spacing.sm },
 });

@@ -39,6 +39,11 @@ export function getContrastColor(fillColor: ColorName): ColorName {
   return fillColor === 'primary' ? 'onPrimary' : 'surface';
 }
 
-export function getAccessibilityLabel({ label, value, description, note }: ChartDatum): string {
+export function getAccessibilityLabel({
+  label,
+  value,
+  description,
+  note,
+}: Pick<ChartDatum, 'label' | 'description' | 'note'> & { value: number | string }): string {
   return [`${label}: ${value}`, description, note?.text].filter(Boolean).join(', ');
 }

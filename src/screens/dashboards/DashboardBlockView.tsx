@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section, SectionHeader } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { getAccessibilityLabel } from '../../features/charts/chart-types';
 import { ChartCard } from '../../features/charts/ChartCard';
 import { NoteText } from '../../features/charts/LegendRow';
 import { radii, spacing } from '../../theme/theme';
@@ -15,10 +16,6 @@ import type { DashboardBlock, DashboardFigure } from './dashboard-content';
 
 /** Above this text scale, a tile takes the whole width. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
-function getFigureLabel({ label, value, description, note }: DashboardFigure): string {
-  return [`${label}: ${value}`, description, note?.text].filter(Boolean).join(', ');
-}
 
 function FigureDetails({ figure: { description, note } }: { figure: DashboardFigure }) {
   return (
@@ -39,7 +36,7 @@ function FigureTile({ figure }: { figure: DashboardFigure }) {
   const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
   return (
     <Touchable
-      aria-label={getFigureLabel(figure)}
+      aria-label={getAccessibilityLabel(figure)}
       onPress={figure.onPress}
       style={[styles.tile, { flexBasis }]}
     >
@@ -60,7 +57,11 @@ function FigureTile({ figure }: { figure: DashboardFigure }) {
 function FigureRow({ figure }: { figure: DashboardFigure }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={getFigureLabel(figure)} onPress={figure.onPress} style={styles.row}>
+    <Touchable
+      aria-label={getAccessibilityLabel(figure)}
+      onPress={figure.onPress}
+      style={styles.row}
+    >
       <Column gap="none" fill>
         <Text variant="bodyStrong">{figure.label}</Text>
         <FigureDetails figure={figure} />

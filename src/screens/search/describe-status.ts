@@ -7,7 +7,7 @@ import type { Tone } from '../../theme/theme';
 const STATUS_KEY_PREFIXES: Record<SearchRecordType, string> = {
   task: 'tasks.status',
   incident: 'incidents.statuses',
-  permit: 'permits.statuses',
+  permit: 'permits.phases',
   inspection: 'inspections.status',
   scaffold: 'scaffolds.state',
   jha: 'jhas.statuses',
