@@ -7,13 +7,12 @@ import {
   type ListDeviationsParams,
 } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { FilterPill } from '../../components/FilterPill';
-import { HeaderActions } from '../../components/HeaderActions';
 import { RecordCard } from '../../components/RecordCard';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { CsvExportHeader } from '../../features/csv-export/CsvExportHeader';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import {
@@ -129,7 +128,6 @@ export function DeviationListScreen({ route, navigation }: ScreenProps<'Deviatio
   const query = useDeviationListQuery(params);
   const unsentItems = useOperationItems(['createDeviation']);
   const drafts = useDrafts('deviation.');
-  const { exportCsv, isExporting } = useExport();
 
   const header = (
     <>
@@ -141,14 +139,10 @@ export function DeviationListScreen({ route, navigation }: ScreenProps<'Deviatio
 
   return (
     <>
-      <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('deviations', (options) => exportDeviations(params, options))}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="deviations"
+        download={(options) => exportDeviations(params, options)}
+      />
       <RecordList
         query={query}
         header={header}

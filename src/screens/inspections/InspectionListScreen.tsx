@@ -8,16 +8,15 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { useChecklistsQuery, useInspectionListQuery } from '../../api/inspections';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { FilterPill } from '../../components/FilterPill';
-import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { CsvExportHeader } from '../../features/csv-export/CsvExportHeader';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import {
@@ -167,7 +166,6 @@ export function InspectionListScreen({ route, navigation }: ScreenProps<'Inspect
   const { params, searchFieldProps, changeFilters, onClearFilters } =
     useListFilters<ListInspectionsParams>(route.params?.filters);
   const query = useInspectionListQuery(params);
-  const { exportCsv, isExporting } = useExport();
 
   const header = (
     <>
@@ -197,14 +195,10 @@ export function InspectionListScreen({ route, navigation }: ScreenProps<'Inspect
 
   return (
     <>
-      <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('inspections', (options) => exportInspections(params, options))}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="inspections"
+        download={(options) => exportInspections(params, options)}
+      />
       <RecordList
         query={query}
         header={header}

@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { exportScaffolds } from '../../api/generated';
 import { ScaffoldState, type ListScaffoldsParams } from '../../api/generated/lanyard.schemas';
 import { useScaffoldListQuery } from '../../api/scaffolds';
-import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureStrip, type Figure } from '../../components/FigureStrip';
 import { FilterPill } from '../../components/FilterPill';
-import { HeaderActions } from '../../components/HeaderActions';
 import { PillRow } from '../../components/Pill';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { CsvExportHeader } from '../../features/csv-export/CsvExportHeader';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import { SCAFFOLD_STATE_STYLES } from '../../features/scaffolds/scaffold-state';
@@ -38,7 +36,6 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
     'dismantleScaffold',
   ]);
   const drafts = useDrafts('scaffold.');
-  const { exportCsv, isExporting } = useExport();
 
   function createFigure(figureState: (typeof FIGURE_STATES)[number]): Figure {
     return {
@@ -82,14 +79,10 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
 
   return (
     <>
-      <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('scaffolds', (options) => exportScaffolds(params, options))}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="scaffolds"
+        download={(options) => exportScaffolds(params, options)}
+      />
       <RecordList
         query={query}
         header={header}
