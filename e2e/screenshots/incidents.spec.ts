@@ -23,7 +23,7 @@ test('incident report', async ({ page, t, openAs, capture }) => {
   await capture('incident-form-errors');
 
   await page.getByRole('radio', { name: t('incidents.types.injury') }).click();
-  await page.getByRole('radio', { name: t('incidents.severities.4') }).click();
+  await page.getByRole('radio', { name: t('safetyRecords.severities.4') }).click();
   await page
     .getByRole('textbox', { name: t('incidents.form.description') })
     .fill('Hand caught in the coupling of P-204');
@@ -33,12 +33,10 @@ test('incident report', async ({ page, t, openAs, capture }) => {
     .fill('Joseph Mathew');
   await capture('incident-form');
 
-  await page
-    .getByRole('button', { name: t('incidents.assistantDrafts.incidentDescription.button') })
-    .click();
-  await page.getByRole('button', { name: t('incidents.assistantDrafts.generate') }).click();
+  await page.getByRole('button', { name: t('assistantDrafts.incidentDescription.button') }).click();
+  await page.getByRole('button', { name: t('assistantDrafts.generate') }).click();
   const confirmButton = page.getByRole('button', {
-    name: t('incidents.assistantDrafts.incidentDescription.use'),
+    name: t('assistantDrafts.incidentDescription.use'),
   });
   await expect(confirmButton).toBeVisible();
   await capture('incident-assistant-draft');
@@ -70,7 +68,7 @@ test('incident investigation', async ({ page, t, openAs, capture }) => {
   await openMenuAction(t('incidents.detail.recordFindings'));
   await capture('incident-findings');
   await openAs('safetyOfficer', investigatedPath);
-  await openMenuAction(t('incidents.correctiveActions.add'));
+  await openMenuAction(t('safetyRecords.correctiveActions.add'));
   await capture('incident-action');
 
   await openAs('manager', findIncidentPath('status=closed&type=injury'));

@@ -27,10 +27,10 @@ test('JHA form', async ({ page, t, openAs, capture }) => {
   await page.getByRole('button', { name: t('common.close') }).click();
 
   await page.getByRole('textbox', { name: t('jhas.form.job') }).fill('Replace a flange gasket');
-  await page.getByRole('button', { name: t('incidents.assistantDrafts.jhaSteps.button') }).click();
-  await page.getByRole('button', { name: t('incidents.assistantDrafts.generate') }).click();
+  await page.getByRole('button', { name: t('assistantDrafts.jhaSteps.button') }).click();
+  await page.getByRole('button', { name: t('assistantDrafts.generate') }).click();
   const confirmButton = page.getByRole('button', {
-    name: t('incidents.assistantDrafts.jhaSteps.use', { count: 3 }),
+    name: t('assistantDrafts.jhaSteps.use', { count: 3 }),
   });
   await expect(confirmButton).toBeVisible();
   await capture('jha-assistant-draft');

@@ -12,7 +12,7 @@ import { useTextPrompt } from '../forms/use-text-prompt';
 interface DecisionButtonsProps {
   /** The id of the leave request, regularization, permit or deviation. */
   id: string;
-  kind?: ApprovalKind;
+  kind: ApprovalKind;
   /** Names the request in the confirmation and for screen readers. */
   title: string;
   /** For a hot work permit: the approver chooses whether it needs a gas test. */

@@ -21,7 +21,7 @@ export function AssistantDraftButton({ type, getNotes, onConfirm }: AssistantDra
   const openSheet = useSheet();
   const user = useUser();
   if (!hasAccess(user, assistantAccess)) return null;
-  const label = t(`incidents.assistantDrafts.${type}.button`);
+  const label = t(`assistantDrafts.${type}.button`);
 
   async function requestDraft() {
     const initialNotes = getNotes();

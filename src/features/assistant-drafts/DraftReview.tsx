@@ -24,7 +24,7 @@ export function DescriptionReview({ draft, onConfirm }: ReviewProps<AssistantInc
       </Card>
       <Button
         icon="checkmark"
-        label={t('incidents.assistantDrafts.incidentDescription.use')}
+        label={t('assistantDrafts.incidentDescription.use')}
         onPress={() => onConfirm(draft)}
       />
     </>
@@ -63,7 +63,7 @@ export function StepsReview({ draft, onConfirm }: ReviewProps<AssistantJhaDraft>
       </RowGroup>
       <Button
         icon="checkmark"
-        label={t('incidents.assistantDrafts.jhaSteps.use', { count: steps.length })}
+        label={t('assistantDrafts.jhaSteps.use', { count: steps.length })}
         disabled={steps.length === 0}
         onPress={() => onConfirm({ ...draft, steps })}
       />

@@ -33,21 +33,21 @@ export function DraftSheet({ type, initialNotes, onClose }: DraftSheetProps) {
   if (draft) {
     return (
       <>
-        <Notice tone="accent" icon="sparkles" message={t('incidents.assistantDrafts.review')} />
+        <Notice tone="accent" icon="sparkles" message={t('assistantDrafts.review')} />
         {draft.type === 'jhaSteps' ? (
           <StepsReview draft={draft} onConfirm={onClose} />
         ) : (
           <DescriptionReview draft={draft} onConfirm={onClose} />
         )}
-        <Button variant="link" label={t('incidents.assistantDrafts.changeNotes')} onPress={reset} />
+        <Button variant="link" label={t('assistantDrafts.changeNotes')} onPress={reset} />
       </>
     );
   }
   return (
     <>
       <TextField
-        label={t(`incidents.assistantDrafts.${type}.notes`)}
-        hint={t(`incidents.assistantDrafts.${type}.notesHint`)}
+        label={t(`assistantDrafts.${type}.notes`)}
+        hint={t(`assistantDrafts.${type}.notesHint`)}
         multiline
         value={notes}
         onChangeText={setNotes}
@@ -65,14 +65,14 @@ export function DraftSheet({ type, initialNotes, onClose }: DraftSheetProps) {
       )}
       <Button
         icon="sparkles"
-        label={t(error ? 'common.retry' : 'incidents.assistantDrafts.generate')}
+        label={t(error ? 'common.retry' : 'assistantDrafts.generate')}
         isLoading={isPending}
         onPress={generateDraft}
       />
       {error && (
         <Button
           variant="secondary"
-          label={t('incidents.assistantDrafts.continueWithout')}
+          label={t('assistantDrafts.continueWithout')}
           onPress={() => onClose()}
         />
       )}

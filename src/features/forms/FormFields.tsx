@@ -8,6 +8,7 @@ import { Pill } from '../../components/Pill';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { useUser } from '../../store/session-store';
 import type { IconName } from '../../types/icon-name';
+import { createRecordOptions } from '../options';
 import { useFormField, type FormFieldProps } from './use-form-field';
 
 export function FormTextField<Values extends FieldValues>({
@@ -154,7 +155,7 @@ export function FormSiteField<Values extends FieldValues>(
   const { t } = useTranslation();
   const { sites } = useUser();
   if (sites.length < 2) return null;
-  const options = sites.map((site) => ({ value: site.id, label: site.name }));
+  const options = createRecordOptions(sites);
   return (
     <FormSelectField
       {...props}

@@ -1,10 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { Icon, IconTile } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import type { Draft } from '../../store/draft-store';
 import type { OutboxItem } from '../../store/outbox-store';
+import { spacing, type ColorName, type Tone } from '../../theme/theme';
+import type { IconName } from '../../types/icon-name';
 import { getRefusalMessage } from '../error-messages';
 import { useFormatters } from '../use-formatters';
 
@@ -13,6 +20,43 @@ export function OutboxBadge({ status }: { status: OutboxItem['status'] }) {
   if (status === 'failed')
     return <Badge tone="danger" icon="alert-circle" label={t('outbox.notSent')} />;
   return <Badge tone="warning" icon="cloud-upload-outline" label={t('outbox.pending')} />;
+}
+
+interface UnsentRowProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  subtitleColor?: ColorName;
+  badge: ReactNode;
+  onPress: () => void;
+}
+
+/** The badge is under the title, which needs the row's whole width on a small phone. */
+function UnsentRow({
+  icon,
+  tone = 'accent',
+  title,
+  subtitle,
+  subtitleColor = 'secondary',
+  badge,
+  onPress,
+}: UnsentRowProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <IconTile name={icon} tone={tone} />
+      <Column gap="xs" fill>
+        <Text variant="bodyStrong">{title}</Text>
+        <Row wrap>
+          {badge}
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        </Row>
+      </Column>
+      <Icon name="chevron-forward" size={18} />
+    </Touchable>
+  );
 }
 
 function OutboxRow({ item, onPress }: { item: OutboxItem; onPress: () => void }) {
@@ -32,12 +76,12 @@ function OutboxRow({ item, onPress }: { item: OutboxItem; onPress: () => void })
     .filter(Boolean)
     .join(' · ');
   return (
-    <ListRow
+    <UnsentRow
       icon={item.icon}
       title={item.title}
       subtitle={warning || summary}
       subtitleColor={warning ? 'danger' : 'secondary'}
-      trailing={<OutboxBadge status={item.status} />}
+      badge={<OutboxBadge status={item.status} />}
       onPress={onPress}
     />
   );
@@ -48,12 +92,12 @@ export function DraftRow({ draft }: { draft: Draft }) {
   const { formatAge } = useFormatters();
   const navigation = useNavigation();
   return (
-    <ListRow
+    <UnsentRow
       icon={draft.icon}
       tone="info"
       title={draft.title}
       subtitle={formatAge(draft.savedAt)}
-      trailing={<Badge tone="neutral" label={t('outbox.draft')} />}
+      badge={<Badge tone="neutral" label={t('outbox.draft')} />}
       onPress={() => navigation.dispatch(StackActions.push(draft.route.name, draft.route.params))}
     />
   );
@@ -82,3 +126,7 @@ export function UnsentRows({ items, drafts = [], onOpenItem }: UnsentRowsProps) 
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+});

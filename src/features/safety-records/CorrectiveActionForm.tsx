@@ -6,17 +6,15 @@ import { TaskPriority } from '../../api/generated/lanyard.schemas';
 import type { OperationArguments } from '../../api/operations';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { createChoiceSchema } from '../forms/choice-schema';
 import { FormDateField } from '../forms/DateFields';
 import { NameSchema, OptionalTextSchema } from '../forms/field-schemas';
 import { FormChipField, FormSelectField, FormTextField } from '../forms/FormFields';
 import { FormScreen } from '../forms/FormScreen';
 import { useDraftForm } from '../forms/use-draft-form';
+import { DEFAULT_DUE_DAY_COUNTS, listPriorityOptions } from '../tasks/priority';
 import { useFormatters } from '../use-formatters';
 import { useUserOptions } from '../users/use-user-options';
-import { createChoiceSchema } from './choice-schema';
-
-/** The server's due dates for a task that has none. */
-const DEFAULT_DUE_DAY_COUNTS: Record<TaskPriority, number> = { high: 1, medium: 7, low: 30 };
 
 const CorrectiveActionSchema = z.object({
   id: z.string(),
@@ -46,7 +44,7 @@ export function CorrectiveActionForm({ operation, source }: CorrectiveActionForm
   };
   const controller = useDraftForm({
     draftKey: `correctiveAction.${source.id}`,
-    title: `${t('incidents.correctiveActions.formTitle')} · ${source.name}`,
+    title: `${t('safetyRecords.correctiveActions.formTitle')} · ${source.name}`,
     icon: 'flag',
     schema: CorrectiveActionSchema,
     defaultValues,
@@ -60,19 +58,19 @@ export function CorrectiveActionForm({ operation, source }: CorrectiveActionForm
       text: action.title,
       resultQueryKey: source.queryKey,
     }),
-    successMessage: t('incidents.correctiveActions.added'),
+    successMessage: t('safetyRecords.correctiveActions.added'),
     inlineRefusalFields: ['assigneeId', 'dueDate'],
   });
   const { control } = controller.form;
   const [priority, dueDate] = useWatch({ control, name: ['priority', 'dueDate'] });
-  const dueDateHint = t('incidents.correctiveActions.dueDateDefault', {
+  const dueDateHint = t('safetyRecords.correctiveActions.dueDateDefault', {
     count: DEFAULT_DUE_DAY_COUNTS[priority],
   });
 
   return (
     <FormScreen
       controller={controller}
-      submitLabel={t('incidents.correctiveActions.add')}
+      submitLabel={t('safetyRecords.correctiveActions.add')}
       submitIcon="flag"
     >
       <Card>
@@ -83,34 +81,35 @@ export function CorrectiveActionForm({ operation, source }: CorrectiveActionForm
           </Text>
         )}
       </Card>
-      <FormTextField control={control} name="title" label={t('incidents.correctiveActions.what')} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('safetyRecords.correctiveActions.what')}
+      />
       <FormSelectField
         control={control}
         name="assigneeId"
-        label={t('incidents.correctiveActions.assignee')}
+        label={t('safetyRecords.correctiveActions.assignee')}
         icon="person-outline"
         options={userOptions}
       />
       <FormChipField
         control={control}
         name="priority"
-        label={t('incidents.correctiveActions.priority')}
-        options={Object.values(TaskPriority).map((value) => ({
-          value,
-          label: t(`tasks.priority.${value}`),
-        }))}
+        label={t('safetyRecords.correctiveActions.priority')}
+        options={listPriorityOptions()}
       />
       <FormDateField
         control={control}
         name="dueDate"
-        label={t('incidents.correctiveActions.dueDate')}
+        label={t('safetyRecords.correctiveActions.dueDate')}
         hint={dueDate ? undefined : dueDateHint}
         minimumDate={getToday()}
       />
       <FormTextField
         control={control}
         name="description"
-        label={t('incidents.correctiveActions.details')}
+        label={t('safetyRecords.correctiveActions.details')}
         multiline
       />
     </FormScreen>

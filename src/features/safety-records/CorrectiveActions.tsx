@@ -20,7 +20,7 @@ export function CorrectiveActionSection({ tasks, onAdd }: CorrectiveActionSectio
   if (!hasTasks && !onAdd) return null;
   return (
     <Section
-      title={t('incidents.correctiveActions.title')}
+      title={t('safetyRecords.correctiveActions.title')}
       action={onAdd && hasTasks ? { label: t('common.add'), onPress: onAdd } : undefined}
     >
       {hasTasks ? (
@@ -29,8 +29,8 @@ export function CorrectiveActionSection({ tasks, onAdd }: CorrectiveActionSectio
         <RowGroup>
           <ListRow
             icon="flag-outline"
-            title={t('incidents.correctiveActions.none')}
-            subtitle={t('incidents.correctiveActions.noneHint')}
+            title={t('safetyRecords.correctiveActions.none')}
+            subtitle={t('safetyRecords.correctiveActions.noneHint')}
             onPress={onAdd}
           />
         </RowGroup>
@@ -45,12 +45,12 @@ export function buildCorrectiveActionSection(
 ): PdfSection {
   const { t } = i18next;
   return {
-    heading: t('incidents.correctiveActions.title'),
+    heading: t('safetyRecords.correctiveActions.title'),
     table: {
       headings: [
-        t('incidents.correctiveActions.columns.action'),
-        t('incidents.correctiveActions.columns.assignee'),
-        t('incidents.correctiveActions.dueDate'),
+        t('safetyRecords.correctiveActions.columns.action'),
+        t('safetyRecords.correctiveActions.columns.assignee'),
+        t('safetyRecords.correctiveActions.dueDate'),
         t('common.status'),
       ],
       rows: tasks.map((task) => [

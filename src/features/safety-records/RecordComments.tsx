@@ -83,7 +83,7 @@ export function RecordFooter({
         icon: getRecordIcon(recordType),
         resultQueryKey: queryKey,
       },
-      t('incidents.detail.commentSent'),
+      t('safetyRecords.commentSent'),
     );
 
   const commentProps: Required<Pick<ButtonProps, 'icon' | 'label' | 'onPress'>> = {

@@ -14,12 +14,12 @@ export function parseScaleLevel(value: number): (typeof SCALE_LEVELS)[number] {
 }
 
 export function getSeverityName(severity: number): string {
-  return i18next.t(`incidents.severities.${parseScaleLevel(severity)}`);
+  return i18next.t(`safetyRecords.severities.${parseScaleLevel(severity)}`);
 }
 
 /** "4 · Serious". */
 export function getSeverityLabel(severity: number): string {
-  return i18next.t('incidents.severityLabel', { severity, name: getSeverityName(severity) });
+  return i18next.t('safetyRecords.severityLabel', { severity, name: getSeverityName(severity) });
 }
 
 export function getSeverityTone(severity: number): Tone {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FilterPill } from '../../components/FilterPill';
 import { useUser } from '../../store/session-store';
+import { createRecordOptions } from '../options';
 
 interface SiteFilterPillProps {
   siteId: string | undefined;
@@ -12,7 +13,7 @@ export function SiteFilterPill({ siteId, onChange }: SiteFilterPillProps) {
   const { t } = useTranslation();
   const { sites } = useUser();
   if (sites.length < 2) return null;
-  const options = sites.map((site) => ({ value: site.id, label: site.name }));
+  const options = createRecordOptions(sites);
   return (
     <FilterPill
       icon="business-outline"

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TeamMember } from '../../api/generated/lanyard.schemas';
 import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme/theme';
-import { useShowError } from '../error-messages';
+import { CallButton } from '../users/CallButton';
 
 type Employment = Pick<TeamMember, 'trade' | 'contractorCompany'>;
 
@@ -25,8 +23,6 @@ interface PersonCardProps {
 
 /** A user in a list, with a call button when they have a phone number. */
 export function PersonCard({ user, onPress, children }: PersonCardProps) {
-  const { t } = useTranslation();
-  const showError = useShowError();
   const { displayName, phone } = user;
   const Container = onPress ? Touchable : View;
   const employment = describeEmployment(user);
@@ -46,15 +42,7 @@ export function PersonCard({ user, onPress, children }: PersonCardProps) {
           {children}
         </Column>
       </Container>
-      {phone !== null && (
-        <IconButton
-          icon="call-outline"
-          color="accent"
-          label={t('attendance.call', { name: displayName })}
-          onPress={() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(showError)}
-          style={styles.callButton}
-        />
-      )}
+      {phone !== null && <CallButton name={displayName} phone={phone} style={styles.callButton} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { FilterPill } from '../../components/FilterPill';
 import { useOptionPicker } from '../../components/OptionPicker';
 import { Pill } from '../../components/Pill';
 import { useUser } from '../../store/session-store';
+import { createEnumOptions, createRecordOptions } from '../options';
 
 interface ScopePillsProps {
   /** Undefined until the server has chosen the default. */
@@ -31,7 +32,7 @@ export function SitePill({ site, onChange }: { site: Site; onChange: (site: Site
   if (sites.length < 2) return null;
 
   async function pickSite() {
-    const options = sites.map(({ id, name }) => ({ value: id, label: name }));
+    const options = createRecordOptions(sites);
     const siteId = await pickOption(t('common.site'), options, site.id);
     const pickedSite = sites.find(({ id }) => id === siteId);
     if (pickedSite && pickedSite.id !== site.id) onChange(pickedSite);
@@ -55,10 +56,7 @@ interface ShiftFilterPillProps {
 
 export function ShiftFilterPill({ shift, onChange }: ShiftFilterPillProps) {
   const { t } = useTranslation();
-  const options = Object.values(Shift).map((value) => ({
-    value,
-    label: t('common.shift', { shift: value }),
-  }));
+  const options = createEnumOptions(Shift, (value) => t('common.shift', { shift: value }));
   return (
     <FilterPill label={t('roster.shift')} options={options} value={shift} onChange={onChange} />
   );

@@ -24,7 +24,6 @@ export const attendance = {
   openDay: 'See the whole day',
   wholeMonth: 'See the whole month',
   searchPeople: 'Search people',
-  call: 'Call {{name}}',
   previous: {
     day: 'Previous day',
     week: 'Previous week',

@@ -17,7 +17,6 @@ export const manpower = {
   noTrade: 'No trade given',
   onSiteOf: '{{onSiteCount, number}} of {{userCount, number}} on site',
   since: 'On site since {{time}}',
-  call: 'Call {{name}}',
   emptyTitle: 'Nobody here yet',
   emptyMessage: 'People appear once an administrator adds them to your site.',
 };

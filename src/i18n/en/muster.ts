@@ -62,7 +62,6 @@ export const muster = {
   entry: {
     confirmShort: 'Confirm',
     confirm: 'Confirm {{name}} safe',
-    call: 'Call {{name}}',
     noPhone: 'No phone number',
     permit: 'Working under {{number}}',
     unsent: '{{status}} · not sent yet',

@@ -63,9 +63,7 @@ export const observations = {
         reported: '{{name}} reported this',
         reportedAnonymously: 'Reported anonymously',
         actionAdded: '{{name}} added an action',
-        actionDeleted: '{{name}} deleted an action',
       },
-      fields: { task: 'Action' },
     },
   },
 };

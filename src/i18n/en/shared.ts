@@ -5,6 +5,7 @@ export const shared = {
     all: 'All',
     allSites: 'All sites',
     askAdministrator: 'Ask your administrator for access.',
+    call: 'Call {{name}}',
     cancel: 'Cancel',
     clearFilters: 'Clear filters',
     clearSearch: 'Clear search',
@@ -74,12 +75,23 @@ export const shared = {
     days_other: '{{count, number}} days',
     longDatePattern: 'EEEE d MMMM',
   },
+  period: {
+    label: 'Period',
+    anyDate: 'Any date',
+    lastDays: 'Last {{days}} days',
+    from: 'From',
+    to: 'To',
+    fromDate: 'From {{date}}',
+    untilDate: 'Until {{date}}',
+    apply: 'Show these dates',
+  },
   validation: {
     required: 'Fill this in to continue.',
     tooLong: 'Use at most {{maximum, number}} characters.',
     tooShort: 'Use at least {{minimum}} characters.',
     tooMany: 'The limit is {{maximum, number}}.',
     outOfRange: 'Enter a number from {{minimum, number}} to {{maximum, number}}.',
+    chooseOne: 'Choose one to continue.',
   },
   forms: {
     choose: 'Choose',
@@ -89,6 +101,8 @@ export const shared = {
     discardDraftTitle: 'Discard this draft?',
     discardChangesTitle: 'Discard your changes?',
     discardMessage: 'What you entered will be lost.',
+    changedMeanwhile:
+      'Someone changed this after you began. Saving replaces only the parts that you changed.',
   },
   outbox: {
     title: 'Unsent items',
@@ -247,6 +261,7 @@ export const shared = {
         approved: '{{name}} approved this',
         rejected: '{{name}} rejected this',
         deleted: '{{name}} deleted this',
+        actionDeleted: '{{name}} deleted an action',
       },
       fields: {
         status: 'Status',
@@ -256,6 +271,7 @@ export const shared = {
         reason: 'Reason',
         photos: 'Photos',
         site: 'Site',
+        task: 'Action',
       },
       values: {
         status: {

@@ -66,13 +66,9 @@ export const tasks = {
     creator: 'Created by',
   },
   filters: {
-    anyDate: 'Any date',
     nextDays: 'Next {{days}} days',
-    from: 'From',
-    to: 'To',
     dueFrom: 'Due from {{date}}',
     dueBy: 'Due by {{date}}',
-    apply: 'Show these dates',
     searchEverything: 'Search without filters',
   },
   empty: {

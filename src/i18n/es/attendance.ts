@@ -26,7 +26,6 @@ export const attendance: typeof english = {
   openDay: 'Ver el día completo',
   wholeMonth: 'Ver el mes completo',
   searchPeople: 'Buscar personas',
-  call: 'Llamar a {{name}}',
   previous: {
     day: 'Día anterior',
     week: 'Semana anterior',

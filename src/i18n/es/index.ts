@@ -2,6 +2,7 @@ import { composeCatalogue } from '../compose-catalogue';
 import { admin } from './admin';
 import { approvals } from './approvals';
 import { assistant } from './assistant';
+import { assistantDrafts } from './assistant-drafts';
 import { attendance } from './attendance';
 import { auth } from './auth';
 import { clock } from './clock';
@@ -19,6 +20,7 @@ import { notifications } from './notifications';
 import { observations } from './observations';
 import { permits } from './permits';
 import { roster } from './roster';
+import { safetyRecords } from './safety-records';
 import { scaffolds } from './scaffolds';
 import { search } from './search';
 import { settings } from './settings';
@@ -30,6 +32,7 @@ export const es = composeCatalogue(shared, {
   admin,
   approvals,
   assistant,
+  assistantDrafts,
   attendance,
   auth,
   clock,
@@ -47,6 +50,7 @@ export const es = composeCatalogue(shared, {
   observations,
   permits,
   roster,
+  safetyRecords,
   scaffolds,
   search,
   settings,

@@ -19,7 +19,6 @@ export const manpower: typeof english = {
   noTrade: 'Sin oficio',
   onSiteOf: '{{onSiteCount, number}} de {{userCount, number}} en el centro',
   since: 'En el centro desde las {{time}}',
-  call: 'Llamar a {{name}}',
   emptyTitle: 'Aún no hay nadie',
   emptyMessage: 'Las personas aparecen cuando un administrador las añade a tu centro.',
 };

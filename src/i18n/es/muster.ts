@@ -65,7 +65,6 @@ export const muster: typeof english = {
   entry: {
     confirmShort: 'Verificar',
     confirm: 'Verificar a salvo a {{name}}',
-    call: 'Llamar a {{name}}',
     noPhone: 'Sin teléfono',
     permit: 'Trabaja con {{number}}',
     unsent: '{{status}} · sin enviar',

@@ -65,9 +65,7 @@ export const observations: typeof english = {
         reported: '{{name}} la reportó',
         reportedAnonymously: 'Reportada de forma anónima',
         actionAdded: '{{name}} añadió una acción',
-        actionDeleted: '{{name}} eliminó una acción',
       },
-      fields: { task: 'Acción' },
     },
   },
 };

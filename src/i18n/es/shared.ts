@@ -7,6 +7,7 @@ export const shared: typeof english = {
     all: 'Todo',
     allSites: 'Todos los centros',
     askAdministrator: 'Pide acceso a tu administrador.',
+    call: 'Llamar a {{name}}',
     cancel: 'Cancelar',
     clearFilters: 'Quitar filtros',
     clearSearch: 'Borrar búsqueda',
@@ -76,12 +77,23 @@ export const shared: typeof english = {
     days_other: '{{count, number}} días',
     longDatePattern: "EEEE d 'de' MMMM",
   },
+  period: {
+    label: 'Periodo',
+    anyDate: 'Cualquier fecha',
+    lastDays: 'Últimos {{days}} días',
+    from: 'Desde',
+    to: 'Hasta',
+    fromDate: 'Desde el {{date}}',
+    untilDate: 'Hasta el {{date}}',
+    apply: 'Ver estas fechas',
+  },
   validation: {
     required: 'Completa este campo para continuar.',
     tooLong: 'Usa como máximo {{maximum, number}} caracteres.',
     tooShort: 'Usa al menos {{minimum}} caracteres.',
     tooMany: 'El límite es {{maximum, number}}.',
     outOfRange: 'Escribe un número entre {{minimum, number}} y {{maximum, number}}.',
+    chooseOne: 'Elige una opción para continuar.',
   },
   forms: {
     choose: 'Elegir',
@@ -91,6 +103,8 @@ export const shared: typeof english = {
     discardDraftTitle: '¿Descartar este borrador?',
     discardChangesTitle: '¿Descartar los cambios?',
     discardMessage: 'Se perderá lo que has escrito.',
+    changedMeanwhile:
+      'Alguien cambió esto después de que empezaras. Al guardar solo se sustituye lo que tú cambiaste.',
   },
   outbox: {
     title: 'Envíos pendientes',
@@ -249,6 +263,7 @@ export const shared: typeof english = {
         approved: '{{name}} lo aprobó',
         rejected: '{{name}} lo rechazó',
         deleted: '{{name}} lo eliminó',
+        actionDeleted: '{{name}} eliminó una acción',
       },
       fields: {
         status: 'Estado',
@@ -258,6 +273,7 @@ export const shared: typeof english = {
         reason: 'Motivo',
         photos: 'Fotos',
         site: 'Centro',
+        task: 'Acción',
       },
       values: {
         status: {

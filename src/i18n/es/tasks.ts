@@ -68,13 +68,9 @@ export const tasks: typeof english = {
     creator: 'Creada por',
   },
   filters: {
-    anyDate: 'Cualquier fecha',
     nextDays: 'Próximos {{days}} días',
-    from: 'Desde',
-    to: 'Hasta',
     dueFrom: 'Desde el {{date}}',
     dueBy: 'Hasta el {{date}}',
-    apply: 'Ver estas fechas',
     searchEverything: 'Buscar sin filtros',
   },
   empty: {

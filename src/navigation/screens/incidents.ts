@@ -31,7 +31,7 @@ export const incidentScreens: ScreenMap<IncidentRoutes> = {
   },
   IncidentActionForm: {
     component: IncidentActionScreen,
-    titleKey: 'incidents.correctiveActions.formTitle',
+    titleKey: 'safetyRecords.correctiveActions.formTitle',
     access: investigatorAccess,
   },
   IncidentClosure: {

@@ -22,7 +22,7 @@ import { searchScreens } from './search';
 import { settingsScreens } from './settings';
 import { taskScreens } from './tasks';
 
-export const screens: Partial<ScreenMap<ScreenRoutes>> = {
+export const screens: ScreenMap<ScreenRoutes> = {
   ...accountScreens,
   ...adminScreens,
   ...approvalScreens,

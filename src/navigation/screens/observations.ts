@@ -19,7 +19,7 @@ export const observationScreens: ScreenMap<ObservationRoutes> = {
   },
   ObservationActionForm: {
     component: ObservationActionScreen,
-    titleKey: 'incidents.correctiveActions.formTitle',
+    titleKey: 'safetyRecords.correctiveActions.formTitle',
     access: { moduleId: 'observations', permissions: ['actions.assign'] },
   },
 };

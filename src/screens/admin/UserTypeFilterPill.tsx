@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { UserType } from '../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../components/FilterPill';
 import type { Option } from '../../components/OptionPicker';
+import { createEnumOptions } from '../../features/options';
 
 interface UserTypeFilterPillProps {
   value: UserType | undefined;
@@ -10,7 +11,7 @@ interface UserTypeFilterPillProps {
 
 export function useUserTypeOptions(): Option<UserType>[] {
   const { t } = useTranslation();
-  return Object.values(UserType).map((type) => ({ value: type, label: t(`common.${type}`) }));
+  return createEnumOptions(UserType, (type) => t(`common.${type}`));
 }
 
 export function UserTypeFilterPill(props: UserTypeFilterPillProps) {

@@ -21,6 +21,7 @@ import { Skeleton, StateMessage } from '../../components/StateMessage';
 import { SearchField } from '../../components/TextField';
 import { RestoredDraftNotice, SubmitButton } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
+import { createEnumOptions } from '../../features/options';
 import { spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import type { ScreenProps } from '../../types/routes';
@@ -128,10 +129,7 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
     <Column style={styles.header}>
       <RestoredDraftNotice onDiscard={controller.discardDraft} />
       <SegmentedControl
-        options={Object.values(ClockDirection).map((value) => ({
-          value,
-          label: t(`attendance.${value}`),
-        }))}
+        options={createEnumOptions(ClockDirection, (value) => t(`attendance.${value}`))}
         value={direction.value}
         onChange={changeDirection}
       />

@@ -133,7 +133,7 @@ export function RegularizationDetailScreen({ route }: ScreenProps<'Regularizatio
   function renderFooter(request: RegularizationDetail) {
     if (request.allowedActions.includes('approve')) {
       const title = `${request.user.displayName} · ${formatDate(request.date)}`;
-      return <DecisionButtons id={request.id} title={title} />;
+      return <DecisionButtons id={request.id} kind="regularization" title={title} />;
     }
     const canRetry = request.status === 'rejected' && request.userId === userId;
     return canRetry && <RegularizeButton date={request.date} isPrimary />;

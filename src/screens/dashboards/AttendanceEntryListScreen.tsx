@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useOptionPicker } from '../../components/OptionPicker';
 import { Pill, PillRow } from '../../components/Pill';
+import { createEnumOptions } from '../../features/options';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
@@ -47,10 +48,9 @@ export function AttendanceEntryListScreen({
   const query = useAttendanceEntryListQuery(filters);
 
   async function pickState() {
-    const options = Object.values(DashboardAttendanceState).map((value) => ({
-      value,
-      label: t(`dashboards.attendance.states.${value}`),
-    }));
+    const options = createEnumOptions(DashboardAttendanceState, (value) =>
+      t(`dashboards.attendance.states.${value}`),
+    );
     const state = await pickOption(t('common.status'), options, filters.state);
     if (state) navigation.setParams({ filters: { ...filters, state } });
   }

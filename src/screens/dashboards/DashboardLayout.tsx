@@ -9,6 +9,7 @@ import { Pill, PillRow } from '../../components/Pill';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import { useExport } from '../../features/export/use-export';
+import { createEnumOptions } from '../../features/options';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { getVisibleData, type QueryState } from '../../features/queries/QueryStatus';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
@@ -52,10 +53,9 @@ export function DashboardLayout<Dashboard>({
       : describe(dashboard, { user, formatters, navigate, siteId });
 
   async function pickPeriod() {
-    const options = Object.values(DashboardPeriodName).map((value) => ({
-      value,
-      label: t(`dashboards.periods.${value}`),
-    }));
+    const options = createEnumOptions(DashboardPeriodName, (value) =>
+      t(`dashboards.periods.${value}`),
+    );
     const period = await pickOption(t('dashboards.period'), options, filters.period);
     if (period) onFiltersChange({ ...filters, period });
   }

@@ -10,6 +10,7 @@ import { PillRow } from '../../components/Pill';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { APPROVAL_KINDS } from '../../features/approvals/describe-approval';
+import { createEnumOptions } from '../../features/options';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
@@ -48,10 +49,9 @@ export function PendingApprovalListScreen({
   const query = usePendingApprovalListQuery(filters);
   const updateFilters = (changes: typeof filters) =>
     navigation.setParams({ filters: { ...filters, ...changes } });
-  const ageOptions = Object.values(DashboardApprovalAge).map((value) => ({
-    value,
-    label: t(`dashboards.approvals.ages.${value}`),
-  }));
+  const ageOptions = createEnumOptions(DashboardApprovalAge, (value) =>
+    t(`dashboards.approvals.ages.${value}`),
+  );
 
   return (
     <RecordList
@@ -65,7 +65,10 @@ export function PendingApprovalListScreen({
             value={filters.age}
             onChange={(age) => updateFilters({ age })}
           />
-          <SiteFilterPill siteId={filters.siteId} onChange={(siteId) => updateFilters({ siteId })} />
+          <SiteFilterPill
+            siteId={filters.siteId}
+            onChange={(siteId) => updateFilters({ siteId })}
+          />
         </PillRow>
       }
       renderItem={(approval) => <PendingApprovalCard approval={approval} />}

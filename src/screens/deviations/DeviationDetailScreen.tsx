@@ -136,7 +136,7 @@ export function DeviationDetailScreen({ route, navigation }: ScreenProps<'Deviat
   function renderFooter(deviation: DeviationDetail) {
     const { allowedActions } = deviation;
     if (allowedActions.includes('decide'))
-      return <DecisionButtons id={id} title={deviation.standard} />;
+      return <DecisionButtons id={id} kind="deviation" title={deviation.standard} />;
     if (allowedActions.includes('changeApprover'))
       return <ChangeApproverButton deviation={deviation} />;
     return (

@@ -8,20 +8,22 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
 import { RecordCard } from '../../components/RecordCard';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { CsvExportHeader } from '../../features/csv-export/CsvExportHeader';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import {
+  createOptionFilter,
+  createPeriodFilter,
+  createSiteFilter,
+  createToggleFilter,
+} from '../../features/filters/filter-definitions';
+import { FilterRow } from '../../features/filters/FilterControls';
+import { useListFilters, type ListFilters } from '../../features/filters/use-list-filters';
+import { createEnumOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
-import {
-  FilterRow,
-  PeriodFilterPill,
-  TogglePill,
-} from '../../features/safety-records/FilterControls';
-import { useListFilters } from '../../features/safety-records/use-list-filters';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
@@ -53,68 +55,20 @@ function DeviationCard({ deviation, onPress }: { deviation: Deviation; onPress: 
   );
 }
 
-interface DeviationFiltersProps {
-  filters: ListDeviationsParams;
-  onChange: (changes: ListDeviationsParams) => void;
-}
-
-function DeviationFilters({ filters, onChange }: DeviationFiltersProps) {
+function DeviationFilters(filters: ListFilters<ListDeviationsParams>) {
   const { t } = useTranslation();
   const userOptions = useUserOptions();
-  const statusOptions = Object.values(DeviationStatus).map((value) => ({
-    value,
-    label: t(`deviations.status.${value}`),
-  }));
+  const statusOptions = createEnumOptions(DeviationStatus, (value) =>
+    t(`deviations.status.${value}`),
+  );
   return (
     <FilterRow
       pills={[
-        {
-          key: 'status',
-          value: filters.status,
-          pill: (
-            <FilterPill
-              label={t('common.status')}
-              options={statusOptions}
-              value={filters.status}
-              onChange={(status) => onChange({ status })}
-            />
-          ),
-        },
-        {
-          key: 'expiringSoon',
-          value: filters.expiringSoon,
-          pill: (
-            <TogglePill
-              label={t('deviations.expiringSoon')}
-              value={filters.expiringSoon}
-              onChange={(expiringSoon) => onChange({ expiringSoon })}
-            />
-          ),
-        },
-        {
-          key: 'period',
-          value: filters.from ?? filters.to,
-          pill: <PeriodFilterPill period={filters} onChange={onChange} />,
-        },
-        {
-          key: 'siteId',
-          value: filters.siteId,
-          pill: (
-            <SiteFilterPill siteId={filters.siteId} onChange={(siteId) => onChange({ siteId })} />
-          ),
-        },
-        {
-          key: 'requesterId',
-          value: filters.requesterId,
-          pill: (
-            <FilterPill
-              label={t('deviations.requester')}
-              options={userOptions}
-              value={filters.requesterId}
-              onChange={(requesterId) => onChange({ requesterId })}
-            />
-          ),
-        },
+        createOptionFilter(filters, 'status', t('common.status'), statusOptions),
+        createToggleFilter(filters, 'expiringSoon', t('deviations.expiringSoon')),
+        createPeriodFilter(filters),
+        createSiteFilter(filters),
+        createOptionFilter(filters, 'requesterId', t('deviations.requester'), userOptions),
       ]}
     />
   );
@@ -123,8 +77,8 @@ function DeviationFilters({ filters, onChange }: DeviationFiltersProps) {
 export function DeviationListScreen({ route, navigation }: ScreenProps<'DeviationList'>) {
   const { t } = useTranslation();
   const canRequest = useHasPermission('deviations.request');
-  const { params, searchFieldProps, changeFilters, onClearFilters } =
-    useListFilters<ListDeviationsParams>(route.params?.filters);
+  const filters = useListFilters<ListDeviationsParams>(route.params?.filters);
+  const { params, searchFieldProps, onClearFilters } = filters;
   const query = useDeviationListQuery(params);
   const unsentItems = useOperationItems(['createDeviation']);
   const drafts = useDrafts('deviation.');
@@ -132,17 +86,19 @@ export function DeviationListScreen({ route, navigation }: ScreenProps<'Deviatio
   const header = (
     <>
       <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
-      <DeviationFilters filters={params} onChange={changeFilters} />
+      <DeviationFilters {...filters} />
       <UnsentRows items={unsentItems} drafts={drafts} />
     </>
   );
 
   return (
     <>
-      <CsvExportHeader
-        baseName="deviations"
-        download={(options) => exportDeviations(params, options)}
-      />
+      <HeaderActions>
+        <ExportCsvButton
+          baseName="deviations"
+          download={(options) => exportDeviations(params, options)}
+        />
+      </HeaderActions>
       <RecordList
         query={query}
         header={header}

@@ -14,6 +14,7 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillRow } from '../../components/Pill';
 import { SearchField } from '../../components/TextField';
+import { createEnumOptions } from '../../features/options';
 import { RecordList, useSearchText } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
@@ -47,10 +48,9 @@ export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
   const [shift, setShift] = useState(filters.shift);
   const [type, setType] = useState(filters.type);
   const query = useHeadcountUserListQuery({ group, siteId, shift, type, search }, useIsFocused());
-  const typeOptions = Object.values(HeadcountUserType).map((value) => ({
-    value,
-    label: t(`headcount.types.${value}`),
-  }));
+  const typeOptions = createEnumOptions(HeadcountUserType, (value) =>
+    t(`headcount.types.${value}`),
+  );
 
   function renderUser(user: HeadcountUser) {
     const { recordId } = user;

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useClockState } from '../../features/clock/use-clock-state';
 import { useShowError } from '../../features/error-messages';
+import { createRecordOptions } from '../../features/options';
 import { getRoleName } from '../../features/roles';
 import { useCurrentTime, useFormatters } from '../../features/use-formatters';
 import { sessionStore, useActiveSite, useUser } from '../../store/session-store';
@@ -42,7 +43,7 @@ export function HomeHero({ children }: { children?: ReactNode }) {
   const canSwitchSite = user.sites.length > 1;
 
   async function switchSite() {
-    const options = user.sites.map(({ id, name }) => ({ value: id, label: name }));
+    const options = createRecordOptions(user.sites);
     const activeSiteId = await pickOption(t('home.chooseSite'), options, site?.id);
     if (activeSiteId) await sessionStore.update(() => ({ activeSiteId }));
   }

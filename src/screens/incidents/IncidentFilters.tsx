@@ -4,70 +4,36 @@ import {
   InjuryClass,
   type ListIncidentsParams,
 } from '../../api/generated/lanyard.schemas';
-import { FilterPill } from '../../components/FilterPill';
 import { Pill } from '../../components/Pill';
-import { FilterBar } from '../../features/safety-records/FilterBar';
+import { createOptionFilter } from '../../features/filters/filter-definitions';
+import { FilterBar } from '../../features/filters/FilterBar';
+import type { ListFilters } from '../../features/filters/use-list-filters';
+import { createEnumOptions } from '../../features/options';
 import {
   getSeverityLabel,
   getSeverityName,
   SCALE_LEVELS,
 } from '../../features/safety-records/severity';
-import type { ListFilters } from '../../features/safety-records/use-list-filters';
 import { listTierOptions, listTypeOptions } from './incident-labels';
 
 export function IncidentFilters(filters: ListFilters<ListIncidentsParams>) {
   const { params, changeFilters } = filters;
   const { t } = useTranslation();
-  const statusOptions = Object.values(IncidentStatus).map((value) => ({
-    value,
-    label: t(`incidents.statuses.${value}`),
-  }));
+  const statusOptions = createEnumOptions(IncidentStatus, (value) =>
+    t(`incidents.statuses.${value}`),
+  );
   const severityOptions = SCALE_LEVELS.map((value) => ({
     value,
     label: getSeverityLabel(value),
     description: t(`incidents.severityDescriptions.${value}`),
   }));
-  const injuryOptions = Object.values(InjuryClass).map((value) => ({
-    value,
-    label: t(`incidents.injuryClasses.${value}`),
-  }));
+  const injuryOptions = createEnumOptions(InjuryClass, (value) =>
+    t(`incidents.injuryClasses.${value}`),
+  );
   const pills = [
-    {
-      key: 'status',
-      value: params.status,
-      pill: (
-        <FilterPill
-          label={t('common.status')}
-          options={statusOptions}
-          value={params.status}
-          onChange={(status) => changeFilters({ status })}
-        />
-      ),
-    },
-    {
-      key: 'type',
-      value: params.type,
-      pill: (
-        <FilterPill
-          label={t('incidents.fields.type')}
-          options={listTypeOptions()}
-          value={params.type}
-          onChange={(type) => changeFilters({ type })}
-        />
-      ),
-    },
-    {
-      key: 'severity',
-      value: params.severity,
-      pill: (
-        <FilterPill<number>
-          label={t('incidents.fields.severity')}
-          options={severityOptions}
-          value={params.severity}
-          onChange={(severity) => changeFilters({ severity })}
-        />
-      ),
-    },
+    createOptionFilter(filters, 'status', t('common.status'), statusOptions),
+    createOptionFilter(filters, 'type', t('safetyRecords.type'), listTypeOptions()),
+    createOptionFilter(filters, 'severity', t('incidents.fields.severity'), severityOptions),
     {
       key: 'minSeverity',
       value: params.minSeverity,
@@ -81,30 +47,8 @@ export function IncidentFilters(filters: ListFilters<ListIncidentsParams>) {
         />
       ),
     },
-    {
-      key: 'psmTier',
-      value: params.psmTier,
-      pill: (
-        <FilterPill
-          label={t('incidents.fields.tier')}
-          options={listTierOptions()}
-          value={params.psmTier}
-          onChange={(psmTier) => changeFilters({ psmTier })}
-        />
-      ),
-    },
-    {
-      key: 'injuryClass',
-      value: params.injuryClass,
-      pill: (
-        <FilterPill
-          label={t('incidents.fields.injuries')}
-          options={injuryOptions}
-          value={params.injuryClass}
-          onChange={(injuryClass) => changeFilters({ injuryClass })}
-        />
-      ),
-    },
+    createOptionFilter(filters, 'psmTier', t('incidents.fields.tier'), listTierOptions()),
+    createOptionFilter(filters, 'injuryClass', t('incidents.fields.injuries'), injuryOptions),
   ];
   return (
     <FilterBar

@@ -8,11 +8,11 @@ import { Field } from '../../components/Field';
 import { CheckRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/Section';
 import { FormDateTimeField } from '../../features/forms/DateFields';
+import { EditConflictNotice } from '../../features/forms/EditConflictNotice';
 import { FormSelectField, FormTextField } from '../../features/forms/FormFields';
 import { FormScreen } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import { QueryGate } from '../../features/queries/QueryScreen';
-import { EditConflictNotice } from '../../features/safety-records/EditConflictNotice';
 import { useFormatters } from '../../features/use-formatters';
 import type { ScreenProps } from '../../types/routes';
 import {
@@ -95,7 +95,7 @@ function FindingsForm({ incident }: { incident: Incident }) {
         <FormSelectField
           control={control}
           name="type"
-          label={t('incidents.fields.type')}
+          label={t('safetyRecords.type')}
           options={listTypeOptions()}
         />
         <SeverityField control={control} name="severity" label={t('incidents.fields.severity')} />

@@ -11,10 +11,10 @@ import { AssistantDraftButton } from '../../features/assistant-drafts/AssistantD
 import { FormDateTimeField } from '../../features/forms/DateFields';
 import { FormSiteField, FormTextField } from '../../features/forms/FormFields';
 import { FormScreen } from '../../features/forms/FormScreen';
+import { FormTileField } from '../../features/forms/FormTileField';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import { FormLocationField } from '../../features/location/FormLocationField';
 import { FormPhotoField } from '../../features/photos/PhotoGrid';
-import { FormTileField } from '../../features/safety-records/FormTileField';
 import { MIN_SERIOUS_SEVERITY } from '../../features/safety-records/severity';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { useFormatters } from '../../features/use-formatters';

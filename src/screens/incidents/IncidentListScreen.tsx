@@ -3,12 +3,13 @@ import { exportIncidents } from '../../api/generated';
 import type { IncidentSummary, ListIncidentsParams } from '../../api/generated/lanyard.schemas';
 import { useIncidentListQuery } from '../../api/incidents';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { RecordCard } from '../../components/RecordCard';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
@@ -17,7 +18,6 @@ import {
   getSeverityTone,
   MIN_SERIOUS_SEVERITY,
 } from '../../features/safety-records/severity';
-import { useListFilters } from '../../features/safety-records/use-list-filters';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
@@ -49,7 +49,7 @@ function IncidentCard({ incident }: { incident: IncidentSummary }) {
           <Badge
             tone="neutral"
             icon="flag"
-            label={t('incidents.list.openActions', { count: openTaskCount })}
+            label={t('safetyRecords.openActions', { count: openTaskCount })}
           />
         )}
       </Row>
@@ -60,7 +60,6 @@ function IncidentCard({ incident }: { incident: IncidentSummary }) {
 export function IncidentListScreen({ route, navigation }: ScreenProps<'IncidentList'>) {
   const { t } = useTranslation();
   const { getLocalDate, formatDateWithPattern } = useFormatters();
-  const { exportCsv, isExporting } = useExport();
   const canReport = useHasPermission('incidents.report');
   const filters = useListFilters<ListIncidentsParams>(route.params?.filters);
   const query = useIncidentListQuery(filters.params);
@@ -70,13 +69,9 @@ export function IncidentListScreen({ route, navigation }: ScreenProps<'IncidentL
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() =>
-            exportCsv('incidents', (options) => exportIncidents(filters.params, options))
-          }
+        <ExportCsvButton
+          baseName="incidents"
+          download={(options) => exportIncidents(filters.params, options)}
         />
       </HeaderActions>
       <RecordList

@@ -70,7 +70,7 @@ export function IncidentPeople({
       <ListRow
         leading={<Avatar name={reporter.displayName} />}
         title={reporter.displayName}
-        subtitle={t('incidents.fields.reporter')}
+        subtitle={t('safetyRecords.reporter')}
       />
       <ListRow
         leading={investigator && <Avatar name={investigator.displayName} />}

@@ -4,8 +4,8 @@ import {
   type Incident,
   type IncidentEdit,
 } from '../../api/generated/lanyard.schemas';
+import { pickChangedFields } from '../../features/forms/changed-fields';
 import { OptionalTextSchema } from '../../features/forms/field-schemas';
-import { pickChangedFields } from '../../features/safety-records/changed-fields';
 import {
   buildInjuredPersonEdit,
   createInjuredEntry,

@@ -21,12 +21,12 @@ export function buildIncidentPdf(incident: Incident, formatters: Formatters): Pd
         text: incident.description,
         facts: [
           [t('common.status'), t(`incidents.statuses.${incident.status}`)],
-          [t('incidents.fields.type'), t(`incidents.types.${incident.type}`)],
+          [t('safetyRecords.type'), t(`incidents.types.${incident.type}`)],
           [t('incidents.fields.severity'), getSeverityLabel(incident.severity)],
           [t('incidents.fields.tier'), findTierOption(incident.psmTier)?.label],
           [t('incidents.fields.occurredAt'), formatFullDateTime(incident.occurredAt)],
           [t('location.title'), formatCoordinates(incident)],
-          [t('incidents.fields.reporter'), incident.reporter.displayName],
+          [t('safetyRecords.reporter'), incident.reporter.displayName],
           [t('incidents.fields.investigator'), incident.investigator?.displayName],
           [
             t('incidents.fields.closedAt'),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { IncidentType, type NewIncident, type Site } from '../../api/generated/lanyard.schemas';
+import { createChoiceSchema } from '../../features/forms/choice-schema';
 import { CoordinatesSchema, TextSchema } from '../../features/forms/field-schemas';
-import { createChoiceSchema } from '../../features/safety-records/choice-schema';
 import { buildNewInjuredPerson, InjuredEntriesSchema } from './injured-entries';
 
 export const IncidentReportSchema = z.object({

@@ -65,7 +65,7 @@ export function useIncidentActions(incident: Incident) {
     }),
     addAction: getIfAllowed('addCorrectiveAction', {
       icon: 'flag-outline',
-      label: t('incidents.correctiveActions.add'),
+      label: t('safetyRecords.correctiveActions.add'),
       onPress: () => navigation.navigate('IncidentActionForm', { id }),
     }),
     assign: getIfAllowed('assignInvestigator', {

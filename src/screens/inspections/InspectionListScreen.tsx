@@ -9,23 +9,25 @@ import {
 import { useChecklistsQuery, useInspectionListQuery } from '../../api/inspections';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { CsvExportHeader } from '../../features/csv-export/CsvExportHeader';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import {
+  createOptionFilter,
+  createPeriodFilter,
+  createSiteFilter,
+  createToggleFilter,
+} from '../../features/filters/filter-definitions';
+import { FilterRow } from '../../features/filters/FilterControls';
+import { useListFilters, type ListFilters } from '../../features/filters/use-list-filters';
+import { createEnumOptions, createRecordOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
-import {
-  FilterRow,
-  PeriodFilterPill,
-  TogglePill,
-} from '../../features/safety-records/FilterControls';
-import { useListFilters } from '../../features/safety-records/use-list-filters';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
@@ -60,94 +62,27 @@ function InspectionCard({ inspection, onPress }: { inspection: Inspection; onPre
   );
 }
 
-interface InspectionFiltersProps {
-  filters: ListInspectionsParams;
-  onChange: (changes: ListInspectionsParams) => void;
-}
-
-function InspectionFilters({ filters, onChange }: InspectionFiltersProps) {
+function InspectionFilters(filters: ListFilters<ListInspectionsParams>) {
   const { t } = useTranslation();
   const canReview = useHasPermission('inspections.review');
   const userOptions = useUserOptions();
   const checklists = useChecklistsQuery().data?.items ?? [];
-  const checklistOptions = checklists.map(({ id, name }) => ({ value: id, label: name }));
-  const statusOptions = Object.values(InspectionStatus).map((value) => ({
-    value,
-    label: t(`inspections.status.${value}`),
-  }));
+  const checklistOptions = createRecordOptions(checklists);
+  const statusOptions = createEnumOptions(InspectionStatus, (value) =>
+    t(`inspections.status.${value}`),
+  );
   return (
     <FilterRow
       pills={[
-        {
-          key: 'reviewable',
-          value: filters.reviewable,
-          pill: canReview && (
-            <TogglePill
-              label={t('inspections.toReview')}
-              value={filters.reviewable}
-              onChange={(reviewable) => onChange({ reviewable })}
-            />
-          ),
-        },
-        {
-          key: 'hasFails',
-          value: filters.hasFails,
-          pill: (
-            <TogglePill
-              label={t('inspections.withFails')}
-              value={filters.hasFails}
-              onChange={(hasFails) => onChange({ hasFails })}
-            />
-          ),
-        },
-        {
-          key: 'status',
-          value: filters.status,
-          pill: (
-            <FilterPill
-              label={t('common.status')}
-              options={statusOptions}
-              value={filters.status}
-              onChange={(status) => onChange({ status })}
-            />
-          ),
-        },
-        {
-          key: 'period',
-          value: filters.from ?? filters.to,
-          pill: <PeriodFilterPill period={filters} onChange={onChange} />,
-        },
-        {
-          key: 'siteId',
-          value: filters.siteId,
-          pill: (
-            <SiteFilterPill siteId={filters.siteId} onChange={(siteId) => onChange({ siteId })} />
-          ),
-        },
-        {
-          key: 'templateId',
-          value: filters.templateId,
-          pill: (
-            <FilterPill
-              label={t('inspections.checklist')}
-              options={checklistOptions}
-              value={filters.templateId}
-              onChange={(templateId) => onChange({ templateId })}
-            />
-          ),
-        },
-        {
-          key: 'inspectorId',
-          value: filters.inspectorId,
-          pill: (
-            <FilterPill
-              label={t('inspections.inspector')}
-              options={userOptions}
-              value={filters.inspectorId}
-              onChange={(inspectorId) => onChange({ inspectorId })}
-            />
-          ),
-        },
+        ...(canReview
+          ? [createToggleFilter(filters, 'reviewable', t('inspections.toReview'))]
+          : []),
+        createToggleFilter(filters, 'hasFails', t('inspections.withFails')),
+        createOptionFilter(filters, 'status', t('common.status'), statusOptions),
+        createPeriodFilter(filters),
+        createSiteFilter(filters),
+        createOptionFilter(filters, 'templateId', t('inspections.checklist'), checklistOptions),
+        createOptionFilter(filters, 'inspectorId', t('inspections.inspector'), userOptions),
       ]}
     />
   );
@@ -163,8 +98,8 @@ function UnsentInspections() {
 export function InspectionListScreen({ route, navigation }: ScreenProps<'InspectionList'>) {
   const { t } = useTranslation();
   const canRun = useHasPermission('inspections.run');
-  const { params, searchFieldProps, changeFilters, onClearFilters } =
-    useListFilters<ListInspectionsParams>(route.params?.filters);
+  const filters = useListFilters<ListInspectionsParams>(route.params?.filters);
+  const { params, searchFieldProps, onClearFilters } = filters;
   const query = useInspectionListQuery(params);
 
   const header = (
@@ -188,17 +123,19 @@ export function InspectionListScreen({ route, navigation }: ScreenProps<'Inspect
         />
       </Row>
       <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
-      <InspectionFilters filters={params} onChange={changeFilters} />
+      <InspectionFilters {...filters} />
       <UnsentInspections />
     </>
   );
 
   return (
     <>
-      <CsvExportHeader
-        baseName="inspections"
-        download={(options) => exportInspections(params, options)}
-      />
+      <HeaderActions>
+        <ExportCsvButton
+          baseName="inspections"
+          download={(options) => exportInspections(params, options)}
+        />
+      </HeaderActions>
       <RecordList
         query={query}
         header={header}

@@ -6,18 +6,18 @@ import {
   type ListJhasParams,
 } from '../../api/generated/lanyard.schemas';
 import { useJhaListQuery } from '../../api/jhas';
-import { Button, IconButton } from '../../components/Button';
-import { FilterPill } from '../../components/FilterPill';
+import { Button } from '../../components/Button';
 import { HeaderActions } from '../../components/HeaderActions';
 import { RecordCard } from '../../components/RecordCard';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { createOptionFilter, createToggleFilter } from '../../features/filters/filter-definitions';
+import { FilterBar } from '../../features/filters/FilterBar';
+import { useListFilters, type ListFilters } from '../../features/filters/use-list-filters';
+import { createEnumOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
-import { FilterBar } from '../../features/safety-records/FilterBar';
-import { TogglePill } from '../../features/safety-records/FilterControls';
-import { useListFilters, type ListFilters } from '../../features/safety-records/use-list-filters';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
@@ -48,36 +48,11 @@ function JhaCard({ jha }: { jha: JhaSummary }) {
 }
 
 function JhaFilters(filters: ListFilters<ListJhasParams>) {
-  const { params, changeFilters } = filters;
   const { t } = useTranslation();
-  const statusOptions = Object.values(JhaStatus).map((value) => ({
-    value,
-    label: t(`jhas.statuses.${value}`),
-  }));
+  const statusOptions = createEnumOptions(JhaStatus, (value) => t(`jhas.statuses.${value}`));
   const pills = [
-    {
-      key: 'toSign',
-      value: params.awaitingMySignature,
-      pill: (
-        <TogglePill
-          label={t('jhas.list.toSign')}
-          value={params.awaitingMySignature}
-          onChange={(awaitingMySignature) => changeFilters({ awaitingMySignature })}
-        />
-      ),
-    },
-    {
-      key: 'status',
-      value: params.status,
-      pill: (
-        <FilterPill
-          label={t('common.status')}
-          options={statusOptions}
-          value={params.status}
-          onChange={(status) => changeFilters({ status })}
-        />
-      ),
-    },
+    createToggleFilter(filters, 'awaitingMySignature', t('jhas.list.toSign')),
+    createOptionFilter(filters, 'status', t('common.status'), statusOptions),
   ];
   return (
     <FilterBar
@@ -92,7 +67,6 @@ function JhaFilters(filters: ListFilters<ListJhasParams>) {
 export function JhaListScreen({ navigation }: ScreenProps<'JhaList'>) {
   const { t } = useTranslation();
   const { getLocalDate, formatRelativeDate } = useFormatters();
-  const { exportCsv, isExporting } = useExport();
   const canWrite = useHasPermission('jhas.write');
   const filters = useListFilters<ListJhasParams>();
   const query = useJhaListQuery(filters.params);
@@ -101,11 +75,9 @@ export function JhaListScreen({ navigation }: ScreenProps<'JhaList'>) {
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('jhas', (options) => exportJhas(filters.params, options))}
+        <ExportCsvButton
+          baseName="jhas"
+          download={(options) => exportJhas(filters.params, options)}
         />
       </HeaderActions>
       <RecordList

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { JhaControlLevel, type Jha } from '../../api/generated/lanyard.schemas';
+import { pickChangedFields } from '../../features/forms/changed-fields';
+import { createChoiceSchema } from '../../features/forms/choice-schema';
 import { NameSchema, TextSchema } from '../../features/forms/field-schemas';
-import { pickChangedFields } from '../../features/safety-records/changed-fields';
-import { createChoiceSchema } from '../../features/safety-records/choice-schema';
 import { MAX_CREW_SIZE } from '../../utils/limits';
 
 export const MAX_STEP_COUNT = 100;

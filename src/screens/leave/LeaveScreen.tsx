@@ -7,7 +7,7 @@ import {
   type LeaveRequestListItem,
 } from '../../api/generated/lanyard.schemas';
 import { useLeaveOverviewQuery, useLeaveRequestListQuery } from '../../api/leave';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { FilterPill } from '../../components/FilterPill';
 import { HeaderActions } from '../../components/HeaderActions';
 import { PillRow } from '../../components/Pill';
@@ -16,7 +16,8 @@ import { Section, SectionHeader } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { createEnumOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList, useSearchText } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
@@ -48,7 +49,6 @@ function LeaveRequestCard({ request }: { request: LeaveRequestListItem }) {
 export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
   const { t } = useTranslation();
   const canDecide = useHasPermission('leave.decide');
-  const { exportCsv, isExporting } = useExport();
   const { search, searchFieldProps } = useSearchText();
   const [scope, setScope] = useState<ListLeaveRequestsScope>('mine');
   const [status, setStatus] = useState<LeaveStatus>();
@@ -84,10 +84,7 @@ export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
       <PillRow>
         <FilterPill
           label={t('common.status')}
-          options={Object.values(LeaveStatus).map((value) => ({
-            value,
-            label: t(`leave.status.${value}`),
-          }))}
+          options={createEnumOptions(LeaveStatus, (value) => t(`leave.status.${value}`))}
           value={status}
           onChange={setStatus}
         />
@@ -98,11 +95,9 @@ export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('leave', (options) => exportLeaveRequests(filters, options))}
+        <ExportCsvButton
+          baseName="leave"
+          download={(options) => exportLeaveRequests(filters, options)}
         />
       </HeaderActions>
       <RecordList
@@ -111,10 +106,9 @@ export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
           <>
             {canDecide && (
               <SegmentedControl
-                options={Object.values(ListLeaveRequestsScope).map((value) => ({
-                  value,
-                  label: t(`leave.scopes.${value}`),
-                }))}
+                options={createEnumOptions(ListLeaveRequestsScope, (value) =>
+                  t(`leave.scopes.${value}`),
+                )}
                 value={scope}
                 onChange={setScope}
               />

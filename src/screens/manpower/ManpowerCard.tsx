@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import type { ManpowerUser } from '../../api/generated/lanyard.schemas';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
-import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useShowError } from '../../features/error-messages';
 import { useFormatters } from '../../features/use-formatters';
-import { useTheme } from '../../theme/theme-context';
+import { CallButton } from '../../features/users/CallButton';
 
 export function ManpowerCard({ user }: { user: ManpowerUser }) {
   const { t } = useTranslation();
-  const { tints } = useTheme();
   const { formatTime } = useFormatters();
-  const showError = useShowError();
   const { displayName, phone, shift, onLeave, onSiteSince } = user;
 
   return (
@@ -35,15 +30,7 @@ export function ManpowerCard({ user }: { user: ManpowerUser }) {
             </Text>
           )}
         </Column>
-        {phone && (
-          <IconButton
-            icon="call"
-            color="success"
-            label={t('manpower.call', { name: displayName })}
-            onPress={() => Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(showError)}
-            style={{ backgroundColor: tints.success }}
-          />
-        )}
+        {phone && <CallButton name={displayName} phone={phone} />}
       </Row>
       {(onSiteSince !== null || onLeave || shift !== null) && (
         <Row wrap>

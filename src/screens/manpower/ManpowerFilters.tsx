@@ -6,6 +6,7 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../components/FilterPill';
 import { Pill, PillRow } from '../../components/Pill';
+import { createEnumOptions } from '../../features/options';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 
 interface ManpowerFiltersProps {
@@ -16,10 +17,7 @@ interface ManpowerFiltersProps {
 export function ManpowerFilters({ filters, onChange }: ManpowerFiltersProps) {
   const { t } = useTranslation();
   const { scope, onSite, contractorCompany, trade } = filters;
-  const typeOptions = Object.values(UserType).map((value) => ({
-    value,
-    label: t(`common.${value}`),
-  }));
+  const typeOptions = createEnumOptions(UserType, (value) => t(`common.${value}`));
   const shiftOptions = Object.values(ManpowerShift).map((shift) => ({
     value: shift,
     label: shift === 'off' ? t('manpower.off') : t('common.shift', { shift }),

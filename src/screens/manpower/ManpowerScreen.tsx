@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { exportManpower } from '../../api/generated';
 import type { ListManpowerParams } from '../../api/generated/lanyard.schemas';
 import { useManpowerListQuery, useManpowerTotalsQuery } from '../../api/manpower';
-import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { HeaderActions } from '../../components/HeaderActions';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SearchField } from '../../components/TextField';
-import { useExport } from '../../features/export/use-export';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { useListFilters } from '../../features/filters/use-list-filters';
 import { QueryScreen } from '../../features/queries/QueryScreen';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import { useFormatters } from '../../features/use-formatters';
 import type { ScreenProps } from '../../types/routes';
 import { ManpowerCard } from './ManpowerCard';
@@ -23,28 +23,19 @@ const VIEWS = ['people', 'companies', 'trades'] as const;
 export function ManpowerScreen({ route }: ScreenProps<'Manpower'>) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { exportCsv, isExporting } = useExport();
-  const { search: initialSearch, ...initialFilters } = route.params?.filters ?? {};
-  const { search, searchFieldProps } = useSearchText(initialSearch);
-  const [filters, setFilters] = useState<ListManpowerParams>(initialFilters);
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<ListManpowerParams>(route.params?.filters);
   const [view, setView] = useState<(typeof VIEWS)[number]>('people');
-  const params = { ...filters, search };
   const listQuery = useManpowerListQuery(params);
   const totalsQuery = useManpowerTotalsQuery(params);
   const totals = totalsQuery.data;
 
-  const changeFilters = (changes: ListManpowerParams) => setFilters({ ...filters, ...changes });
   const formatTotal = (total: number | undefined) =>
     total === undefined ? '–' : formatNumber(total);
 
   function showGroup(name: string) {
     changeFilters(view === 'companies' ? { contractorCompany: name } : { trade: name });
     setView('people');
-  }
-
-  function clearFilters() {
-    setFilters({});
-    searchFieldProps.onChangeText('');
   }
 
   const header = (
@@ -68,18 +59,16 @@ export function ManpowerScreen({ route }: ScreenProps<'Manpower'>) {
         onChange={setView}
       />
       <SearchField {...searchFieldProps} placeholder={t('manpower.search')} />
-      <ManpowerFilters filters={filters} onChange={changeFilters} />
+      <ManpowerFilters filters={params} onChange={changeFilters} />
     </>
   );
 
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('manpower', (options) => exportManpower(params, options))}
+        <ExportCsvButton
+          baseName="manpower"
+          download={(options) => exportManpower(params, options)}
         />
       </HeaderActions>
       {view === 'people' ? (
@@ -93,7 +82,7 @@ export function ManpowerScreen({ route }: ScreenProps<'Manpower'>) {
             title: t('manpower.emptyTitle'),
             message: t('manpower.emptyMessage'),
           }}
-          onClearFilters={Object.values(params).some(Boolean) && clearFilters}
+          onClearFilters={onClearFilters}
         />
       ) : (
         <QueryScreen query={totalsQuery} header={header}>

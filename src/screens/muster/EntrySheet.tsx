@@ -5,8 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { LocationCard } from '../../features/location/SiteMap';
 import { useFormatters } from '../../features/use-formatters';
+import { CallButton } from '../../features/users/CallButton';
 import { describeEntry, formatAffiliation } from './muster-wording';
-import { CallButton } from './MusterParts';
 import type { RollCallEntry } from './roll-call';
 import { STATUS_TONES } from './RollCallRow';
 

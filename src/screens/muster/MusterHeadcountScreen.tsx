@@ -10,10 +10,10 @@ import { StateMessage } from '../../components/StateMessage';
 import { QueryGate } from '../../features/queries/QueryScreen';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { useCurrentTime, useFormatters } from '../../features/use-formatters';
+import { CallButton } from '../../features/users/CallButton';
 import { useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
 import { formatAffiliation } from './muster-wording';
-import { CallButton } from './MusterParts';
 import { PersonList } from './PersonList';
 
 function SiteHeadcount({ site }: { site: Site }) {

@@ -9,7 +9,7 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { useMusterListQuery } from '../../api/muster';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { FilterPill } from '../../components/FilterPill';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
@@ -17,11 +17,12 @@ import { PillRow } from '../../components/Pill';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
-import { useExport } from '../../features/export/use-export';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { PeriodFilterPill } from '../../features/filters/FilterControls';
+import { useListFilters } from '../../features/filters/use-list-filters';
+import { createEnumOptions } from '../../features/options';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
-import { PeriodFilterPill } from '../../features/safety-records/FilterControls';
-import { useListFilters } from '../../features/safety-records/use-list-filters';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useIsOnline } from '../../store/connection-store';
@@ -71,7 +72,6 @@ function MusterCard({ muster }: { muster: MusterSummary }) {
 export function MusterListScreen({ navigation }: ScreenProps<'MusterList'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { exportCsv, isExporting } = useExport();
   const {
     params: filters,
     searchFieldProps,
@@ -83,11 +83,9 @@ export function MusterListScreen({ navigation }: ScreenProps<'MusterList'>) {
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('musters', (options) => exportMusters(filters, options))}
+        <ExportCsvButton
+          baseName="musters"
+          download={(options) => exportMusters(filters, options)}
         />
       </HeaderActions>
       <RecordList
@@ -100,19 +98,13 @@ export function MusterListScreen({ navigation }: ScreenProps<'MusterList'>) {
             <PillRow>
               <FilterPill
                 label={t('muster.kind')}
-                options={Object.values(MusterKind).map((value) => ({
-                  value,
-                  label: t(`muster.kinds.${value}`),
-                }))}
+                options={createEnumOptions(MusterKind, (value) => t(`muster.kinds.${value}`))}
                 value={filters.kind}
                 onChange={(kind) => changeFilters({ kind })}
               />
               <FilterPill
                 label={t('common.status')}
-                options={Object.values(MusterStatus).map((value) => ({
-                  value,
-                  label: t(`muster.states.${value}`),
-                }))}
+                options={createEnumOptions(MusterStatus, (value) => t(`muster.states.${value}`))}
                 value={filters.status}
                 onChange={(status) => changeFilters({ status })}
               />

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import type { MusterKind } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
-import { IconButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { hasAccess } from '../../features/access';
-import { useShowError } from '../../features/error-messages';
 import { useFormatters } from '../../features/use-formatters';
 import { useUser } from '../../store/session-store';
 import { describeOutcome } from './muster-wording';
@@ -32,20 +29,6 @@ export function MusterKindBadge({ kind }: { kind: MusterKind }) {
 export function OutcomeNotice({ outcome }: { outcome: RollCallOutcome }) {
   return (
     <Notice tone={OUTCOME_TONES[outcome.kind]} {...describeOutcome(outcome, useFormatters())} />
-  );
-}
-
-export function CallButton({ name, phone }: { name: string; phone: string }) {
-  const { t } = useTranslation();
-  const showError = useShowError();
-  const dialNumber = () => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(showError);
-  return (
-    <IconButton
-      icon="call"
-      color="accent"
-      label={t('muster.entry.call', { name })}
-      onPress={dialNumber}
-    />
   );
 }
 

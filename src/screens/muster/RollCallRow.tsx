@@ -8,10 +8,10 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../features/use-formatters';
+import { CallButton } from '../../features/users/CallButton';
 import { radii, sizes, spacing, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/theme-context';
 import { describeEntry, formatAffiliation } from './muster-wording';
-import { CallButton } from './MusterParts';
 import { isAccountedFor, type RollCallEntry } from './roll-call';
 
 export const STATUS_TONES: Record<MusterEntryStatus, Tone> = {

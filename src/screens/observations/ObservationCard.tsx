@@ -25,7 +25,7 @@ function ActionBadge({
     <Badge
       tone="neutral"
       icon="flag"
-      label={t('incidents.list.openActions', { count: openTaskCount })}
+      label={t('safetyRecords.openActions', { count: openTaskCount })}
     />
   );
 }

@@ -61,7 +61,7 @@ function ReporterRow({ reporter }: Pick<Observation, 'reporter'>) {
     <ListRow
       leading={<Avatar name={reporter.displayName} />}
       title={reporter.displayName}
-      subtitle={t('incidents.fields.reporter')}
+      subtitle={t('safetyRecords.reporter')}
     />
   );
 }
@@ -87,7 +87,11 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
         queryKey={getObservationQueryKey(id)}
         nextAction={
           needsAction
-            ? { icon: 'flag', label: t('incidents.correctiveActions.add'), onPress: openActionForm }
+            ? {
+                icon: 'flag',
+                label: t('safetyRecords.correctiveActions.add'),
+                onPress: openActionForm,
+              }
             : undefined
         }
       />

@@ -11,14 +11,14 @@ import type { OperationArguments } from '../../api/operations';
 import { RowGroup } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { createChoiceSchema } from '../../features/forms/choice-schema';
 import { CoordinatesSchema, OptionalTextSchema } from '../../features/forms/field-schemas';
 import { FormSiteField, FormSwitchField, FormTextField } from '../../features/forms/FormFields';
 import { FormScreen } from '../../features/forms/FormScreen';
+import { FormTileField } from '../../features/forms/FormTileField';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import { FormLocationField } from '../../features/location/FormLocationField';
 import { FormPhotoField } from '../../features/photos/PhotoGrid';
-import { createChoiceSchema } from '../../features/safety-records/choice-schema';
-import { FormTileField } from '../../features/safety-records/FormTileField';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { getObservationName, listCategoryOptions, listKindOptions } from './observation-labels';
 

@@ -7,10 +7,10 @@ import { useObservationListQuery } from '../../api/observations';
 import { Button, IconButton } from '../../components/Button';
 import { HeaderActions } from '../../components/HeaderActions';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { useListFilters, type ListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
-import { useListFilters, type ListFilters } from '../../features/safety-records/use-list-filters';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
@@ -63,7 +63,6 @@ function ObservationList({ filters }: { filters: ListFilters<ListObservationsPar
 
 export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>) {
   const { t } = useTranslation();
-  const { exportCsv, isExporting } = useExport();
   const canReadSite = useHasPermission('safetyRecords.read');
   const filters = useListFilters<ListObservationsParams>(route.params?.filters);
   const [isMapShown, setIsMapShown] = useState(false);
@@ -86,13 +85,9 @@ export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>)
             onPress={toggleMap}
           />
         )}
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() =>
-            exportCsv('observations', (options) => exportObservations(filters.params, options))
-          }
+        <ExportCsvButton
+          baseName="observations"
+          download={(options) => exportObservations(filters.params, options)}
         />
       </HeaderActions>
       {isMapShown ? (

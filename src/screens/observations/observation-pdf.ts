@@ -23,7 +23,7 @@ export function buildObservationPdf(observation: Observation, formatters: Format
         facts: [
           [t('observations.fields.observedAt'), time],
           [
-            t('incidents.fields.reporter'),
+            t('safetyRecords.reporter'),
             observation.reporter?.displayName ?? t('observations.anonymous'),
           ],
           [t('location.title'), formatCoordinates(observation)],

@@ -5,15 +5,16 @@ import { useScaffoldListQuery } from '../../api/scaffolds';
 import { Card } from '../../components/Card';
 import { FigureStrip, type Figure } from '../../components/FigureStrip';
 import { FilterPill } from '../../components/FilterPill';
+import { HeaderActions } from '../../components/HeaderActions';
 import { PillRow } from '../../components/Pill';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { CsvExportHeader } from '../../features/csv-export/CsvExportHeader';
+import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import { SCAFFOLD_STATE_STYLES } from '../../features/scaffolds/scaffold-state';
 import { useCurrentScaffolds } from '../../features/scaffolds/use-scaffold-options';
-import { useListFilters } from '../../features/safety-records/use-list-filters';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
@@ -79,10 +80,12 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
 
   return (
     <>
-      <CsvExportHeader
-        baseName="scaffolds"
-        download={(options) => exportScaffolds(params, options)}
-      />
+      <HeaderActions>
+        <ExportCsvButton
+          baseName="scaffolds"
+          download={(options) => exportScaffolds(params, options)}
+        />
+      </HeaderActions>
       <RecordList
         query={query}
         header={header}

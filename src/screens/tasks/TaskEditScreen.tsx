@@ -6,6 +6,7 @@ import { FormChipField, FormSelectField, FormTextField } from '../../features/fo
 import { FormScreen } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import { QueryGate } from '../../features/queries/QueryScreen';
+import { listPriorityOptions } from '../../features/tasks/priority';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
 import type { ScreenProps } from '../../types/routes';
@@ -17,14 +18,13 @@ import {
   createTaskEditSchema,
   type TaskEditValues,
 } from './task-edit';
-import { usePriorityOptions } from './task-fields';
 import { getTaskRequestOptions, useTask } from './use-task';
 
 function EditForm({ task, isFailedItem }: { task: LocalTask; isFailedItem: boolean }) {
   const { t } = useTranslation();
   const { getToday, formatDate } = useFormatters();
   const userOptions = useUserOptions(task.site.id);
-  const priorityOptions = usePriorityOptions();
+  const priorityOptions = listPriorityOptions();
   const controller = useDraftForm({
     draftKey: `task.${task.id}.edit`,
     title: t('tasks.unsent.edit', { title: task.title }),

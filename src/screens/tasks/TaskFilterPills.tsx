@@ -9,6 +9,7 @@ import type { TaskFilters } from '../../api/tasks';
 import { FilterPill } from '../../components/FilterPill';
 import { Pill, PillRow } from '../../components/Pill';
 import { useHasPermission } from '../../features/access';
+import { createEnumOptions } from '../../features/options';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { DueDatePill } from './DueDatePill';
@@ -114,19 +115,13 @@ export function TaskFilterPills({ list }: { list: TaskListController }) {
       )}
       <FilterPill
         label={t('tasks.fields.source')}
-        options={Object.values(TaskSource).map((value) => ({
-          value,
-          label: t(`tasks.source.${value}`),
-        }))}
+        options={createEnumOptions(TaskSource, (value) => t(`tasks.source.${value}`))}
         value={filters.source}
         onChange={(source) => updateFilters({ source })}
       />
       <FilterPill
         label={t('tasks.fields.priority')}
-        options={Object.values(TaskPriority).map((value) => ({
-          value,
-          label: t(`tasks.priorityBadge.${value}`),
-        }))}
+        options={createEnumOptions(TaskPriority, (value) => t(`tasks.priorityBadge.${value}`))}
         value={filters.priority}
         onChange={(priority) => updateFilters({ priority })}
       />

@@ -20,12 +20,12 @@ import { FormScreen } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import { FormPhotoField } from '../../features/photos/PhotoGrid';
 import { SiteGate } from '../../features/sites/SiteGate';
+import { getDefaultDueDate, listPriorityOptions } from '../../features/tasks/priority';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
-import { getDefaultDueDate } from './local-task';
-import { TaskFieldsSchema, usePriorityOptions } from './task-fields';
+import { TaskFieldsSchema } from './task-fields';
 import { getTaskRequestOptions } from './use-task';
 
 /** `dueDate` is empty while it follows the priority. */
@@ -106,7 +106,7 @@ function NewTaskForm({
     name: ['siteId', 'priority', 'dueDate', 'corrective'],
   });
   const userOptions = useUserOptions(siteId);
-  const priorityOptions = usePriorityOptions();
+  const priorityOptions = listPriorityOptions();
   return (
     <FormScreen
       controller={controller}

@@ -4,18 +4,15 @@ import type {
   TaskAction,
   TaskCreation,
   TaskListItem,
-  TaskPriority,
 } from '../../api/generated/lanyard.schemas';
+import { getDefaultDueDate } from '../../features/tasks/priority';
 import { getExpectedStatus, type TaskOutboxItem } from '../../features/tasks/unsent-changes';
 import { isTaskUnfinished } from '../../features/tasks/use-due-label';
-import { addDaysToDate } from '../../utils/dates';
 
 /** The fields of a task that the phone can know without the server's detail response. */
 export type LocalTask = Omit<Task, 'group' | 'overdue' | 'createdAt' | 'updatedAt' | 'completedAt'>;
 
 type GetUserName = (userId: string) => string;
-
-const DEFAULT_DUE_DAYS: Record<TaskPriority, number> = { high: 1, medium: 7, low: 30 };
 
 /** The actions that go through the outbox, behind the task's earlier items. */
 const OFFLINE_ACTIONS: TaskAction[] = ['start', 'complete', 'comment', 'addPhotos'];
@@ -28,10 +25,6 @@ const EMPTY_DETAILS = {
   version: 1,
   auditEvents: [],
 };
-
-export function getDefaultDueDate(today: string, priority: TaskPriority): string {
-  return addDaysToDate(today, DEFAULT_DUE_DAYS[priority]);
-}
 
 /** A list row has no description or version, so it can be worked on but not edited. */
 export function createTaskFromRow(row: TaskListItem): LocalTask {

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TaskPriority } from '../../api/generated/lanyard.schemas';
-import type { Option } from '../../components/OptionPicker';
 import { NameSchema, OptionalTextSchema } from '../../features/forms/field-schemas';
 
 /** The fields that both the create form and the edit form have. */
@@ -14,11 +12,3 @@ export const TaskFieldsSchema = z.object({
 });
 
 export type TaskFields = z.infer<typeof TaskFieldsSchema>;
-
-export function usePriorityOptions(): Option<TaskPriority>[] {
-  const { t } = useTranslation();
-  return Object.values(TaskPriority).map((value) => ({
-    value,
-    label: t(`tasks.priority.${value}`),
-  }));
-}

@@ -9,6 +9,9 @@ import {
 import { FilterPill } from '../../../components/FilterPill';
 import { useActionMenu, type MenuAction } from '../../../components/HeaderActions';
 import { Pill, PillRow } from '../../../components/Pill';
+import type { DateRange } from '../../../features/filters/DateRangePill';
+import { PeriodFilterPill } from '../../../features/filters/FilterControls';
+import { createEnumOptions } from '../../../features/options';
 import { RecordList } from '../../../features/queries/RecordList';
 import { useOpenRecord } from '../../../features/record-links';
 import { useFormatters } from '../../../features/use-formatters';
@@ -16,13 +19,12 @@ import { recordLinks } from '../../../modules';
 import type { ScreenProps } from '../../../types/routes';
 import { ActorFilterPill } from './ActorFilterPill';
 import { AuditEntryCard, useGetRecordLabel } from './AuditEntryCard';
-import { PeriodFilterPill, type Period } from './PeriodFilterPill';
 
 interface AuditFilters {
   actor?: UserReference;
   recordType?: RecordType;
   record?: { id: string; label: string };
-  period?: Period;
+  period?: DateRange;
 }
 
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
@@ -39,6 +41,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
     recordId: record?.id,
     ...period,
   });
+  const isFiltered = [actor, recordType, record, period?.from, period?.to].some(Boolean);
   const changeFilters = (changes: AuditFilters) => setFilters({ ...filters, ...changes });
 
   function openEntryMenu(entry: AuditLogEntry) {
@@ -87,15 +90,12 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
           <FilterPill
             icon="document-outline"
             label={t('admin.auditLog.record')}
-            options={Object.values(RecordType).map((type) => ({
-              value: type,
-              label: t(`admin.recordTypes.${type}`),
-            }))}
+            options={createEnumOptions(RecordType, (type) => t(`admin.recordTypes.${type}`))}
             value={recordType}
             onChange={(value) => changeFilters({ recordType: value, record: undefined })}
           />
           <PeriodFilterPill
-            period={period}
+            period={period ?? {}}
             onChange={(value) => changeFilters({ period: value })}
           />
         </PillRow>
@@ -107,7 +107,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
         title: t('admin.auditLog.emptyTitle'),
         message: t('admin.hub.auditLog'),
       }}
-      onClearFilters={Object.values(filters).some(Boolean) && (() => setFilters({}))}
+      onClearFilters={isFiltered && (() => setFilters({}))}
     />
   );
 }

@@ -26,6 +26,7 @@ import {
 } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
 import { useOnlineForm } from '../../../features/forms/use-online-form';
+import { createRecordOptions } from '../../../features/options';
 import { QueryGate } from '../../../features/queries/QueryScreen';
 import { useUserOptions } from '../../../features/users/use-user-options';
 import { useServices } from '../../../services/services';
@@ -160,7 +161,7 @@ function AdjustmentForm({ leaveTypes, user }: AdjustmentFormProps) {
         name="leaveTypeId"
         label={t('admin.recordTypes.leaveType')}
         icon="sunny-outline"
-        options={leaveTypes.map(({ id, name }) => ({ value: id, label: name }))}
+        options={createRecordOptions(leaveTypes)}
       />
       <FormChipField
         control={control}

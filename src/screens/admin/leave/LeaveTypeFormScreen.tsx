@@ -7,12 +7,13 @@ import {
   useLeaveTypeListQuery,
 } from '../../../api/leave-administration';
 import { RowGroup } from '../../../components/Card';
+import { pickChangedFields } from '../../../features/forms/changed-fields';
 import { NameSchema } from '../../../features/forms/field-schemas';
 import { FormSwitchField, FormTextField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
+import { useEditForm } from '../../../features/forms/use-edit-form';
 import { QueryGate } from '../../../features/queries/QueryScreen';
 import type { ScreenProps } from '../../../types/routes';
-import { pickChangedFields, useEditForm } from '../use-edit-form';
 
 const LeaveTypeFormSchema = z.object({ name: NameSchema, isEnabled: z.boolean() });
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { Organization, OrganizationChanges } from '../../../api/generated/lanyard.schemas';
 import { useEditOrganizationMutation } from '../../../api/organization';
-import { pickChangedFields, useEditForm } from '../use-edit-form';
+import { pickChangedFields } from '../../../features/forms/changed-fields';
+import { useEditForm } from '../../../features/forms/use-edit-form';
 
 interface OrganizationFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;

@@ -20,15 +20,16 @@ import { HeaderActions } from '../../../components/HeaderActions';
 import { CheckRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { pickChangedFields } from '../../../features/forms/changed-fields';
 import { NameSchema } from '../../../features/forms/field-schemas';
 import type { FormController } from '../../../features/forms/form-controller';
 import { FormTextField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
+import { useEditForm } from '../../../features/forms/use-edit-form';
 import { useFormField } from '../../../features/forms/use-form-field';
 import { useOnlineForm } from '../../../features/forms/use-online-form';
 import { QueryGate } from '../../../features/queries/QueryScreen';
 import type { ScreenProps } from '../../../types/routes';
-import { pickChangedFields, useEditForm } from '../use-edit-form';
 import { groupPermissions } from './permission-groups';
 
 const RoleFormSchema = z.object({

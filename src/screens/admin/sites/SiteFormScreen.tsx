@@ -6,14 +6,15 @@ import type { SiteDetail } from '../../../api/generated/lanyard.schemas';
 import { useCreateSiteMutation, useEditSiteMutation, useSiteQuery } from '../../../api/sites';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { Pill, PillRow } from '../../../components/Pill';
+import { pickChangedFields } from '../../../features/forms/changed-fields';
 import { CoordinatesSchema, NameSchema } from '../../../features/forms/field-schemas';
 import { FormTextField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
+import { useEditForm } from '../../../features/forms/use-edit-form';
 import { QueryGate } from '../../../features/queries/QueryScreen';
 import { useFormatters } from '../../../features/use-formatters';
 import type { ScreenProps } from '../../../types/routes';
 import { createIntegerSchema } from '../integer-schema';
-import { pickChangedFields, useEditForm } from '../use-edit-form';
 import { SitePositionField } from './SitePositionField';
 
 const DEFAULT_RADIUS_M = 300;

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Language,
-  type Role,
-  type SiteReference,
-  type UserDetail,
-} from '../../../api/generated/lanyard.schemas';
+import { Language, type Role, type UserDetail } from '../../../api/generated/lanyard.schemas';
 import { Notice } from '../../../components/Notice';
 import type { Option } from '../../../components/OptionPicker';
 import { SectionHeader } from '../../../components/Section';
@@ -16,6 +11,7 @@ import {
   FormSelectField,
   FormTextField,
 } from '../../../features/forms/FormFields';
+import { createEnumOptions, createRecordOptions } from '../../../features/options';
 import { useUserOptions } from '../../../features/users/use-user-options';
 import { useUser } from '../../../store/session-store';
 import { getRoleOptions } from '../roles/role-options';
@@ -49,10 +45,9 @@ export function UserFormFields({ form, roles, user }: UserFormFieldsProps) {
   const { control } = form;
   const [type, roleIds] = useWatch({ control, name: ['type', 'roles'] });
 
-  const createSiteOption = ({ id, name }: SiteReference) => ({ value: id, label: name });
   const siteOptions = mergeOptions(
-    currentUser.sites.map(createSiteOption),
-    user?.sites.map(createSiteOption) ?? [],
+    createRecordOptions(currentUser.sites),
+    createRecordOptions(user?.sites ?? []),
   );
   const supervisorOptions = mergeOptions(
     [
@@ -160,10 +155,7 @@ export function UserFormFields({ form, roles, user }: UserFormFieldsProps) {
         control={control}
         name="language"
         label={t('admin.userFields.language')}
-        options={Object.values(Language).map((value) => ({
-          value,
-          label: t(`admin.languages.${value}`),
-        }))}
+        options={createEnumOptions(Language, (value) => t(`admin.languages.${value}`))}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   UserStatus,
@@ -17,7 +16,9 @@ import { Column, Row } from '../../../components/Layout';
 import { PillRow } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { SearchField } from '../../../components/TextField';
-import { RecordList, useSearchText } from '../../../features/queries/RecordList';
+import { useListFilters } from '../../../features/filters/use-list-filters';
+import { createEnumOptions } from '../../../features/options';
+import { RecordList } from '../../../features/queries/RecordList';
 import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
 import type { ScreenProps } from '../../../types/routes';
 import { getRoleOptions } from '../roles/role-options';
@@ -48,17 +49,10 @@ function UserCard({ user, onPress }: { user: UserListItem; onPress: () => void }
 
 export function UserListScreen({ navigation, route }: ScreenProps<'UserList'>) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState<ListUsersParams>(route.params?.filters ?? {});
-  const { search, searchFieldProps } = useSearchText();
-  const query = useUserListQuery({ ...filters, search });
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<ListUsersParams>(route.params?.filters);
+  const query = useUserListQuery(params);
   const roles = useRoleListQuery().data?.items ?? [];
-  const changeFilters = (changes: ListUsersParams) => setFilters({ ...filters, ...changes });
-  const isFiltered = Boolean(search) || Object.values(filters).some(Boolean);
-
-  function clearFilters() {
-    setFilters({});
-    searchFieldProps.onChangeText('');
-  }
 
   return (
     <>
@@ -77,25 +71,24 @@ export function UserListScreen({ navigation, route }: ScreenProps<'UserList'>) {
             <PillRow>
               <FilterPill
                 label={t('common.status')}
-                options={Object.values(UserStatus).map((status) => ({
-                  value: status,
-                  label: t(`admin.users.statuses.${status}`),
-                }))}
-                value={filters.status}
+                options={createEnumOptions(UserStatus, (status) =>
+                  t(`admin.users.statuses.${status}`),
+                )}
+                value={params.status}
                 onChange={(status) => changeFilters({ status })}
               />
               <FilterPill
                 label={t('admin.recordTypes.role')}
                 options={getRoleOptions(roles)}
-                value={filters.role}
+                value={params.role}
                 onChange={(role) => changeFilters({ role })}
               />
               <UserTypeFilterPill
-                value={filters.type}
+                value={params.type}
                 onChange={(type) => changeFilters({ type })}
               />
               <SiteFilterPill
-                siteId={filters.siteId}
+                siteId={params.siteId}
                 onChange={(siteId) => changeFilters({ siteId })}
               />
             </PillRow>
@@ -109,7 +102,7 @@ export function UserListScreen({ navigation, route }: ScreenProps<'UserList'>) {
           title: t('admin.users.emptyTitle'),
           message: t('admin.setup.hints.addUsers'),
         }}
-        onClearFilters={isFiltered && clearFilters}
+        onClearFilters={onClearFilters}
         footer={
           <Button
             icon="person-add"

@@ -5,11 +5,8 @@ import {
   type NewInspectionAnswer,
 } from '../../../api/generated/lanyard.schemas';
 import { OptionalTextSchema } from '../../../features/forms/field-schemas';
-import { addDaysToDate } from '../../../utils/dates';
+import { getDefaultDueDate } from '../../../features/tasks/priority';
 import { MAX_TEXT_LENGTH } from '../../../utils/limits';
-
-/** The server's default periods, shown until the inspector picks a due date. */
-const DEFAULT_DUE_DAYS: Record<TaskPriority, number> = { high: 1, medium: 7, low: 30 };
 
 const AnswerSchema = z.object({
   itemId: z.string(),
@@ -42,7 +39,7 @@ export function createBlankAnswer(itemId: string, inspectorId: string): AnswerVa
 }
 
 export function getDueDate({ priority, dueDate }: ActionValues, today: string): string {
-  return dueDate ?? addDaysToDate(today, DEFAULT_DUE_DAYS[priority]);
+  return dueDate ?? getDefaultDueDate(today, priority);
 }
 
 export function isAnswerIncomplete({ result, comment }: AnswerValues): boolean {

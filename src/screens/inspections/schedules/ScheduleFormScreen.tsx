@@ -18,6 +18,7 @@ import { FormDateField } from '../../../features/forms/DateFields';
 import { FormChipField, FormSelectField, FormSiteField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
 import { useOnlineForm } from '../../../features/forms/use-online-form';
+import { createEnumOptions, createRecordOptions } from '../../../features/options';
 import { QueryPlaceholder } from '../../../features/queries/QueryStatus';
 import { SiteGate } from '../../../features/sites/SiteGate';
 import { useFormatters } from '../../../features/use-formatters';
@@ -86,7 +87,7 @@ function ScheduleForm({ defaultSiteId, templateId = '', schedule }: ScheduleForm
             name="templateId"
             icon="clipboard-outline"
             label={t('inspections.checklist')}
-            options={checklists.map(({ id, name }) => ({ value: id, label: name }))}
+            options={createRecordOptions(checklists)}
           />
           <FormSiteField control={control} name="siteId" />
         </>
@@ -107,10 +108,9 @@ function ScheduleForm({ defaultSiteId, templateId = '', schedule }: ScheduleForm
         control={control}
         name="frequency"
         label={t('inspections.schedules.repeats')}
-        options={Object.values(InspectionFrequency).map((value) => ({
-          value,
-          label: t(`inspections.schedules.frequency.${value}`),
-        }))}
+        options={createEnumOptions(InspectionFrequency, (value) =>
+          t(`inspections.schedules.frequency.${value}`),
+        )}
       />
       <FormDateField
         control={control}

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { exportHeightPermits } from '../../../api/generated';
 import type { ListPermitsParams } from '../../../api/generated/lanyard.schemas';
 import { useHeightPermitListQuery } from '../../../api/permits';
-import { IconButton } from '../../../components/Button';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { SearchField } from '../../../components/TextField';
 import { useHasPermission } from '../../../features/access';
-import { useExport } from '../../../features/export/use-export';
+import { ExportCsvButton } from '../../../features/export/ExportCsvButton';
+import { useListFilters } from '../../../features/filters/use-list-filters';
 import { UnsentRows } from '../../../features/outbox/UnsentRows';
 import { RecordList } from '../../../features/queries/RecordList';
-import { useListFilters } from '../../../features/safety-records/use-list-filters';
 import { useCurrentTime } from '../../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../../outbox/use-outbox-items';
 import { PermitCard } from './PermitCard';
@@ -20,7 +19,6 @@ export function HeightPermitListScreen() {
   const { t } = useTranslation();
   const now = useCurrentTime();
   const canRequest = useHasPermission('permits.request');
-  const { exportCsv, isExporting } = useExport();
   const {
     params: filters,
     searchFieldProps,
@@ -34,13 +32,9 @@ export function HeightPermitListScreen() {
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() =>
-            exportCsv('work-at-height', (options) => exportHeightPermits(filters, options))
-          }
+        <ExportCsvButton
+          baseName="work-at-height"
+          download={(options) => exportHeightPermits(filters, options)}
         />
       </HeaderActions>
       <RecordList

@@ -6,11 +6,12 @@ import {
 } from '../../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../../components/FilterPill';
 import {
-  FilterRow,
-  PeriodFilterPill,
-  TogglePill,
-} from '../../../features/safety-records/FilterControls';
-import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
+  createPeriodFilter,
+  createSiteFilter,
+  createToggleFilter,
+} from '../../../features/filters/filter-definitions';
+import { FilterRow, TogglePill } from '../../../features/filters/FilterControls';
+import { createEnumOptions } from '../../../features/options';
 import { PERMIT_TYPE_ICONS } from '../PermitBadges';
 
 const FILTERS_BY_PHASE = {
@@ -40,7 +41,8 @@ interface PermitFilterRowProps {
 
 export function PermitFilterRow({ filters, onChange, isHeightList }: PermitFilterRowProps) {
   const { t } = useTranslation();
-  const { type, heightCheckState, mine, siteId } = filters;
+  const { type, heightCheckState } = filters;
+  const filterState = { params: filters, changeFilters: onChange };
   const isLive = isLiveFilter(filters) || undefined;
   const phase = PHASES.find(
     (name) =>
@@ -53,10 +55,9 @@ export function PermitFilterRow({ filters, onChange, isHeightList }: PermitFilte
     label: t(`permits.types.${value}`),
     icon: PERMIT_TYPE_ICONS[value],
   }));
-  const checkOptions = Object.values(HeightCheckState).map((value) => ({
-    value,
-    label: t(`permits.height.states.${value}`),
-  }));
+  const checkOptions = createEnumOptions(HeightCheckState, (value) =>
+    t(`permits.height.states.${value}`),
+  );
 
   const pills = [
     {
@@ -106,27 +107,9 @@ export function PermitFilterRow({ filters, onChange, isHeightList }: PermitFilte
         />
       ),
     },
-    {
-      key: 'mine',
-      value: mine,
-      pill: (
-        <TogglePill
-          label={t('permits.board.mine')}
-          value={mine}
-          onChange={(value) => onChange({ mine: value })}
-        />
-      ),
-    },
-    {
-      key: 'site',
-      value: siteId,
-      pill: <SiteFilterPill siteId={siteId} onChange={(value) => onChange({ siteId: value })} />,
-    },
-    {
-      key: 'period',
-      value: filters.from ?? filters.to,
-      pill: <PeriodFilterPill period={filters} onChange={onChange} />,
-    },
+    createToggleFilter(filterState, 'mine', t('permits.board.mine')),
+    createSiteFilter(filterState),
+    createPeriodFilter(filterState),
     ...(['jhaId', 'scaffoldId'] as const).map((name) => ({
       key: name,
       value: filters[name],

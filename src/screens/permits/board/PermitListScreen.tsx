@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { exportPermits } from '../../../api/generated';
 import type { ListPermitsParams } from '../../../api/generated/lanyard.schemas';
 import { usePermitListQuery } from '../../../api/permits';
-import { IconButton } from '../../../components/Button';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { SearchField } from '../../../components/TextField';
 import { useHasPermission } from '../../../features/access';
-import { useExport } from '../../../features/export/use-export';
+import { ExportCsvButton } from '../../../features/export/ExportCsvButton';
+import { useListFilters } from '../../../features/filters/use-list-filters';
 import { UnsentRows } from '../../../features/outbox/UnsentRows';
 import { RecordList } from '../../../features/queries/RecordList';
-import { useListFilters } from '../../../features/safety-records/use-list-filters';
 import { useCurrentTime } from '../../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../../types/routes';
@@ -27,7 +26,6 @@ export function PermitListScreen({ route }: ScreenProps<'PermitList'>) {
   const isFocused = useIsFocused();
   const canRequest = useHasPermission('permits.request');
   const canReadSite = useHasPermission('safetyRecords.read');
-  const { exportCsv, isExporting } = useExport();
   const {
     params: filters,
     searchFieldProps,
@@ -54,11 +52,9 @@ export function PermitListScreen({ route }: ScreenProps<'PermitList'>) {
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon="share-outline"
-          label={t('common.exportCsv')}
-          isLoading={isExporting}
-          onPress={() => exportCsv('permits', (options) => exportPermits(filters, options))}
+        <ExportCsvButton
+          baseName="permits"
+          download={(options) => exportPermits(filters, options)}
         />
       </HeaderActions>
       <RecordList

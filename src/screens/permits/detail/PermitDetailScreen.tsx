@@ -57,7 +57,12 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
       const types = listPermitTypes(permit);
       const canWaiveGasTest = types.includes('hot_work') && !types.includes('confined_space');
       return (
-        <DecisionButtons id={permit.id} title={permit.title} canWaiveGasTest={canWaiveGasTest} />
+        <DecisionButtons
+          id={permit.id}
+          kind="permit"
+          title={permit.title}
+          canWaiveGasTest={canWaiveGasTest}
+        />
       );
     }
     const buttons = listFooterButtons({ permit, phase, blockers, actions });

@@ -11,5 +11,5 @@ export function EditConflictNotice({
 }) {
   const { t } = useTranslation();
   if (draftVersion === currentVersion) return null;
-  return <Notice tone="warning" message={t('incidents.findings.changedMeanwhile')} />;
+  return <Notice tone="warning" message={t('forms.changedMeanwhile')} />;
 }

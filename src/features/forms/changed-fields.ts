@@ -1,11 +1,11 @@
-/** The fields of `values` that differ from `originalValues`. Both must list nested keys in the same order. */
+/** The entries of `values` that differ from `storedValues`. Both must list nested keys in the same order. */
 export function pickChangedFields<Values extends object>(
-  originalValues: Values,
+  storedValues: Partial<Record<keyof Values, unknown>>,
   values: Values,
 ): Partial<Values> {
   const changedFields: Partial<Values> = {};
   for (const field in values) {
-    if (JSON.stringify(values[field]) !== JSON.stringify(originalValues[field]))
+    if (JSON.stringify(values[field]) !== JSON.stringify(storedValues[field]))
       changedFields[field] = values[field];
   }
   return changedFields;

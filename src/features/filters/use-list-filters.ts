@@ -6,7 +6,7 @@ export function useListFilters<Filters extends { search?: string }>(
   initialFilters: Partial<Filters> = {},
 ) {
   const [filters, setFilters] = useState(initialFilters);
-  const { search, searchFieldProps } = useSearchText();
+  const { search, searchFieldProps } = useSearchText(initialFilters.search);
   const params: Partial<Filters> = { ...filters, search };
   const isFiltered = Object.values(params).some((value) => value !== undefined);
 

@@ -2,24 +2,11 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { hasErrorCode } from '../../api/errors';
 import { refreshQueries } from '../../api/query-client';
-import { useOnlineForm } from '../../features/forms/use-online-form';
+import { useOnlineForm } from './use-online-form';
 
 type OnlineFormOptions<Input extends FieldValues, Output, Result> = Parameters<
   typeof useOnlineForm<Input, Output, Result>
 >[0];
-
-/** The entries of `fields` whose value differs from the one in `stored`. */
-export function pickChangedFields<Fields extends object>(
-  stored: Partial<Record<keyof Fields, unknown>>,
-  fields: Fields,
-): Partial<Fields> {
-  const changedFields: Partial<Fields> = {};
-  for (const name in fields) {
-    if (JSON.stringify(fields[name]) !== JSON.stringify(stored[name]))
-      changedFields[name] = fields[name];
-  }
-  return changedFields;
-}
 
 /**
  * An online form over a stored record, whose `version` is undefined for a new one. When a newer

@@ -5,7 +5,7 @@ import { z } from 'zod';
 export function createChoiceSchema<Value>(schema: z.ZodType<Value, Value>) {
   return schema.nullable().transform((value, context) => {
     if (value !== null) return value;
-    context.addIssue({ code: 'custom', message: i18next.t('incidents.form.chooseOne') });
+    context.addIssue({ code: 'custom', message: i18next.t('validation.chooseOne') });
     return z.NEVER;
   });
 }

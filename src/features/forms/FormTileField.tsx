@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyleHook, useTheme } from '../../theme/theme-context';
-import { useFormField, type FormFieldProps } from '../forms/use-form-field';
+import { useFormField, type FormFieldProps } from './use-form-field';
 
 /** Above this text scale, a word no longer fits in half of the screen's width. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;

@@ -1,0 +1,27 @@
+import type { safetyRecords as english } from '../en/safety-records';
+
+export const safetyRecords: typeof english = {
+  correctiveActions: {
+    title: 'Acciones correctivas',
+    add: 'Añadir acción',
+    formTitle: 'Acción correctiva',
+    none: 'Aún no hay acciones',
+    noneHint: 'Encarga la solución a alguien, con fecha límite.',
+    what: '¿Qué hay que hacer?',
+    details: 'Detalles (opcional)',
+    assignee: '¿Quién lo hace?',
+    priority: 'Prioridad',
+    dueDate: 'Fecha límite',
+    dueDateDefault_one: 'Sin fecha, vence en {{count}} día.',
+    dueDateDefault_other: 'Sin fecha, vence en {{count}} días.',
+    added: 'Acción añadida',
+    columns: { action: 'Acción', assignee: 'Responsable' },
+  },
+  severityLabel: '{{severity}} · {{name}}',
+  severities: { '1': 'Mínimo', '2': 'Leve', '3': 'Moderado', '4': 'Grave', '5': 'Crítico' },
+  commentSent: 'Comentario añadido',
+  reporter: 'Informante',
+  type: 'Tipo',
+  openActions_one: '{{count}} acción abierta',
+  openActions_other: '{{count}} acciones abiertas',
+};
