@@ -1,15 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegularizationListQuery } from '../../api/attendance';
-import { RegularizationStatus, type Regularization } from '../../api/generated/lanyard.schemas';
+import {
+  RegularizationStatus,
+  type ListRegularizationsParams,
+  type Regularization,
+} from '../../api/generated/lanyard.schemas';
 import { Button } from '../../components/Button';
 import { useOptionPicker } from '../../components/OptionPicker';
 import { Pill, PillRow } from '../../components/Pill';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
+import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
@@ -43,9 +47,9 @@ export function RegularizationListScreen({ navigation }: ScreenProps<'Regulariza
   const { t } = useTranslation();
   const { formatDateWithPattern, formatLongDate, getToday } = useFormatters();
   const { pickOption } = useOptionPicker();
-  const { search, searchFieldProps } = useSearchText();
-  const [status, setStatus] = useState<RegularizationStatus>();
-  const query = useRegularizationListQuery({ search, status });
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<ListRegularizationsParams>();
+  const query = useRegularizationListQuery(params);
   const unsentItems = useOperationItems(['createRegularization']);
   const drafts = useDrafts(REGULARIZATION_DRAFT_PREFIX);
 
@@ -56,11 +60,6 @@ export function RegularizationListScreen({ navigation }: ScreenProps<'Regulariza
     });
     const date = await pickOption(t('attendance.regularization.whichDay'), options);
     if (date) navigation.navigate('RegularizationForm', { date });
-  }
-
-  function clearFilters() {
-    searchFieldProps.onChangeText('');
-    setStatus(undefined);
   }
 
   return (
@@ -76,8 +75,8 @@ export function RegularizationListScreen({ navigation }: ScreenProps<'Regulariza
               <Pill
                 key={option ?? 'all'}
                 label={option ? t(`attendance.regularization.statuses.${option}`) : t('common.all')}
-                isSelected={option === status}
-                onPress={() => setStatus(option)}
+                isSelected={option === params.status}
+                onPress={() => changeFilters({ status: option })}
               />
             ))}
           </PillRow>
@@ -91,7 +90,7 @@ export function RegularizationListScreen({ navigation }: ScreenProps<'Regulariza
           maxAgeDays: MAX_REGULARIZATION_AGE_DAYS,
         }),
       }}
-      onClearFilters={Boolean(search ?? status) && clearFilters}
+      onClearFilters={onClearFilters}
       footer={
         <Button icon="add" label={t('attendance.regularization.create')} onPress={startRequest} />
       }

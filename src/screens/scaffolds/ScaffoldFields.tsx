@@ -1,10 +1,10 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/Field';
+import { ResultButtons } from '../../components/ResultButtons';
 import { FormTextField } from '../../features/forms/FormFields';
 import { useFormField } from '../../features/forms/use-form-field';
 import { FormPhotoField } from '../../features/photos/PhotoGrid';
-import { ResultButtons } from '../../features/result-buttons/ResultButtons';
 import { useUser } from '../../store/session-store';
 import type { InspectionValues } from './scaffold-schemas';
 

@@ -1,70 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { ActionClosure, ActionInsights } from '../../api/generated/lanyard.schemas';
 import { useActionInsightsQuery, type TaskFilters } from '../../api/tasks';
-import { Avatar } from '../../components/Avatar';
-import { Card, RowGroup } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Layout';
 import { PillRow } from '../../components/Pill';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { BarChart } from '../../features/charts/BarChart';
+import type { ChartDatum } from '../../features/charts/chart-types';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useUser } from '../../store/session-store';
-import { spacing, type ColorName } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
 
-interface Bar {
-  label: string;
-  count: number;
-  color: ColorName;
-  hasAvatar?: boolean;
-  /** Narrows the overdue actions to those that the bar counts. */
-  filters: TaskFilters;
-}
-
-interface BarSectionProps {
-  title: string;
-  note?: string;
-  bars: Bar[];
-  onOpen: (filters: TaskFilters) => void;
-}
-
-function BarSection({ title, note, bars, onOpen }: BarSectionProps) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  if (bars.length === 0) return null;
-  const maxCount = Math.max(...bars.map((bar) => bar.count));
+function BarSection({ title, note, data }: { title: string; note?: string; data: ChartDatum[] }) {
+  if (data.length === 0) return null;
   return (
     <Section title={title} note={note}>
-      <RowGroup>
-        {bars.map(({ label, count, color, hasAvatar, filters }) => (
-          <Touchable
-            key={JSON.stringify(filters)}
-            aria-label={`${label}: ${t('tasks.insights.overdueCount', { count })}`}
-            onPress={() => onOpen(filters)}
-            style={styles.bar}
-          >
-            {hasAvatar && <Avatar name={label} />}
-            <Column gap="xs" fill>
-              <Row justify="space-between">
-                <Text variant="bodyStrong">{label}</Text>
-                <Text variant="cardTitle" style={styles.count}>
-                  {formatNumber(count)}
-                </Text>
-              </Row>
-              <ProgressBar label={label} segments={[{ value: count, color }]} total={maxCount} />
-            </Column>
-            <Icon name="chevron-forward" size={18} />
-          </Touchable>
-        ))}
-      </RowGroup>
+      <Card>
+        <BarChart data={data} />
+      </Card>
     </Section>
   );
 }
@@ -99,10 +58,13 @@ function ClosureCard({ closure }: { closure: ActionClosure }) {
   );
 }
 
-function OverdueSections({
-  insights,
-  onOpen,
-}: { insights: ActionInsights } & Pick<BarSectionProps, 'onOpen'>) {
+interface OverdueSectionsProps {
+  insights: ActionInsights;
+  /** `filters` narrows the overdue actions to those that a bar counts. */
+  onOpen: (filters: TaskFilters) => void;
+}
+
+function OverdueSections({ insights, onOpen }: OverdueSectionsProps) {
   const { t } = useTranslation();
   const totalCount = insights.ageing.reduce((sum, bucket) => sum + bucket.overdueCount, 0);
   if (totalCount === 0) {
@@ -120,36 +82,32 @@ function OverdueSections({
       <BarSection
         title={t('tasks.insights.ageing')}
         note={t('tasks.insights.overdueCount', { count: totalCount })}
-        onOpen={onOpen}
-        bars={insights.ageing.map(({ minDays, maxDays, from, to, overdueCount }, index) => ({
+        data={insights.ageing.map(({ minDays, maxDays, from, to, overdueCount }, index) => ({
           label:
             maxDays === null
               ? t('tasks.insights.overDays', { days: minDays - 1 })
               : t('tasks.insights.dayRange', { minDays, maxDays }),
-          count: overdueCount,
+          value: overdueCount,
           color: index === 0 ? 'primary' : 'danger',
-          filters: { from: from ?? undefined, to },
+          onPress: () => onOpen({ from: from ?? undefined, to }),
         }))}
       />
       <BarSection
         title={t('tasks.insights.byAssignee')}
-        onOpen={onOpen}
-        bars={insights.overdueByAssignee.map(({ assignee, overdueCount }) => ({
+        data={insights.overdueByAssignee.map(({ assignee, overdueCount }) => ({
           label: assignee.displayName,
-          count: overdueCount,
+          value: overdueCount,
           color: 'primary',
-          hasAvatar: true,
-          filters: { assigneeId: assignee.id },
+          onPress: () => onOpen({ assigneeId: assignee.id }),
         }))}
       />
       <BarSection
         title={t('tasks.insights.byCompany')}
-        onOpen={onOpen}
-        bars={insights.overdueByCompany.map(({ contractorCompany, overdueCount }) => ({
+        data={insights.overdueByCompany.map(({ contractorCompany, overdueCount }) => ({
           label: contractorCompany,
-          count: overdueCount,
+          value: overdueCount,
           color: 'primary',
-          filters: { contractorCompany },
+          onPress: () => onOpen({ contractorCompany }),
         }))}
       />
     </>
@@ -182,8 +140,3 @@ export function ActionInsightsScreen({ route, navigation }: ScreenProps<'ActionI
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  count: { flexShrink: 0 },
-});

@@ -1,6 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LeaveBalanceListItem, UserType } from '../../../api/generated/lanyard.schemas';
+import type {
+  LeaveBalanceListItem,
+  ListLeaveBalancesParams,
+} from '../../../api/generated/lanyard.schemas';
 import { useLeaveBalanceListQuery } from '../../../api/leave-administration';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
@@ -11,7 +13,8 @@ import { Column, Row } from '../../../components/Layout';
 import { PillRow } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { SearchField } from '../../../components/TextField';
-import { RecordList, useSearchText } from '../../../features/queries/RecordList';
+import { useListFilters } from '../../../features/filters/use-list-filters';
+import { RecordList } from '../../../features/queries/RecordList';
 import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../../features/use-formatters';
 import type { ScreenProps } from '../../../types/routes';
@@ -52,16 +55,9 @@ function BalanceCard({ item, onPress }: { item: LeaveBalanceListItem; onPress: (
 
 export function LeaveBalanceListScreen({ navigation }: ScreenProps<'LeaveBalanceList'>) {
   const { t } = useTranslation();
-  const { search, searchFieldProps } = useSearchText();
-  const [siteId, setSiteId] = useState<string>();
-  const [type, setType] = useState<UserType>();
-  const query = useLeaveBalanceListQuery({ search, siteId, type });
-
-  function clearFilters() {
-    setSiteId(undefined);
-    setType(undefined);
-    searchFieldProps.onChangeText('');
-  }
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<ListLeaveBalancesParams>();
+  const query = useLeaveBalanceListQuery(params);
 
   return (
     <RecordList
@@ -70,8 +66,11 @@ export function LeaveBalanceListScreen({ navigation }: ScreenProps<'LeaveBalance
         <>
           <SearchField {...searchFieldProps} placeholder={t('admin.users.search')} />
           <PillRow>
-            <SiteFilterPill siteId={siteId} onChange={setSiteId} />
-            <UserTypeFilterPill value={type} onChange={setType} />
+            <SiteFilterPill
+              siteId={params.siteId}
+              onChange={(siteId) => changeFilters({ siteId })}
+            />
+            <UserTypeFilterPill value={params.type} onChange={(type) => changeFilters({ type })} />
           </PillRow>
         </>
       }
@@ -87,7 +86,7 @@ export function LeaveBalanceListScreen({ navigation }: ScreenProps<'LeaveBalance
         title: t('admin.users.emptyTitle'),
         message: t('admin.setup.hints.addUsers'),
       }}
-      onClearFilters={Boolean(search ?? siteId ?? type) && clearFilters}
+      onClearFilters={onClearFilters}
       footer={
         <Button
           icon="people"

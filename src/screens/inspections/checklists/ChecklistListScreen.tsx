@@ -5,7 +5,7 @@ import { useChecklistsQuery } from '../../../api/inspections';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { Pill, PillRow } from '../../../components/Pill';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StateMessage } from '../../../components/StateMessage';
 import { useHasPermission } from '../../../features/access';
 import { QueryScreen } from '../../../features/queries/QueryScreen';
@@ -14,7 +14,8 @@ import type { ScreenProps } from '../../../types/routes';
 export function ChecklistListScreen({ navigation }: ScreenProps<'ChecklistList'>) {
   const { t } = useTranslation();
   const canEdit = useHasPermission('checklists.edit');
-  const [isArchived, setIsArchived] = useState(false);
+  const [view, setView] = useState<'current' | 'archived'>('current');
+  const isArchived = view === 'archived';
   const query = useChecklistsQuery(isArchived);
 
   function renderChecklists(checklists: ChecklistTemplate[]) {
@@ -50,18 +51,14 @@ export function ChecklistListScreen({ navigation }: ScreenProps<'ChecklistList'>
     <QueryScreen
       query={query}
       header={
-        <PillRow>
-          <Pill
-            label={t('inspections.checklists.current')}
-            isSelected={!isArchived}
-            onPress={() => setIsArchived(false)}
-          />
-          <Pill
-            label={t('inspections.checklists.archivedFilter')}
-            isSelected={isArchived}
-            onPress={() => setIsArchived(true)}
-          />
-        </PillRow>
+        <SegmentedControl
+          options={[
+            { value: 'current', label: t('inspections.checklists.current') },
+            { value: 'archived', label: t('inspections.checklists.archivedFilter') },
+          ]}
+          value={view}
+          onChange={setView}
+        />
       }
       renderFooter={() =>
         canEdit && (

@@ -1,21 +1,34 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { radii, sizes, spacing, type Tone } from '../../theme/theme';
-import { useTheme } from '../../theme/theme-context';
-import type { IconName } from '../../types/icon-name';
+import { radii, sizes, spacing, type Tone } from '../theme/theme';
+import { useTheme } from '../theme/theme-context';
+import type { IconName } from '../types/icon-name';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ResultOption<Value> {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+  icon: IconName;
+  tone: Tone;
+}
 
 interface ResultButtonsProps<Value> {
   label: string;
-  options: { value: Value; label: string; icon: IconName; tone: Tone }[];
+  options: ResultOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
 }
 
 /** The outcomes of a check side by side. The chosen one fills with its colour. */
-export function ResultButtons<Value extends string>({ label, options, value, onChange }: ResultButtonsProps<Value>) {
+export function ResultButtons<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ResultButtonsProps<Value>) {
   const { colors } = useTheme();
   return (
     <Row role="radiogroup" aria-label={label} align="stretch">
@@ -26,7 +39,7 @@ export function ResultButtons<Value extends string>({ label, options, value, onC
           <Touchable
             key={option.value}
             role="radio"
-            aria-label={option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.button, { backgroundColor: colors[isSelected ? option.tone : 'input'] }]}
