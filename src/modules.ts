@@ -214,7 +214,7 @@ export const reportForms = {
   { module: AppModuleName; route: keyof ScreenRoutes; permission: Permission }
 >;
 
-export interface RecordLink {
+interface RecordLink {
   module: AppModuleName;
   /** A screen that takes `{ id }`, linked as `<module path>/<segment>/<id>`. Without it, the module opens. */
   route?: keyof ScreenRoutes;

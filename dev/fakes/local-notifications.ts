@@ -1,6 +1,6 @@
 import type { LocalNotification, LocalNotifications } from '../../src/services/local-notifications';
 
-export interface FakeLocalNotifications extends LocalNotifications {
+interface FakeLocalNotifications extends LocalNotifications {
   notifications: Map<string, LocalNotification>;
   tapNotification(id: string): void;
 }

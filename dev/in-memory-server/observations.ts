@@ -2,7 +2,7 @@ import type { Observation } from '../../src/api/generated/lanyard.schemas';
 import { SITE } from './account';
 import type { Handlers } from './server';
 
-export const ANONYMOUS_OBSERVATION: Observation = {
+const ANONYMOUS_OBSERVATION: Observation = {
   id: 'observation-1',
   kind: 'unsafe',
   category: 'housekeeping',

@@ -11,7 +11,7 @@ export type Handlers = {
   ) => OperationResult<Name> | Promise<OperationResult<Name>>;
 };
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   operation: OperationName;
   args: unknown[];
   idempotencyKey: unknown;

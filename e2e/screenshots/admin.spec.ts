@@ -125,7 +125,7 @@ test('audit log', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
   await pressButton(page, t('admin.hub.auditLog'));
   await capture('admin-audit', LIST);
-  await pressButton(page, t('admin.auditLog.date'));
+  await pressButton(page, t('period.label'));
   await capture('admin-audit-dates');
   await pressButton(page, t('common.close'));
   await page.getByRole('button', { name: t('admin.recordTypes.user'), exact: true }).click();

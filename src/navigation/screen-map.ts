@@ -4,7 +4,7 @@ import type { Profile } from '../api/generated/lanyard.schemas';
 import type { AccessRule } from '../modules';
 import type { ScreenProps, StackRoutes } from '../types/routes';
 
-export interface ScreenDefinition<Name extends keyof StackRoutes> {
+interface ScreenDefinition<Name extends keyof StackRoutes> {
   component: ComponentType<ScreenProps<Name>>;
   titleKey: ParseKeys;
   /** A module's entry screen takes its rule from the module registry instead. */

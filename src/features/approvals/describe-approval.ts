@@ -19,7 +19,7 @@ export const APPROVAL_KINDS: Record<ApprovalKind, { recordType: RecordType; tone
 };
 
 /** What an approver needs in order to decide. A false entry does not apply to the request. */
-export interface ApprovalDescription {
+interface ApprovalDescription {
   title: string;
   facts: (string | false)[];
   warnings: (string | false)[];

@@ -5,7 +5,7 @@ import type { DateRange } from './DateRangePill';
 import { PeriodFilterPill, TogglePill, type FilterDefinition } from './FilterControls';
 
 /** The part of the result of `useListFilters` that a pill reads and changes. */
-export interface FilterState<Filters> {
+interface FilterState<Filters> {
   params: Partial<Filters>;
   changeFilters: (changes: Partial<Filters>) => void;
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../services/services';
 
 const FIX_TIMEOUT_MS = 15_000;
 
-export type PositionFailure = 'denied' | 'switchedOff' | 'noFix';
+type PositionFailure = 'denied' | 'switchedOff' | 'noFix';
 
 export type PositionState =
   | { status: 'locating' }

@@ -8,7 +8,7 @@ import { useFormatters } from '../use-formatters';
 /** Beyond this, the name of a weekday is ambiguous. */
 const MAX_WEEKDAY_OFFSET = 6;
 
-export interface DueLabel {
+interface DueLabel {
   label: string;
   icon: IconName;
   color: ColorName;

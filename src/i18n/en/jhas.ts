@@ -11,7 +11,6 @@ export const jhas = {
   stepCount_one: '{{count}} step',
   stepCount_other: '{{count}} steps',
   fields: {
-    job: 'Job',
     steps: 'Steps',
     step: 'Step',
     hazard: 'Hazard',
@@ -35,7 +34,6 @@ export const jhas = {
     ppe: 'Protects only the wearer. The last resort.',
   },
   risk: {
-    title: 'Risk',
     riskBefore: 'Risk before',
     riskAfter: 'Risk after',
     highestRisk: 'Highest risk, before and after the controls',

@@ -2,7 +2,6 @@ export const notifications = {
   title: 'Alerts',
   bell: 'Alerts, {{count}} unread',
   unread: 'Unread',
-  new: 'New',
   markAllRead: 'Mark all as read',
   allRead: 'All alerts are read',
   emptyTitle: 'No alerts yet',

@@ -16,7 +16,7 @@ export const observations = {
     other: 'Other',
   },
   anonymous: 'Anonymous',
-  fields: { category: 'Category', observedAt: 'When', note: 'Note' },
+  fields: { category: 'Category', observedAt: 'When' },
   list: {
     search: 'Search the notes',
     mine: 'Mine',

@@ -67,8 +67,6 @@ export const tasks = {
   },
   filters: {
     nextDays: 'Next {{days}} days',
-    dueFrom: 'Due from {{date}}',
-    dueBy: 'Due by {{date}}',
     searchEverything: 'Search without filters',
   },
   empty: {

@@ -13,7 +13,6 @@ export const jhas: typeof english = {
   stepCount_one: '{{count}} paso',
   stepCount_other: '{{count}} pasos',
   fields: {
-    job: 'Trabajo',
     steps: 'Pasos',
     step: 'Paso',
     hazard: 'Peligro',
@@ -37,7 +36,6 @@ export const jhas: typeof english = {
     ppe: 'Solo protege a quien lo lleva. Es el último recurso.',
   },
   risk: {
-    title: 'Riesgo',
     riskBefore: 'Riesgo antes',
     riskAfter: 'Riesgo después',
     highestRisk: 'Riesgo más alto, antes y después de los controles',

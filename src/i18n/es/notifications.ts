@@ -4,7 +4,6 @@ export const notifications: typeof english = {
   title: 'Avisos',
   bell: 'Avisos, {{count}} sin leer',
   unread: 'Sin leer',
-  new: 'Nuevo',
   markAllRead: 'Marcar todo como leído',
   allRead: 'Todos los avisos están leídos',
   emptyTitle: 'Aún no hay avisos',

@@ -18,7 +18,7 @@ export const observations: typeof english = {
     other: 'Otro',
   },
   anonymous: 'Anónima',
-  fields: { category: 'Categoría', observedAt: 'Cuándo', note: 'Nota' },
+  fields: { category: 'Categoría', observedAt: 'Cuándo' },
   list: {
     search: 'Buscar en las notas',
     mine: 'Mías',

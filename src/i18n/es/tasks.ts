@@ -69,8 +69,6 @@ export const tasks: typeof english = {
   },
   filters: {
     nextDays: 'Próximos {{days}} días',
-    dueFrom: 'Desde el {{date}}',
-    dueBy: 'Hasta el {{date}}',
     searchEverything: 'Buscar sin filtros',
   },
   empty: {

@@ -11,7 +11,7 @@ interface StatusStyle {
   icon: IconName;
 }
 
-export type DisplayStatus = AttendanceDayStatus | 'missed_clock_out' | 'requested';
+type DisplayStatus = AttendanceDayStatus | 'missed_clock_out' | 'requested';
 
 export const DAY_STATUS_STYLES: Record<DisplayStatus, StatusStyle> = {
   present: { tone: 'success', icon: 'checkmark' },

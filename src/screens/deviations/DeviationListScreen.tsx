@@ -8,11 +8,10 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { HeaderActions } from '../../components/HeaderActions';
 import { RecordCard } from '../../components/RecordCard';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import {
   createOptionFilter,
   createPeriodFilter,
@@ -93,12 +92,10 @@ export function DeviationListScreen({ route, navigation }: ScreenProps<'Deviatio
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="deviations"
-          download={(options) => exportDeviations(params, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="deviations"
+        download={(options) => exportDeviations(params, options)}
+      />
       <RecordList
         query={query}
         header={header}

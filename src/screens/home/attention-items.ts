@@ -16,7 +16,7 @@ import type { IconName } from '../../types/icon-name';
 import type { ScreenRoutes } from '../../types/routes';
 import { countDaysBetween } from '../../utils/dates';
 
-export interface AttentionItem {
+interface AttentionItem {
   key: string;
   icon: IconName;
   /** 'danger' items come first. */

@@ -4,11 +4,10 @@ import type { IncidentSummary, ListIncidentsParams } from '../../api/generated/l
 import { useIncidentListQuery } from '../../api/incidents';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { RecordCard } from '../../components/RecordCard';
 import { useHasPermission } from '../../features/access';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
@@ -68,12 +67,10 @@ export function IncidentListScreen({ route, navigation }: ScreenProps<'IncidentL
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="incidents"
-          download={(options) => exportIncidents(filters.params, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="incidents"
+        download={(options) => exportIncidents(filters.params, options)}
+      />
       <RecordList
         query={query}
         renderItem={(incident) => <IncidentCard incident={incident} />}

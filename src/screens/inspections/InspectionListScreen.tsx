@@ -9,14 +9,13 @@ import {
 import { useChecklistsQuery, useInspectionListQuery } from '../../api/inspections';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import {
   createOptionFilter,
   createPeriodFilter,
@@ -130,12 +129,10 @@ export function InspectionListScreen({ route, navigation }: ScreenProps<'Inspect
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="inspections"
-          download={(options) => exportInspections(params, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="inspections"
+        download={(options) => exportInspections(params, options)}
+      />
       <RecordList
         query={query}
         header={header}

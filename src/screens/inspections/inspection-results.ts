@@ -8,7 +8,7 @@ import type { Formatters } from '../../i18n/formatters';
 import type { Tone } from '../../theme/theme';
 import type { IconName } from '../../types/icon-name';
 
-export type ResultCounts = Pick<Inspection, 'passCount' | 'failCount' | 'naCount'>;
+type ResultCounts = Pick<Inspection, 'passCount' | 'failCount' | 'naCount'>;
 
 export const RESULT_STYLES: Record<InspectionResult, { tone: Tone; icon: IconName }> = {
   pass: { tone: 'success', icon: 'checkmark' },
@@ -33,7 +33,7 @@ export function countResults(answers: { result: InspectionResult | null }[]): Re
 }
 
 /** pass / (pass + fail) x 100, or null when nothing passed or failed. */
-export function calculateCompliance({ passCount, failCount }: ResultCounts): number | null {
+function calculateCompliance({ passCount, failCount }: ResultCounts): number | null {
   return passCount + failCount === 0 ? null : (100 * passCount) / (passCount + failCount);
 }
 

@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '../../api/generated/lanyard.schemas';
 
-export interface ItemGroup<Item> {
+interface ItemGroup<Item> {
   /** The id of its first item. */
   id: string;
   title: string | null;

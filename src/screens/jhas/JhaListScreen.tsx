@@ -7,10 +7,9 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { useJhaListQuery } from '../../api/jhas';
 import { Button } from '../../components/Button';
-import { HeaderActions } from '../../components/HeaderActions';
 import { RecordCard } from '../../components/RecordCard';
 import { useHasPermission } from '../../features/access';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { createOptionFilter, createToggleFilter } from '../../features/filters/filter-definitions';
 import { FilterBar } from '../../features/filters/FilterBar';
 import { useListFilters, type ListFilters } from '../../features/filters/use-list-filters';
@@ -74,12 +73,10 @@ export function JhaListScreen({ navigation }: ScreenProps<'JhaList'>) {
   const drafts = useDrafts('jha.');
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="jhas"
-          download={(options) => exportJhas(filters.params, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="jhas"
+        download={(options) => exportJhas(filters.params, options)}
+      />
       <RecordList
         query={query}
         renderItem={(jha) => <JhaCard jha={jha} />}

@@ -9,14 +9,13 @@ import {
 import { useLeaveOverviewQuery, useLeaveRequestListQuery } from '../../api/leave';
 import { Button } from '../../components/Button';
 import { FilterPill } from '../../components/FilterPill';
-import { HeaderActions } from '../../components/HeaderActions';
 import { PillRow } from '../../components/Pill';
 import { RecordCard } from '../../components/RecordCard';
 import { Section, SectionHeader } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { createEnumOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList, useSearchText } from '../../features/queries/RecordList';
@@ -94,12 +93,10 @@ export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="leave"
-          download={(options) => exportLeaveRequests(filters, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="leave"
+        download={(options) => exportLeaveRequests(filters, options)}
+      />
       <RecordList
         query={query}
         header={

@@ -5,10 +5,9 @@ import type { ListManpowerParams } from '../../api/generated/lanyard.schemas';
 import { useManpowerListQuery, useManpowerTotalsQuery } from '../../api/manpower';
 import { Card } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
-import { HeaderActions } from '../../components/HeaderActions';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SearchField } from '../../components/TextField';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { RecordList } from '../../features/queries/RecordList';
@@ -65,12 +64,10 @@ export function ManpowerScreen({ route }: ScreenProps<'Manpower'>) {
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="manpower"
-          download={(options) => exportManpower(params, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="manpower"
+        download={(options) => exportManpower(params, options)}
+      />
       {view === 'people' ? (
         <RecordList
           query={listQuery}

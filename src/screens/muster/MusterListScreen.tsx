@@ -11,13 +11,12 @@ import { useMusterListQuery } from '../../api/muster';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { FilterPill } from '../../components/FilterPill';
-import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { PillRow } from '../../components/Pill';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { PeriodFilterPill } from '../../features/filters/FilterControls';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
@@ -82,12 +81,7 @@ export function MusterListScreen({ navigation }: ScreenProps<'MusterList'>) {
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="musters"
-          download={(options) => exportMusters(filters, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader baseName="musters" download={(options) => exportMusters(filters, options)} />
       <RecordList
         query={query}
         renderItem={(muster) => <MusterCard muster={muster} />}

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/Section';
 import { spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 
-export interface PersonGroup<Person> {
+interface PersonGroup<Person> {
   title: string;
   persons: Person[];
 }

@@ -15,7 +15,7 @@ export interface RollCallEntry extends MusterEntry {
   isUnsent?: boolean;
 }
 
-export type StatusCounts = Record<MusterEntryStatus, number>;
+type StatusCounts = Record<MusterEntryStatus, number>;
 
 /** The missing come first. */
 export const ENTRY_STATUSES = Object.values(MusterEntryStatus);

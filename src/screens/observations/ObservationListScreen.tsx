@@ -5,9 +5,8 @@ import { exportObservations } from '../../api/generated';
 import type { ListObservationsParams } from '../../api/generated/lanyard.schemas';
 import { useObservationListQuery } from '../../api/observations';
 import { Button, IconButton } from '../../components/Button';
-import { HeaderActions } from '../../components/HeaderActions';
 import { useHasPermission } from '../../features/access';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { useListFilters, type ListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
@@ -77,7 +76,10 @@ export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>)
 
   return (
     <>
-      <HeaderActions>
+      <CsvExportHeader
+        baseName="observations"
+        download={(options) => exportObservations(filters.params, options)}
+      >
         {canReadSite && (
           <IconButton
             icon={isMapShown ? 'list' : 'map-outline'}
@@ -85,11 +87,7 @@ export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>)
             onPress={toggleMap}
           />
         )}
-        <ExportCsvButton
-          baseName="observations"
-          download={(options) => exportObservations(filters.params, options)}
-        />
-      </HeaderActions>
+      </CsvExportHeader>
       {isMapShown ? (
         <ObservationMapView filters={filters} onShowList={() => setIsMapShown(false)} />
       ) : (

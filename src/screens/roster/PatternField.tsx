@@ -9,7 +9,7 @@ import { ShiftTile, useGetShiftName } from '../../features/team/ShiftTile';
 import { sizes } from '../../theme/theme';
 import { ShiftPalette } from './ShiftPalette';
 
-export const MAX_PATTERN_LENGTH = 92;
+const MAX_PATTERN_LENGTH = 92;
 
 const PRESETS: { name: 'fiveDays' | 'sixDays' | 'rotation'; pattern: RosterShift[] }[] = [
   { name: 'fiveDays', pattern: ['A', 'A', 'A', 'A', 'A', 'off', 'off'] },

@@ -12,7 +12,7 @@ import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyleHook, useTheme } from '../../theme/theme-context';
 import { getSavedValue, type CellValue, type RowEdits } from './roster-edits';
 
-export interface GridColumn {
+interface GridColumn {
   date: string;
   /** The date in words. It is formatted once for all rows. */
   label: string;

@@ -5,11 +5,10 @@ import { useScaffoldListQuery } from '../../api/scaffolds';
 import { Card } from '../../components/Card';
 import { FigureStrip, type Figure } from '../../components/FigureStrip';
 import { FilterPill } from '../../components/FilterPill';
-import { HeaderActions } from '../../components/HeaderActions';
 import { PillRow } from '../../components/Pill';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
-import { ExportCsvButton } from '../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
@@ -80,12 +79,10 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="scaffolds"
-          download={(options) => exportScaffolds(params, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="scaffolds"
+        download={(options) => exportScaffolds(params, options)}
+      />
       <RecordList
         query={query}
         header={header}

@@ -34,7 +34,7 @@ export function createEditValues(task: LocalTask): TaskEditValues {
   return { ...fields, reason: '', base: { ...fields, version } };
 }
 
-export function listChangedFields(base: TaskFields, fields: TaskFields): TaskFieldName[] {
+function listChangedFields(base: TaskFields, fields: TaskFields): TaskFieldName[] {
   return FIELD_NAMES.filter((name) => fields[name] !== base[name]);
 }
 

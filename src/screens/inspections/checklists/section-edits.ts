@@ -14,7 +14,7 @@ export interface EditorSection {
   items: EditorItem[];
 }
 
-export type MoveOffset = -1 | 1;
+type MoveOffset = -1 | 1;
 
 export function moveElement<Element>(
   elements: Element[],

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { exportHeightPermits } from '../../../api/generated';
 import type { ListPermitsParams } from '../../../api/generated/lanyard.schemas';
 import { useHeightPermitListQuery } from '../../../api/permits';
-import { HeaderActions } from '../../../components/HeaderActions';
 import { SearchField } from '../../../components/TextField';
 import { useHasPermission } from '../../../features/access';
-import { ExportCsvButton } from '../../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../../features/export/CsvExportHeader';
 import { useListFilters } from '../../../features/filters/use-list-filters';
 import { UnsentRows } from '../../../features/outbox/UnsentRows';
 import { RecordList } from '../../../features/queries/RecordList';
@@ -31,12 +30,10 @@ export function HeightPermitListScreen() {
 
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="work-at-height"
-          download={(options) => exportHeightPermits(filters, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader
+        baseName="work-at-height"
+        download={(options) => exportHeightPermits(filters, options)}
+      />
       <RecordList
         query={query}
         renderItem={(permit) => <PermitCard permit={permit} now={now} showsHeightCheck />}

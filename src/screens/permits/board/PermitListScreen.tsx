@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { exportPermits } from '../../../api/generated';
 import type { ListPermitsParams } from '../../../api/generated/lanyard.schemas';
 import { usePermitListQuery } from '../../../api/permits';
-import { HeaderActions } from '../../../components/HeaderActions';
 import { SearchField } from '../../../components/TextField';
 import { useHasPermission } from '../../../features/access';
-import { ExportCsvButton } from '../../../features/export/ExportCsvButton';
+import { CsvExportHeader } from '../../../features/export/CsvExportHeader';
 import { useListFilters } from '../../../features/filters/use-list-filters';
 import { UnsentRows } from '../../../features/outbox/UnsentRows';
 import { RecordList } from '../../../features/queries/RecordList';
@@ -51,12 +50,7 @@ export function PermitListScreen({ route }: ScreenProps<'PermitList'>) {
   const emptyKey = isLive ? 'permits.board.noneLive' : 'permits.board.empty';
   return (
     <>
-      <HeaderActions>
-        <ExportCsvButton
-          baseName="permits"
-          download={(options) => exportPermits(filters, options)}
-        />
-      </HeaderActions>
+      <CsvExportHeader baseName="permits" download={(options) => exportPermits(filters, options)} />
       <RecordList
         query={query}
         renderItem={(permit) => <PermitCard permit={permit} now={now} />}
