@@ -1,9 +1,16 @@
+import { subHours } from 'date-fns';
 import { listCurrentShifts } from '../../src/modules/headcount/service.ts';
+import { setRosterCells } from '../../src/modules/roster/edit-service.ts';
 import type { RosterShift } from '../../src/modules/roster/schemas.ts';
 import { listDates } from '../../src/modules/roster/shifts.ts';
 import { addDaysToDate, countDaysBetween } from '../../src/time/dates.ts';
 import { insertRows } from '../insert-rows.ts';
-import { HISTORY_DAYS, type SeedContext, type SeedUser } from './seed-context.ts';
+import {
+  createActorContext,
+  HISTORY_DAYS,
+  type SeedContext,
+  type SeedUser,
+} from './seed-context.ts';
 
 const PLANNED_DAYS = 42;
 const CREW_COUNT = 4;
@@ -20,6 +27,16 @@ function getCrewIndex({ logins, sites }: SeedContext, user: SeedUser, userIndex:
   // Every third user is a contractor, so users join in threes to keep each crew mixed.
   const groupIndex = Math.floor(userIndex / 3);
   return isAtRefinery ? 1 + (groupIndex % (CREW_COUNT - 1)) : groupIndex % CREW_COUNT;
+}
+
+/** Plans one more day for the test workers, so that each has an attendance notification. */
+async function seedRosterChange(seed: SeedContext): Promise<void> {
+  const { worker, contractor, supervisor } = seed.logins;
+  const date = addDaysToDate(seed.today, PLANNED_DAYS + 1);
+  await setRosterCells(createActorContext(seed, supervisor, subHours(seed.now, 2)), {
+    siteId: seed.sites[0].id,
+    cells: [worker, contractor].map((user) => ({ userId: user.id, date, shift: 'B' })),
+  });
 }
 
 export async function seedRoster(seed: SeedContext): Promise<void> {
@@ -52,4 +69,5 @@ export async function seedRoster(seed: SeedContext): Promise<void> {
       })),
     );
   await insertRows(database, 'roster_entries', entries);
+  await seedRosterChange(seed);
 }

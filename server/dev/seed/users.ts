@@ -22,7 +22,9 @@ export function generateUsers(faker: Faker, [refinery, terminal]: SeedContext['s
   const users: SeedUser[] = [];
 
   function generateName(): Pick<SeedUser, 'username' | 'displayName'> {
-    const displayName = `${faker.person.firstName()} ${faker.person.lastName()}`;
+    // This one of faker's first names reads as an unrelated English word.
+    const firstName = faker.person.firstName().replace(/^Anal$/, 'Anil');
+    const displayName = `${firstName} ${faker.person.lastName()}`;
     const username = displayName
       .toLowerCase()
       .replace(' ', '.')

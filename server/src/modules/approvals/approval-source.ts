@@ -15,6 +15,9 @@ export const ApprovalDecisionSchema = z
     comment: TextSchema.optional(),
     // Ids come from phones, so two kinds of request can hold the same one.
     kind: ApprovalKindSchema.optional(),
+    version: z.int().optional().openapi({
+      description: 'For a permit: the version that the approver read. Another one gives 409.',
+    }),
     gasTestWaived: z.boolean().optional().openapi({
       description: 'For a hot work permit: the approver records that the area needs no gas test',
     }),

@@ -15,6 +15,7 @@ export const PermitApprovalSummarySchema = z
     jha: createNullableSchema(PermitJhaSchema),
     nearbyPermits: z.array(NearbyPermitSchema),
     gasTestWaivable: z.boolean(),
+    version: z.int(),
   })
   .openapi('PermitApprovalSummary');
 type PermitApprovalSummary = z.infer<typeof PermitApprovalSummarySchema>;
@@ -31,7 +32,7 @@ export const permitApprovalSource: ApprovalSource<PermitApprovalSummary> = {
     const permits = await context.database.queryRows<
       Omit<PermitApprovalSummary, 'gasTestWaivable'>
     >(sql`
-      SELECT ${buildSummaryColumns(context.now)}, p.hazards, ${buildLinkedJha(context)} AS jha,
+      SELECT ${buildSummaryColumns(context.now)}, p.hazards, p.version, ${buildLinkedJha(context)} AS jha,
         ${buildNearbyPermitList(context)} AS nearby_permits
       FROM permits p WHERE p.org_id = ${context.organization.id} AND p.id = ANY (${ids})
     `);

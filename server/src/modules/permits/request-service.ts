@@ -4,7 +4,7 @@ import { selectApproverIds } from '../../access/permission-holders.ts';
 import { requireSiteMembers } from '../../access/site-members.ts';
 import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
-import { ValidationError } from '../../errors/api-error.ts';
+import { requireCurrentVersion, ValidationError } from '../../errors/api-error.ts';
 import type { ApprovalDecision } from '../approvals/approval-source.ts';
 import { listFieldChanges } from '../audit/changes.ts';
 import { listParticipantIds, requireAction } from './actions.ts';
@@ -89,6 +89,7 @@ export async function createPermit(context: RequestContext, input: NewPermit) {
 export async function decidePermit(context: RequestContext, id: string, input: ApprovalDecision) {
   const permit = await lockPermit(context, id);
   requireAction(context, permit, 'decide');
+  if (input.version !== undefined) requireCurrentVersion(input.version, permit.version);
   const { comment = '' } = input;
   const isApproved = input.decision === 'approve';
   const status = isApproved ? 'approved' : 'rejected';

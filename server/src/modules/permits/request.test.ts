@@ -159,3 +159,26 @@ describe('PATCH /permits/{id}', () => {
     expect(body.code).toBe('STALE_VERSION');
   });
 });
+
+describe('a decision with a version', () => {
+  it('returns 409 when the requester has since amended the permit', async () => {
+    const site = await createPermitFixtures();
+    const permit = await site.createRequestedPermit();
+    const { version } = permit;
+    await site.requester.patch(`/permits/${permit.id}`, { version, end: getTimestamp('23:00') });
+
+    const { body } = await site.decidePermit(permit, { version });
+
+    expect(body.code).toBe('STALE_VERSION');
+  });
+
+  it("accepts the version of the inbox's summary", async () => {
+    const site = await createPermitFixtures();
+    const permit = await site.createRequestedPermit();
+    const [{ summary }] = (await site.supervisor.get('/approvals?scope=site')).body.items;
+
+    const { body } = await site.decidePermit(permit, { version: summary.version });
+
+    expect([summary.version, body.status]).toEqual([permit.version, 'approved']);
+  });
+});

@@ -13,7 +13,9 @@ export const TaskHomeSummarySchema = z
     openCount: z.int().openapi({ description: "The caller's open and in-progress tasks" }),
     overdueCount: z.int(),
     dueTodayCount: z.int(),
-    toVerifyCount: z.int().openapi({ description: 'Done tasks that the caller created' }),
+    toVerifyCount: z
+      .int()
+      .openapi({ description: 'Done tasks that the caller created and may verify' }),
     overdueActionCount: z
       .int()
       .openapi({ description: 'The badge of the action tracker; 0 without access to it' }),
@@ -51,6 +53,7 @@ export function getTaskHomeSummary(context: RequestContext): Promise<TaskHomeSum
       (
         SELECT count(*) FROM tasks t
         WHERE t.org_id = ${actor.orgId} AND t.creator_id = ${actor.id} AND t.stage = 'done'
+          AND NOT (t.corrective AND t.assignee_id = t.creator_id)
       ) AS to_verify_count,
       (
         SELECT count(*) FROM tasks t

@@ -183,3 +183,14 @@ describe('task verification', () => {
     expect((await supervisor.post(`${task.path}/reopen`, { comment: ' ' })).status).toBe(400);
   });
 });
+
+describe("Home's toVerifyCount", () => {
+  it('leaves out a corrective action that its creator finished and cannot verify', async () => {
+    const { supervisor, createTask } = await createTaskFixture();
+    const task = await createTask({ corrective: true, assigneeId: supervisor.id });
+
+    await supervisor.post(`${task.path}/complete`, {});
+
+    expect((await supervisor.get('/home')).body.tasks.toVerifyCount).toBe(0);
+  });
+});
