@@ -21,6 +21,11 @@ export async function pressButton(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+export async function chooseMenuAction(name) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
 export async function typeText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

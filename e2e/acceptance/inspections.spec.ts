@@ -1,8 +1,5 @@
-import { getVisibleText, openApp } from '../support/app';
+import { getVisibleText, openApp, pressButton } from '../support/app';
 import { expect, test } from '../support/test';
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 
 function answerItem(page, number, result) {
   return page

@@ -1,5 +1,5 @@
 import { SITE_CENTRE } from '../support/api';
-import { getVisibleText, openApp } from '../support/app';
+import { getVisibleText, openApp, pressButton } from '../support/app';
 import { expect, test } from '../support/test';
 
 const HOUR_MS = 3_600_000;
@@ -21,8 +21,6 @@ async function createApprovedPermit(organization, fields) {
   await supervisor.post(`/approvals/${permit.id}/decision`, { decision: 'approve' });
   return { worker, supervisor, path: `permits/${permit.id}` };
 }
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('check 8: a work-at-height permit with one failed check cannot be activated', async ({
   page,

@@ -1,17 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { getVisibleText, openApp, setOffline } from '../support/app';
+import { getVisibleText, openApp, pressButton, setOffline } from '../support/app';
 import { expect, test } from '../support/test';
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 async function chooseMenuAction(page, name) {
-  await clickButton(page, 'More actions');
+  await pressButton(page, 'More actions');
   await page.getByRole('button', { name }).click();
 }
 
 async function takePhoto(page) {
-  await clickButton(page, 'Camera');
-  await clickButton(page, 'Take photo');
+  await pressButton(page, 'Camera');
+  await pressButton(page, 'Take photo');
 }
 
 async function readExport(page, menuActionName) {
@@ -34,11 +32,11 @@ test('an action is created, finished offline with a photo, and verified by someo
 }) => {
   const { supervisor, worker } = await createTeam(organization);
   await openApp(page, supervisor, 'actions');
-  await clickButton(page, 'New corrective action');
+  await pressButton(page, 'New corrective action');
   await page.getByRole('textbox', { name: 'What needs doing?' }).fill('Replace pump guard');
   await page.getByRole('button', { name: /^Assignee:/ }).click();
   await page.getByRole('radio', { name: 'Ravi Kumar' }).click();
-  await clickButton(page, 'Create action');
+  await pressButton(page, 'Create action');
   await expect(getVisibleText(page, 'TSK-0001')).toBeVisible();
   const [{ id }] = (await worker.get('/tasks')).items;
 
@@ -46,24 +44,24 @@ test('an action is created, finished offline with a photo, and verified by someo
   await expect(getVisibleText(page, 'Replace pump guard')).toBeVisible();
   await setOffline(page, true);
   await page.getByRole('button', { name: /Replace pump guard/ }).click();
-  await clickButton(page, 'Mark done');
+  await pressButton(page, 'Mark done');
   await takePhoto(page);
   await page.getByRole('textbox', { name: 'What did you do?' }).fill('New guard fitted.');
-  await clickButton(page, 'Send for verification');
+  await pressButton(page, 'Send for verification');
   await expect(getVisibleText(page, 'Pending')).toBeVisible();
   await setOffline(page, false);
   await expect(getVisibleText(page, 'Waiting for the creator or a supervisor')).toBeVisible();
 
   await openApp(page, supervisor, 'actions');
-  await clickButton(page, 'To verify: 1');
+  await pressButton(page, 'To verify: 1');
   await page.getByRole('button', { name: /Replace pump guard/ }).click();
   await expect(getVisibleText(page, 'New guard fitted.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Photo 1 of 1' }).locator('img')).toHaveJSProperty(
     'complete',
     true,
   );
-  await clickButton(page, 'Verify');
-  await clickButton(page, 'Verify and close');
+  await pressButton(page, 'Verify');
+  await pressButton(page, 'Verify and close');
 
   await expect(getVisibleText(page, 'Meera Nair verified the work')).toBeVisible();
   expect(await worker.get(`/tasks/${id}`)).toMatchObject({
@@ -78,9 +76,9 @@ test('an action that is sent back shows its assignee why', async ({ page, organi
   await worker.post(`/tasks/${id}/complete`, {});
   await openApp(page, supervisor, `tasks/${id}`);
 
-  await clickButton(page, 'Send back');
+  await pressButton(page, 'Send back');
   await page.getByRole('textbox').fill('Two bolts are missing.');
-  await clickButton(page, 'Send back to Ravi Kumar');
+  await pressButton(page, 'Send back to Ravi Kumar');
   await expect(getVisibleText(page, 'Sent back to Ravi Kumar')).toBeVisible();
   await openApp(page, worker, `tasks/${id}`);
 
@@ -101,7 +99,7 @@ test('a due date that is moved on a stale screen keeps the newer status', async 
   await page.getByRole('textbox', { name: 'Why is the date moving?' }).fill('Part is on order');
   await worker.post(`/tasks/${id}/complete`, {});
 
-  await clickButton(page, 'Save changes');
+  await pressButton(page, 'Save changes');
 
   await expect(getVisibleText(page, /^Was /)).toBeVisible();
   expect(await worker.get(`/tasks/${id}`)).toMatchObject({ status: 'done', dueDate: '2099-01-15' });
@@ -116,8 +114,8 @@ test('several actions are reassigned at once', async ({ page, organization }) =>
   await expect(getVisibleText(page, 'Fit toe boards')).toBeVisible();
 
   await chooseMenuAction(page, 'Select several');
-  await clickButton(page, 'Select all');
-  await clickButton(page, 'Reassign');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Reassign');
   await page.getByRole('radio', { name: 'Lucía Ortega' }).click();
 
   await expect(getVisibleText(page, '2 tasks reassigned to Lucía Ortega')).toBeVisible();
@@ -158,7 +156,7 @@ test('a file that is not an image is refused', async ({ page, organization }) =>
   await openApp(page, worker, `tasks/${id}`);
 
   const chooserPromise = page.waitForEvent('filechooser');
-  await clickButton(page, 'Gallery');
+  await pressButton(page, 'Gallery');
   await (
     await chooserPromise
   ).setFiles({ name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });

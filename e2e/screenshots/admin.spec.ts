@@ -1,10 +1,8 @@
-import { getVisibleText, goBack } from '../support/app';
+import { getVisibleText, goBack, pressFirstMatchingButton } from '../support/app';
 import { chooseFile } from '../support/choose-file';
 import { expect, test } from '../support/screenshot-test';
 
 const LIST = { maxHeight: 932 };
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 test('hub and settings', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
@@ -17,24 +15,24 @@ test('hub and settings', async ({ page, t, openAs, capture }) => {
     'leave-types': t('admin.leaveTypes.title'),
   };
   for (const [name, rowName] of Object.entries(rowNames)) {
-    await pressButton(page, rowName);
+    await pressFirstMatchingButton(page, rowName);
     await capture(`admin-${name}`);
     await goBack(page);
   }
-  await pressButton(page, t('admin.hub.organization'));
-  await pressButton(page, `${t('admin.organization.timezone')}:`);
+  await pressFirstMatchingButton(page, t('admin.hub.organization'));
+  await pressFirstMatchingButton(page, `${t('admin.organization.timezone')}:`);
   await page.getByRole('searchbox').fill('ma');
   await capture('admin-timezones', LIST);
 });
 
 test('users', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
-  await pressButton(page, t('admin.hub.users'));
+  await pressFirstMatchingButton(page, t('admin.hub.users'));
   await capture('admin-users', LIST);
   await page.getByRole('searchbox').fill('lucia ortega');
-  await pressButton(page, 'lucia.ortega');
+  await pressFirstMatchingButton(page, 'lucia.ortega');
   await capture('admin-user');
-  await pressButton(page, t('common.edit'));
+  await pressFirstMatchingButton(page, t('common.edit'));
   await capture('admin-user-form');
 });
 
@@ -49,48 +47,48 @@ test('one-time password', async ({ page, t, openAs, capture }) => {
   };
   await page.route('**/reset-password', (route) => route.fulfill({ json }));
   await openAs('admin', `admin/users/${id}`);
-  await pressButton(page, t('common.moreActions'));
-  await pressButton(page, t('admin.users.resetPassword'));
+  await pressFirstMatchingButton(page, t('common.moreActions'));
+  await pressFirstMatchingButton(page, t('admin.users.resetPassword'));
   await expect(getVisibleText(page, json.oneTimePassword)).toBeVisible();
   await capture('admin-password');
 });
 
 test('sites', async ({ page, t, openAs, capture }) => {
   const { sites } = await openAs('admin', 'admin');
-  await pressButton(page, t('admin.hub.sites'));
+  await pressFirstMatchingButton(page, t('admin.hub.sites'));
   await capture('admin-sites');
-  await pressButton(page, sites[0].name);
+  await pressFirstMatchingButton(page, sites[0].name);
   await capture('admin-site');
-  await pressButton(page, t('common.edit'));
-  await pressButton(page, t('admin.sites.useMyPosition'));
+  await pressFirstMatchingButton(page, t('common.edit'));
+  await pressFirstMatchingButton(page, t('admin.sites.useMyPosition'));
   await capture('admin-site-form');
 });
 
 test('roles', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
-  await pressButton(page, t('admin.hub.roles'));
+  await pressFirstMatchingButton(page, t('admin.hub.roles'));
   await capture('admin-roles');
-  await pressButton(page, t('admin.roles.descriptions.supervisor'));
+  await pressFirstMatchingButton(page, t('admin.roles.descriptions.supervisor'));
   await capture('admin-role', LIST);
-  await pressButton(page, t('admin.roles.copy'));
+  await pressFirstMatchingButton(page, t('admin.roles.copy'));
   await capture('admin-role-form', LIST);
 });
 
 test('leave balances', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
-  await pressButton(page, t('admin.hub.balances'));
+  await pressFirstMatchingButton(page, t('admin.hub.balances'));
   await capture('admin-balances', LIST);
-  await pressButton(page, t('admin.balances.adjustMany'));
+  await pressFirstMatchingButton(page, t('admin.balances.adjustMany'));
   await capture('admin-adjustment');
   await goBack(page);
   await page.getByRole('searchbox').fill('ravi kumar');
-  await pressButton(page, 'Ravi Kumar');
+  await pressFirstMatchingButton(page, 'Ravi Kumar');
   await capture('admin-user-balances', LIST);
 });
 
 test('import', async ({ page, t, openAs, capture }) => {
   const { sites } = await openAs('admin', 'admin');
-  await pressButton(page, t('admin.hub.imports'));
+  await pressFirstMatchingButton(page, t('admin.hub.imports'));
   await capture('admin-import');
   const rows = [
     'Username,Full name,Sites,Trade,Annual leave,Shoe size',
@@ -114,20 +112,20 @@ test('password batches', async ({ page, t, openAs, capture }) => {
     return route.request().postDataJSON().cursor ? route.abort() : route.fulfill({ json: batch });
   });
   await openAs('admin', 'admin');
-  await pressButton(page, t('admin.hub.passwords'));
+  await pressFirstMatchingButton(page, t('admin.hub.passwords'));
   await capture('admin-passwords');
-  await pressButton(page, t('admin.passwords.issue', { count: 1980 }));
+  await pressFirstMatchingButton(page, t('admin.passwords.issue', { count: 1980 }));
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('admin-passwords-interrupted');
 });
 
 test('audit log', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
-  await pressButton(page, t('admin.hub.auditLog'));
+  await pressFirstMatchingButton(page, t('admin.hub.auditLog'));
   await capture('admin-audit', LIST);
-  await pressButton(page, t('period.label'));
+  await pressFirstMatchingButton(page, t('period.label'));
   await capture('admin-audit-dates');
-  await pressButton(page, t('common.close'));
+  await pressFirstMatchingButton(page, t('common.close'));
   await page.getByRole('button', { name: t('admin.recordTypes.user'), exact: true }).click();
   await capture('admin-audit-person', LIST);
 });

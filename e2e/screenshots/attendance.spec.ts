@@ -1,18 +1,16 @@
-import { getVisibleText, goBack, setOffline } from '../support/app';
+import { getVisibleText, goBack, pressFirstMatchingButton, setOffline } from '../support/app';
 import { expect, test } from '../support/screenshot-test';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 test('own history', async ({ page, t, openAs, capture }) => {
   await openAs('worker', 'attendance');
   await expect(getVisibleText(page, t('attendance.totalHours'))).toBeVisible();
   await capture('attendance');
-  await pressButton(page, new RegExp(`, ${t('attendance.statuses.present')}$`));
+  await pressFirstMatchingButton(page, new RegExp(`, ${t('attendance.statuses.present')}$`));
   await capture('attendance-day');
-  await pressButton(page, /\d\d:\d\d–/);
+  await pressFirstMatchingButton(page, /\d\d:\d\d–/);
   await capture('attendance-record');
   await openAs('worker', 'attendance');
-  await pressButton(page, t('attendance.regularization.listTitle'));
+  await pressFirstMatchingButton(page, t('attendance.regularization.listTitle'));
   await capture('regularization-list');
 });
 
@@ -20,11 +18,11 @@ test('regularization form', async ({ page, t, openAs, capture }) => {
   await openAs('contractor', 'attendance');
   await expect(getVisibleText(page, t('attendance.noClockOut'))).toBeVisible();
   await capture('attendance-missed');
-  await pressButton(page, t('attendance.noClockOut'));
+  await pressFirstMatchingButton(page, t('attendance.noClockOut'));
   await capture('regularization-form');
   await setOffline(page, true);
   await page.getByRole('textbox', { name: t('common.reason') }).fill('My phone battery died');
-  await pressButton(page, t('attendance.regularization.submit'));
+  await pressFirstMatchingButton(page, t('attendance.regularization.submit'));
   await expect(getVisibleText(page, t('outbox.pending'))).toBeVisible();
   await capture('attendance-offline');
 });
@@ -39,16 +37,16 @@ test('regularization decision', async ({ openAs, capture }) => {
 
 test('team day and crew', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', 'attendance');
-  await pressButton(page, t('attendance.team.title'));
+  await pressFirstMatchingButton(page, t('attendance.team.title'));
   await capture('team-day', { maxHeight: 1300 });
-  await pressButton(page, t('attendance.crew.title'));
+  await pressFirstMatchingButton(page, t('attendance.crew.title'));
   await page.getByRole('checkbox').first().click();
   await capture('crew-clock', { maxHeight: 932 });
   await goBack(page);
-  await pressButton(page, t('attendance.previous.day'));
-  await pressButton(page, /\d\d:\d\d–/);
+  await pressFirstMatchingButton(page, t('attendance.previous.day'));
+  await pressFirstMatchingButton(page, /\d\d:\d\d–/);
   await capture('team-member-day');
-  await pressButton(page, t('attendance.wholeMonth'));
+  await pressFirstMatchingButton(page, t('attendance.wholeMonth'));
   await capture('team-member-month');
 });
 

@@ -1,12 +1,10 @@
-import { goBack } from '../support/app';
+import { goBack, pressFirstMatchingButton } from '../support/app';
 import { test } from '../support/screenshot-test';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 test('safety dashboard', async ({ page, t, openAs, capture }) => {
   await openAs('manager', 'dashboards/safety');
   await capture('dashboard-safety');
-  await pressButton(page, t('dashboards.periods.last6Months'));
+  await pressFirstMatchingButton(page, t('dashboards.periods.last6Months'));
   await page.getByRole('radio', { name: t('dashboards.periods.last12Months') }).click();
   await capture('dashboard-safety-year', { maxHeight: 1100 });
 });
@@ -29,7 +27,7 @@ test('admin dashboard and its lists', async ({ page, t, openAs, capture }) => {
     ['approvals', t('dashboards.approvals.title')],
     ['actions', t('dashboards.actions.overdue')],
   ]) {
-    await pressButton(page, `${figureLabel}:`);
+    await pressFirstMatchingButton(page, `${figureLabel}:`);
     await capture(`dashboard-${name}`, { maxHeight: 932 });
     await goBack(page);
   }

@@ -1,10 +1,9 @@
+import { pressButton } from '../support/app';
 import { expect, test } from '../support/screenshot-test';
 
 /** The deep link of the first permit that matches the query string `filters`. */
 const findPermitPath = (filters) => async (account) =>
   `permits/${(await account.get(`/permits?${filters}`)).items[0].id}`;
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('permit lists and request', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', 'permits');

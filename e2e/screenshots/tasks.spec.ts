@@ -1,9 +1,7 @@
-import { getVisibleText, setOffline } from '../support/app';
+import { getVisibleText, pressButton, setOffline } from '../support/app';
 import { expect, test } from '../support/screenshot-test';
 
 const LIST_HEIGHT = { maxHeight: 1100 };
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 /** Returns a `getPath` for `openAs`: the first task of `listPath` that `isMatch` accepts. */
 function findTaskPath(listPath, isMatch = (task) => Boolean(task)) {
@@ -13,7 +11,7 @@ function findTaskPath(listPath, isMatch = (task) => Boolean(task)) {
 const findOwnAction = findTaskPath('/tasks?scope=mine&state=unfinished', (task) => task.corrective);
 
 async function chooseMenuAction(page, t, name) {
-  await clickButton(page, t('common.moreActions'));
+  await pressButton(page, t('common.moreActions'));
   await page.getByRole('button', { name }).click();
 }
 
@@ -23,13 +21,13 @@ test('task lists', async ({ page, t, openAs, capture }) => {
   await capture('tasks-tab', LIST_HEIGHT);
   await chooseMenuAction(page, t, t('tasks.selection.start'));
   await capture('tasks-tab-selection', LIST_HEIGHT);
-  await clickButton(page, t('tasks.selection.stop'));
+  await pressButton(page, t('tasks.selection.stop'));
   await page.getByRole('searchbox').fill('xylophone');
   await expect(getVisibleText(page, t('common.noResults'))).toBeVisible();
   await capture('tasks-no-results');
   await openAs('supervisor', 'tasks');
   await capture('tasks-team', LIST_HEIGHT);
-  await clickButton(page, t('tasks.fields.dueDate'));
+  await pressButton(page, t('tasks.fields.dueDate'));
   await capture('tasks-due-filter');
 });
 
@@ -39,8 +37,8 @@ test('action tracker', async ({ page, t, openAs, capture }) => {
   await chooseMenuAction(page, t, t('tasks.selection.start'));
   await page.getByRole('button', { name: /TSK-/ }).nth(1).click();
   await capture('tracker-selection', LIST_HEIGHT);
-  await clickButton(page, t('tasks.selection.stop'));
-  await clickButton(page, t('tasks.insights.title'));
+  await pressButton(page, t('tasks.selection.stop'));
+  await pressButton(page, t('tasks.insights.title'));
   await capture('tracker-insights');
   await page.getByRole('button', { name: /^8–30/ }).click();
   await capture('tracker-filtered', LIST_HEIGHT);
@@ -51,12 +49,12 @@ test('an assignee finishes an action offline', async ({ page, t, openAs, capture
   await expect(getVisibleText(page, t('tasks.detail.followUp'))).toBeVisible();
   await capture('task-detail');
   await setOffline(page, true);
-  await clickButton(page, t('tasks.actions.complete'));
-  await clickButton(page, t('photos.camera'));
-  await clickButton(page, t('photos.shutter'));
+  await pressButton(page, t('tasks.actions.complete'));
+  await pressButton(page, t('photos.camera'));
+  await pressButton(page, t('photos.shutter'));
   await page.getByRole('textbox').fill('New guard fitted and torqued.');
   await capture('task-completion');
-  await clickButton(page, t('tasks.completion.submit'));
+  await pressButton(page, t('tasks.completion.submit'));
   await expect(getVisibleText(page, t('outbox.pending'))).toBeVisible();
   await capture('task-detail-pending');
 });
@@ -65,11 +63,11 @@ test('a supervisor reviews actions', async ({ page, t, openAs, capture }) => {
   const canVerify = (task) => task.allowedActions.includes('verify');
   await openAs('supervisor', findTaskPath('/corrective-actions?state=to_verify', canVerify));
   await capture('task-to-verify');
-  await clickButton(page, t('tasks.actions.verify'));
+  await pressButton(page, t('tasks.actions.verify'));
   await capture('task-verify-sheet');
   await openAs('supervisor', findTaskPath('/tasks?state=needs_reassignment'));
   await capture('task-needs-reassignment');
-  await clickButton(page, t('common.moreActions'));
+  await pressButton(page, t('common.moreActions'));
   await capture('task-menu');
 });
 
@@ -77,7 +75,7 @@ test('task forms', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', 'actions');
   await chooseMenuAction(page, t, t('tasks.newAction'));
   await page.evaluate(() => localStorage.setItem('lanyard.cameraDenied', 'true'));
-  await clickButton(page, t('photos.camera'));
+  await pressButton(page, t('photos.camera'));
   await capture('task-form');
 });
 
@@ -94,7 +92,7 @@ test('an edit conflict', async ({ page, t, openAs, capture }) => {
   await capture('task-edit');
   const theirEdit = { version: 1, description: 'Start at the dosing skid.', priority: 'low' };
   await supervisor.patch(`/tasks/${task.id}`, theirEdit);
-  await clickButton(page, t('tasks.edit.save'));
+  await pressButton(page, t('tasks.edit.save'));
   await expect(getVisibleText(page, t('tasks.conflict.title'))).toBeVisible();
   await capture('task-conflict');
   await supervisor.post(`/tasks/${task.id}/delete`, {});

@@ -50,3 +50,12 @@ export function goBack(page) {
     .or(page.getByRole('button', { name: /(^go|,) back$/i }))
     .click();
 }
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** For a button whose accessible name has more text than `name`, such as a row with a subtitle. */
+export function pressFirstMatchingButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}

@@ -27,7 +27,7 @@ export function DecisionButtons({ id, kind, title, canWaiveGasTest }: DecisionBu
   const openActionMenu = useActionMenu();
   const decide = useDecideApprovalMutation(id);
 
-  function approve(gasTestWaived?: boolean) {
+  function approveRequest(gasTestWaived?: boolean) {
     decide
       .mutateAsync({ decision: 'approve', kind, gasTestWaived })
       .then(() => showToast(t('approvals.approved')), showError);
@@ -40,14 +40,14 @@ export function DecisionButtons({ id, kind, title, canWaiveGasTest }: DecisionBu
           icon: 'speedometer',
           label: t('approvals.withGasTest'),
           description: t('approvals.withGasTestHint'),
-          onPress: () => approve(false),
+          onPress: () => approveRequest(false),
         },
         {
           icon: 'warning',
           isDestructive: true,
           label: t('approvals.withoutGasTest'),
           description: t('approvals.withoutGasTestHint'),
-          onPress: () => approve(true),
+          onPress: () => approveRequest(true),
         },
       ]);
     }
@@ -58,10 +58,10 @@ export function DecisionButtons({ id, kind, title, canWaiveGasTest }: DecisionBu
         confirmLabel: t('approvals.approve'),
       })
     )
-      approve();
+      approveRequest();
   }
 
-  async function reject() {
+  async function rejectRequest() {
     const isRejected = await promptForText({
       key: `approval.reject.${id}`,
       title: t('approvals.rejectTitle'),
@@ -81,7 +81,7 @@ export function DecisionButtons({ id, kind, title, canWaiveGasTest }: DecisionBu
         label={t('approvals.reject')}
         accessibilityLabel={t('approvals.rejectNamed', { title })}
         disabled={decide.isPending}
-        onPress={reject}
+        onPress={rejectRequest}
       />
       <Button
         flex={1}

@@ -40,7 +40,7 @@ function TextPromptForm({ prompt, onDone }: { prompt: TextPrompt; onDone: () => 
     setFieldError(undefined);
   }
 
-  async function submit() {
+  async function submitText() {
     if (text.length > MAX_TEXT_LENGTH) return;
     if (!prompt.isOptional && !text.trim()) return setFieldError(t('validation.required'));
     setIsSubmitting(true);
@@ -71,7 +71,7 @@ function TextPromptForm({ prompt, onDone }: { prompt: TextPrompt; onDone: () => 
         label={prompt.submitLabel}
         variant={prompt.isDestructive ? 'danger' : 'primary'}
         isLoading={isSubmitting}
-        onPress={submit}
+        onPress={submitText}
       />
     </>
   );

@@ -6,7 +6,13 @@ import {
   ONE_TIME_PASSWORD,
 } from '../../../dev/in-memory-server/admin';
 import { createRefusal } from '../../../dev/in-memory-server/server';
-import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
+import {
+  advanceTime,
+  chooseMenuAction,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
 import { getCacheFileName } from '../../api/query-persistence';
 
 const USER_PATH = 'admin/users/user-2';
@@ -18,11 +24,6 @@ function renderAdmin({ path = 'admin', handlers, services } = {}) {
     handlers: { ...createAdminHandlers(), ...handlers },
     services,
   });
-}
-
-async function chooseMenuAction(name) {
-  await pressButton('More actions');
-  await pressButton(name);
 }
 
 describe('Administration', () => {

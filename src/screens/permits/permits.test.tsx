@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { COLLEAGUE } from '../../../dev/in-memory-server/account';
 import { createPermit, createPermitHandlers } from '../../../dev/in-memory-server/permits';
-import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
+import {
+  advanceTime,
+  chooseMenuAction,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
 
 const MINUTE_MS = 60_000;
 const HEIGHT_CHECK_NAMES = [
@@ -24,11 +30,6 @@ async function renderPermit(fields, handlers) {
   });
   await screen.findByText(permit.title);
   return session;
-}
-
-async function chooseMenuAction(name) {
-  await pressButton('More actions');
-  await pressButton(name);
 }
 
 describe('a permit', () => {

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { COLLEAGUE } from '../../../dev/in-memory-server/account';
 import { createRefusal } from '../../../dev/in-memory-server/server';
 import { createTaskHandlers, createTaskRecord } from '../../../dev/in-memory-server/tasks';
-import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
+import {
+  advanceTime,
+  chooseMenuAction,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
 
 async function openTask(fields = {}) {
   const task = createTaskRecord(fields);
@@ -12,11 +18,6 @@ async function openTask(fields = {}) {
   });
   await screen.findByRole('heading', { name: task.title });
   return { ...session, task };
-}
-
-async function chooseMenuAction(name) {
-  await pressButton('More actions');
-  await pressButton(name);
 }
 
 function editAsColleague(task, description) {

@@ -32,7 +32,7 @@ async function restartApp(services) {
   await launchApp(services, 'tasks');
 }
 
-async function reconnect(server) {
+async function restoreConnection(server) {
   server.isReachable = true;
   await advanceTime(6000);
 }
@@ -105,7 +105,7 @@ describe('a task that was created offline', () => {
     await pressButton('Mark done');
     await screen.findByRole('progressbar', { name: 'Done' });
 
-    await reconnect(server);
+    await restoreConnection(server);
 
     expect(tasks).toMatchObject([{ title: 'Fix the gate', status: 'done' }]);
     expect(screen.queryByText('Pending')).not.toBeOnTheScreen();
@@ -118,7 +118,7 @@ describe('a task that was created offline', () => {
       throw createRefusal(422, 'USER_NOT_AT_SITE', { field: 'assigneeId' });
     };
     await createTaskOffline(server);
-    await reconnect(server);
+    await restoreConnection(server);
     server.handlers.createTask = createTask;
 
     await pressButton(/Not sent/);

@@ -24,7 +24,7 @@ function NamePromptForm({
   const [text, setText] = useState(prompt.initialText ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { data: validText, error } = NameSchema.safeParse(text);
-  const submit = () => (validText === undefined ? setIsSubmitted(true) : onClose(validText));
+  const submitName = () => (validText === undefined ? setIsSubmitted(true) : onClose(validText));
   return (
     <>
       <TextField
@@ -34,10 +34,10 @@ function NamePromptForm({
         returnKeyType="done"
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
         error={isSubmitted ? error?.issues[0]?.message : undefined}
       />
-      <Button label={t('common.done')} onPress={submit} />
+      <Button label={t('common.done')} onPress={submitName} />
       {prompt.canDelete && (
         <Button
           variant="danger"
