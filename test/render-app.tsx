@@ -1,11 +1,14 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
+import { useTokenStore } from '../src/store/session-store';
 import { createTestSession } from './test-session';
 
 /** Renders the app on `services`. Call it again after `screen.unmount()` to restart the app. */
 export async function launchApp(services, path = '') {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`lanyard://${path}`);
+  // A new process has no token in memory.
+  useTokenStore.setState({ token: null });
   await render(<App services={services} />);
   await screen.findAllByText(/./);
 }

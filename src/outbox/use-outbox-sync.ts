@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 import { isRequestError } from '../api/errors';
 import { getHealth } from '../api/generated';
 import { refreshQueries } from '../api/query-client';
@@ -30,6 +31,12 @@ async function probeServer(): Promise<void> {
 export function useOutboxSync(): void {
   const services = useServices();
 
+  // Throttled, because one route that never answers makes the connection state alternate.
+  const catchUp = useThrottledCallback(() => {
+    sendOutbox(services, { ignoresBackoff: true }).catch(services.crashReporter.captureError);
+    void refreshQueries();
+  }, SYNC_INTERVAL_MS);
+
   useEffect(() => {
     const reportError = services.crashReporter.captureError;
     const send = (ignoresBackoff: boolean) =>
@@ -42,9 +49,7 @@ export function useOutboxSync(): void {
     }, SYNC_INTERVAL_MS);
 
     const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
-      if (!state.isOnline || previousState.isOnline) return;
-      void send(true);
-      void refreshQueries();
+      if (state.isOnline && !previousState.isOnline) catchUp();
     });
 
     // NetInfo's default probe goes to Google.
@@ -68,5 +73,5 @@ export function useOutboxSync(): void {
       unsubscribeFromNetInfo();
       appStateSubscription.remove();
     };
-  }, [services]);
+  }, [services, catchUp]);
 }

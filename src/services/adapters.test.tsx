@@ -33,7 +33,14 @@ jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-location');
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
 jest.mock('expo-secure-store');
 jest.mock('expo-task-manager');
 
