@@ -3,6 +3,7 @@ import { createRefusal } from '../../../dev/in-memory-server/server';
 import { launchApp, pressButton, renderApp, typeText } from '../../../test/render-app';
 import { createTestSession, PASSWORD } from '../../../test/test-session';
 import { findDraft, saveDraft } from '../../store/draft-store';
+import { useTokenStore } from '../../store/session-store';
 
 async function submitCredentials(password) {
   await typeText('Username', 'sam.reed');
@@ -57,6 +58,8 @@ describe('an ended session', () => {
   it('shows sign-in and keeps the drafts when the token storage throws', async () => {
     const { services, user } = await createTestSession();
     await saveDraft({ userId: user.id, key: 'task.new', values: { title: 'Fix guard' } });
+    // A new process has no token in memory.
+    useTokenStore.setState({ token: null });
     services.tokenStorage.readToken = () => Promise.reject(new Error('Keystore is unavailable'));
 
     await launchApp(services);
