@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fakerEN_IN as faker } from '@faker-js/faker';
+import { faker } from '@faker-js/faker';
 import { subDays } from 'date-fns';
 import sql from 'sql-template-tag';
 import type { Database } from '../../src/database/database.ts';

@@ -3,6 +3,15 @@ import type { Faker } from '@faker-js/faker';
 import { TEST_LOGINS } from './logins.ts';
 import type { SeedContext, SeedUser } from './seed-context.ts';
 
+const FIRST_NAMES =
+  `Aarav Aisha Amit Anjali Arjun Asha Biju Deepa Divya Elena Farah Gopal Hari Imran
+  Jacob Jaya Joseph Kavya Kiran Lakshmi Leela Manoj Maria Mohan Naveen Neha Nikhil Omar Pooja Priya
+  Rahul Rekha Rohan Sanjay Sara Shreya Sunil Suresh Tara Thomas Varun Vijay Yusuf Zara`.split(
+    /\s+/,
+  );
+const LAST_NAMES = `Abraham Ali Bose Chandra Cherian Das Fernandes George Gupta Iyer Joshi Kapoor
+  Krishnan Kurian Mathew Mehta Menon Nambiar Patel Pereira Pillai Prasad Rahman Rao Reddy Shah Sharma
+  Shetty Singh Varghese Verma`.split(/\s+/);
 const EMPLOYEE_TRADES = [
   'Process operator',
   'Fitter',
@@ -22,9 +31,8 @@ export function generateUsers(faker: Faker, [refinery, terminal]: SeedContext['s
   const users: SeedUser[] = [];
 
   function generateName(): Pick<SeedUser, 'username' | 'displayName'> {
-    // This one of faker's first names reads as an unrelated English word.
-    const firstName = faker.person.firstName().replace(/^Anal$/, 'Anil');
-    const displayName = `${firstName} ${faker.person.lastName()}`;
+    const { arrayElement } = faker.helpers;
+    const displayName = `${arrayElement(FIRST_NAMES)} ${arrayElement(LAST_NAMES)}`;
     const username = displayName
       .toLowerCase()
       .replace(' ', '.')
