@@ -1,17 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { HeightCheckState, PermitType } from '../../api/generated/lanyard.schemas';
 import { Badge, type BadgeProps } from '../../components/Badge';
-import type { IconName } from '../../types/icon-name';
+import { PERMIT_TYPE_ICONS } from '../../features/permits/permit-type-icons';
 import type { PermitPhase } from './permit-state';
 
 type Appearance = Omit<BadgeProps, 'label'>;
-
-export const PERMIT_TYPE_ICONS: Record<PermitType, IconName> = {
-  general: 'construct',
-  hot_work: 'flame',
-  work_at_height: 'arrow-up-circle',
-  confined_space: 'contract',
-};
 
 const PHASE_APPEARANCES: Record<PermitPhase, Appearance> = {
   requested: { tone: 'warning' },

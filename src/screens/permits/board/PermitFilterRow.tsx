@@ -12,7 +12,7 @@ import {
 } from '../../../features/filters/filter-definitions';
 import { FilterRow, TogglePill } from '../../../features/filters/FilterControls';
 import { createEnumOptions } from '../../../features/options';
-import { PERMIT_TYPE_ICONS } from '../PermitBadges';
+import { PERMIT_TYPE_ICONS } from '../../../features/permits/permit-type-icons';
 
 const FILTERS_BY_PHASE = {
   requested: { status: 'requested', state: undefined },

@@ -4,7 +4,7 @@ import { usePermitListQuery } from '../../../api/permits';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useOptionPicker } from '../../../components/OptionPicker';
-import { PERMIT_TYPE_ICONS } from '../PermitBadges';
+import { PERMIT_TYPE_ICONS } from '../../../features/permits/permit-type-icons';
 
 /** Reopens the form as a copy of one of the latest permits. It renders nothing when there is none. */
 export function CopyPermitRow() {

@@ -13,13 +13,13 @@ import {
   FormTextField,
 } from '../../../features/forms/FormFields';
 import { FormLocationField } from '../../../features/location/FormLocationField';
+import { PERMIT_TYPE_ICONS } from '../../../features/permits/permit-type-icons';
 import { useScaffoldOptions } from '../../../features/scaffolds/use-scaffold-options';
 import { useFormatters } from '../../../features/use-formatters';
 import { useUserOptions } from '../../../features/users/use-user-options';
 import { useUser } from '../../../store/session-store';
 import { MAX_CREW_SIZE } from '../../../utils/limits';
 import { listPermitTypes } from '../permit-state';
-import { PERMIT_TYPE_ICONS } from '../PermitBadges';
 import {
   listSuggestedHazards,
   MAX_SCAFFOLD_COUNT,
