@@ -14,6 +14,7 @@ export function createSafetyDashboard(fields: Partial<SafetyDashboard> = {}): Sa
     generatedAt: '2027-03-01T03:45:00Z',
     period: { from: '2027-01-01', to: '2027-03-01' },
     previousPeriod: { from: '2026-11-02', to: '2026-12-31' },
+    hasPreviousPeriod: true,
     incidents: {
       count: 5,
       previousCount: 7,

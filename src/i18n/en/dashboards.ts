@@ -8,6 +8,7 @@ export const dashboards = {
     yearToDate: 'This year',
   },
   comparedWith: 'Compared with {{period}}',
+  noComparison: 'No full earlier period to compare with yet',
   rightNow: 'Right now',
   keyFigures: 'Key figures',
   total: '{{title}}: {{total}} in total',

@@ -10,6 +10,7 @@ export const dashboards: typeof english = {
     yearToDate: 'Este año',
   },
   comparedWith: 'Frente a {{period}}',
+  noComparison: 'Aún no hay un periodo anterior completo para comparar',
   rightNow: 'Ahora mismo',
   keyFigures: 'Cifras clave',
   total: '{{title}}: {{total}} en total',

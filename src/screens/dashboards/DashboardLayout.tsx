@@ -65,14 +65,21 @@ export function DashboardLayout<Dashboard>({
     return `${formatDate(from)} – ${formatDate(to)}`;
   }
 
-  function exportContent({ period, previousPeriod, generatedAt, blocks }: DashboardContent) {
+  function describeComparison({ previousPeriod, hasPreviousPeriod }: DashboardContent): string {
+    return hasPreviousPeriod
+      ? t('dashboards.comparedWith', { period: formatPeriod(previousPeriod) })
+      : t('dashboards.noComparison');
+  }
+
+  function exportContent(exportedContent: DashboardContent) {
+    const { period, generatedAt, blocks } = exportedContent;
     return exportPdf({
       fileName: `${fileName}-${period.to}`,
       title,
       subtitle: [
         user.sites.find((site) => site.id === siteId)?.name ?? t('common.allSites'),
         formatPeriod(period),
-        t('dashboards.comparedWith', { period: formatPeriod(previousPeriod) }),
+        describeComparison(exportedContent),
         t('dashboards.pdf.asOf', { time: formatters.formatFullDateTime(generatedAt) }),
       ].join(' · '),
       sections: blocks.map(createPdfSection),
@@ -120,7 +127,7 @@ export function DashboardLayout<Dashboard>({
         ) : (
           <>
             <Text variant="caption" color="secondary">
-              {t('dashboards.comparedWith', { period: formatPeriod(loadedContent.previousPeriod) })}
+              {describeComparison(loadedContent)}
             </Text>
             {loadedContent.blocks.map((block) => (
               <DashboardBlockView key={`${block.type}:${block.title}`} block={block} />

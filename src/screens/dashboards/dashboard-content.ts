@@ -33,6 +33,7 @@ export type DashboardBlock =
 export interface DashboardContent {
   period: DashboardDateRange;
   previousPeriod: DashboardDateRange;
+  hasPreviousPeriod: boolean;
   generatedAt: string;
   blocks: DashboardBlock[];
 }
@@ -43,6 +44,11 @@ export interface DashboardContext {
   navigate: NavigationProp<StackRoutes>['navigate'];
   /** The dashboard's site filter, which every list that it opens inherits. */
   siteId: string | undefined;
+}
+
+export interface ComparisonContext extends DashboardContext {
+  /** False while the records do not cover the whole previous period. */
+  hasPreviousPeriod: boolean;
 }
 
 /** The `filters` of a list over the dashboard's site and period. */

@@ -33,6 +33,13 @@ describe('the safety dashboard', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows no change without a whole previous period', async () => {
+    await renderDashboard({ hasPreviousPeriod: false });
+    await screen.findByText('No full earlier period to compare with yet');
+
+    expect(screen.queryAllByText(/^(Up \d|Down \d|No change)/)).toEqual([]);
+  });
+
   it('shows the cases and hours of a rate', async () => {
     await renderDashboard();
 

@@ -7,6 +7,7 @@ import type {
 } from '../../api/generated/lanyard.schemas';
 import type { ColorName } from '../../theme/theme';
 import type {
+  ComparisonContext,
   DashboardAlert,
   DashboardBlock,
   DashboardContent,
@@ -39,7 +40,7 @@ const PERMIT_COLORS: Record<PermitType, ColorName> = {
 function describeTiers(
   tierCounts: NonNullable<ProcessSafetyDashboard['incidentsByTier']>,
   filters: PeriodFilters,
-  { navigate }: DashboardContext,
+  { navigate, hasPreviousPeriod }: ComparisonContext,
 ): DashboardBlock {
   const data = TIERS.map(({ tier, color }) => {
     const { count = 0, previousCount = 0 } = tierCounts.find((row) => row.tier === tier) ?? {};
@@ -48,7 +49,7 @@ function describeTiers(
       description: t(`incidents.tiers.${tier}`),
       value: count,
       color,
-      note: describeChange(count, previousCount, { betterDirection: 'down' }),
+      note: describeChange(count, previousCount, { hasPreviousPeriod, betterDirection: 'down' }),
       onPress: () => navigate('IncidentList', { filters: { ...filters, psmTier: tier } }),
     };
   });
@@ -63,13 +64,13 @@ function describeTiers(
 function describeDeviationStatuses(
   { byStatus }: DashboardDeviations,
   filters: PeriodFilters,
-  { navigate }: DashboardContext,
+  { navigate, hasPreviousPeriod }: ComparisonContext,
 ): DashboardBlock {
   const data = byStatus.map(({ status, count, previousCount }) => ({
     label: t(`deviations.status.${status}`),
     value: count,
     color: DEVIATION_COLORS[status],
-    note: describeChange(count, previousCount),
+    note: describeChange(count, previousCount, { hasPreviousPeriod }),
     onPress: () => navigate('DeviationList', { filters: { ...filters, status } }),
   }));
   return {
@@ -115,13 +116,13 @@ function describeExpiringDeviations(
 function describePermitTypes(
   typeCounts: NonNullable<ProcessSafetyDashboard['permitsByType']>,
   filters: PeriodFilters,
-  { navigate }: DashboardContext,
+  { navigate, hasPreviousPeriod }: ComparisonContext,
 ): DashboardBlock {
   const data = typeCounts.map(({ type, count, previousCount }) => ({
     label: t(`permits.types.${type}`),
     value: count,
     color: PERMIT_COLORS[type],
-    note: describeChange(count, previousCount),
+    note: describeChange(count, previousCount, { hasPreviousPeriod }),
     onPress: () => navigate('PermitList', { filters: { ...filters, type } }),
   }));
   return {
@@ -134,8 +135,9 @@ function describePermitTypes(
 
 export function describeProcessSafetyDashboard(
   { incidentsByTier, deviations, permitsByType, ...header }: ProcessSafetyDashboard,
-  context: DashboardContext,
+  baseContext: DashboardContext,
 ): DashboardContent {
+  const context = { ...baseContext, hasPreviousPeriod: header.hasPreviousPeriod };
   const filters = { ...header.period, siteId: context.siteId };
   const blocks = [
     incidentsByTier && describeTiers(incidentsByTier, filters, context),

@@ -10,6 +10,7 @@ import { hasAccess } from '../../features/access';
 import { COLUMN_COLOR, HIGHLIGHT_COLOR } from '../../features/charts/chart-types';
 import { appModules } from '../../modules';
 import type {
+  ComparisonContext,
   DashboardBlock,
   DashboardContent,
   DashboardContext,
@@ -31,7 +32,7 @@ const OVERDUE_FILTERS = { unfinished: undefined, on_track: false, overdue: true 
 function describeIncidents(
   { count, previousCount, months }: DashboardIncidents,
   filters: PeriodFilters,
-  { navigate, formatters: { formatDateWithPattern } }: DashboardContext,
+  { navigate, formatters: { formatDateWithPattern }, hasPreviousPeriod }: ComparisonContext,
 ): DashboardBlock {
   const columns = months.map(({ from, to, ...counts }) => ({
     label: formatDateWithPattern(from, 'MMM'),
@@ -54,7 +55,10 @@ function describeIncidents(
           label: t('dashboards.incidents.all'),
           value: count,
           color: COLUMN_COLOR,
-          note: describeChange(count, previousCount, { betterDirection: 'down' }),
+          note: describeChange(count, previousCount, {
+            hasPreviousPeriod,
+            betterDirection: 'down',
+          }),
           onPress: () => navigate('IncidentList', { filters }),
         },
         {
@@ -62,7 +66,9 @@ function describeIncidents(
           value: months.reduce((total, month) => total + month.seriousCount, 0),
           color: HIGHLIGHT_COLOR,
           onPress: () =>
-            navigate('IncidentList', { filters: { ...filters, minSeverity: MIN_SERIOUS_SEVERITY } }),
+            navigate('IncidentList', {
+              filters: { ...filters, minSeverity: MIN_SERIOUS_SEVERITY },
+            }),
         },
       ],
     },
@@ -109,13 +115,13 @@ function describeActions(
 function describeObservations(
   { current, previous }: NonNullable<SafetyDashboard['observations']>,
   filters: PeriodFilters,
-  { navigate }: DashboardContext,
+  { navigate, hasPreviousPeriod }: ComparisonContext,
 ): DashboardBlock {
   // More reports of either kind can mean better reporting, so the change stays uncoloured.
   const describeKind = (kind: ObservationKind) => ({
     label: t(`observations.kinds.${kind}`),
     value: current[`${kind}Count`],
-    note: describeChange(current[`${kind}Count`], previous[`${kind}Count`]),
+    note: describeChange(current[`${kind}Count`], previous[`${kind}Count`], { hasPreviousPeriod }),
     onPress: () => navigate('ObservationList', { filters: { ...filters, kind } }),
   });
   return {
@@ -135,7 +141,7 @@ function describeObservations(
 function describeInjuryRates(
   injuries: DashboardInjuries,
   filters: PeriodFilters,
-  context: DashboardContext,
+  context: ComparisonContext,
 ): DashboardBlock {
   return {
     type: 'figures',
@@ -169,9 +175,10 @@ function describeSuspendedPermits(
 
 export function describeSafetyDashboard(
   dashboard: SafetyDashboard,
-  context: DashboardContext,
+  baseContext: DashboardContext,
 ): DashboardContent {
-  const { period, previousPeriod, generatedAt } = dashboard;
+  const { period, previousPeriod, hasPreviousPeriod, generatedAt } = dashboard;
+  const context = { ...baseContext, hasPreviousPeriod };
   const { incidents, injuries, actions, inspections, activePermits, observations } = dashboard;
   const filters = { ...period, siteId: context.siteId };
   const figures = [
@@ -182,11 +189,17 @@ export function describeSafetyDashboard(
   ].filter((figure) => figure !== null);
   const blocks: (DashboardBlock | null)[] = [
     figures.length > 0 ? { type: 'tiles', title: t('dashboards.keyFigures'), figures } : null,
+    activePermits && describeSuspendedPermits(activePermits.suspendedCount, context),
     incidents && describeIncidents(incidents, filters, context),
     actions && describeActions(actions, context),
     observations && describeObservations(observations, filters, context),
     injuries && describeInjuryRates(injuries, filters, context),
-    activePermits && describeSuspendedPermits(activePermits.suspendedCount, context),
   ];
-  return { period, previousPeriod, generatedAt, blocks: blocks.filter((block) => block !== null) };
+  return {
+    period,
+    previousPeriod,
+    hasPreviousPeriod,
+    generatedAt,
+    blocks: blocks.filter((block) => block !== null),
+  };
 }

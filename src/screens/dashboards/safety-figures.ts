@@ -5,7 +5,12 @@ import type {
   InjuryClass,
   SafetyDashboard,
 } from '../../api/generated/lanyard.schemas';
-import type { DashboardContext, DashboardFigure, PeriodFilters } from './dashboard-content';
+import type {
+  ComparisonContext,
+  DashboardContext,
+  DashboardFigure,
+  PeriodFilters,
+} from './dashboard-content';
 import { describeChange } from './describe-change';
 
 const NO_VALUE = '–';
@@ -19,7 +24,7 @@ const INJURY_CLASSES = {
 export function describeCompliance(
   { current, previous }: NonNullable<SafetyDashboard['inspections']>,
   filters: PeriodFilters,
-  { navigate, formatters }: DashboardContext,
+  { navigate, formatters, hasPreviousPeriod }: ComparisonContext,
 ): DashboardFigure {
   const percentage = current.compliancePercent;
   return {
@@ -27,6 +32,7 @@ export function describeCompliance(
     value: percentage === null ? NO_VALUE : `${formatters.formatNumber(percentage)}%`,
     description: t('dashboards.inspectionCount', { count: current.inspectionCount }),
     note: describeChange(percentage, previous.compliancePercent, {
+      hasPreviousPeriod,
       betterDirection: 'up',
       unit: 'points',
     }),
@@ -54,10 +60,13 @@ export function describeInjuryRate(
   rateName: keyof typeof INJURY_CLASSES,
   { current, previous }: DashboardInjuries,
   filters: PeriodFilters,
-  { navigate, formatters: { formatNumber } }: DashboardContext,
+  { navigate, formatters: { formatNumber }, hasPreviousPeriod }: ComparisonContext,
 ): DashboardFigure {
   const { rate, caseCount } = current[rateName];
-  const values = { count: caseCount, hours: formatNumber(current.hours, current.hours < 10 ? 1 : 0) };
+  const values = {
+    count: caseCount,
+    hours: formatNumber(current.hours, current.hours < 10 ? 1 : 0),
+  };
   return {
     label: t(`dashboards.rates.${rateName}`),
     value: rate === null ? NO_VALUE : formatNumber(rate, 2),
@@ -65,7 +74,10 @@ export function describeInjuryRate(
       rate === null
         ? t('dashboards.rates.casesWithoutHours', values)
         : t('dashboards.rates.casesInHours', values),
-    note: describeChange(rate, previous[rateName].rate, { betterDirection: 'down' }),
+    note: describeChange(rate, previous[rateName].rate, {
+      hasPreviousPeriod,
+      betterDirection: 'down',
+    }),
     onPress: () =>
       navigate('IncidentList', { filters: { ...filters, injuryClass: INJURY_CLASSES[rateName] } }),
   };
@@ -84,6 +96,9 @@ export function describeDaysSinceLostTime(
     ...figure,
     value: formatters.formatNumber(injury.daysSince),
     description: t('dashboards.lostTime.last', { date: formatters.formatDate(injury.date) }),
-    note: { text: t('dashboards.lostTime.best', { dayCount: injury.bestDayCount }) },
+    note:
+      injury.bestDayCount > 0
+        ? { text: t('dashboards.lostTime.best', { dayCount: injury.bestDayCount }) }
+        : undefined,
   };
 }

@@ -8,7 +8,7 @@ import {
   type GroupCount,
 } from './process-safety-queries.ts';
 import type { ComparedCount, DeviationFigures, ProcessSafetyDashboard } from './schemas.ts';
-import { createHeader, loadSection, type DashboardScope } from './scope.ts';
+import { getHeader, loadSection, type DashboardScope } from './scope.ts';
 
 const PROCESS_SAFETY_TIERS = [1, 2, 3, 4];
 
@@ -50,5 +50,5 @@ export async function getProcessSafetyDashboard(
     loadSection(scope, 'permits', getPermitsByType),
     loadSection(scope, 'incidents', getIncidentsByTier),
   ]);
-  return { ...createHeader(scope), deviations, permitsByType, incidentsByTier };
+  return { ...(await getHeader(scope)), deviations, permitsByType, incidentsByTier };
 }

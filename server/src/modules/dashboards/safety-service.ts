@@ -13,7 +13,7 @@ import {
   selectObservationCounts,
 } from './safety-queries.ts';
 import type { DateRange, IncidentFigures, InjuryFigures, SafetyDashboard } from './schemas.ts';
-import { createHeader, loadSection, type DashboardScope } from './scope.ts';
+import { getHeader, loadSection, type DashboardScope } from './scope.ts';
 
 async function loadBothPeriods<Figures>(
   scope: DashboardScope,
@@ -66,7 +66,7 @@ export async function getSafetyDashboard(scope: DashboardScope): Promise<SafetyD
       loadSection(scope, 'observations', () => loadBothPeriods(scope, selectObservationCounts)),
     ]);
   return {
-    ...createHeader(scope),
+    ...(await getHeader(scope)),
     incidents,
     injuries,
     actions,

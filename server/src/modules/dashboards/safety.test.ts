@@ -23,6 +23,22 @@ async function insertTenThousandHours(organization) {
   }
 }
 
+describe('hasPreviousPeriod', () => {
+  it('is false while the organization is younger than the previous period', async () => {
+    const { organization, getDashboard } = await setUpDashboard('manager');
+    organization.setTime('2027-04-15T10:00:00+05:30');
+
+    expect((await getDashboard('safety', { period: 'last30Days' })).hasPreviousPeriod).toBe(false);
+  });
+
+  it('is true once the organization existed throughout the previous period', async () => {
+    const { organization, getDashboard } = await setUpDashboard('manager');
+    organization.setTime('2027-05-15T10:00:00+05:30');
+
+    expect((await getDashboard('safety', { period: 'last30Days' })).hasPreviousPeriod).toBe(true);
+  });
+});
+
 describe('dashboard access', () => {
   it.each([
     ['worker', 'safety'],

@@ -32,6 +32,9 @@ const DashboardHeaderSchema = z.object({
   generatedAt: TimestampSchema,
   period: DateRangeSchema,
   previousPeriod: DateRangeSchema,
+  hasPreviousPeriod: z.boolean().openapi({
+    description: 'False when the organization was created after `previousPeriod` began',
+  }),
 });
 export type DashboardHeader = z.infer<typeof DashboardHeaderSchema>;
 

@@ -4,6 +4,7 @@ import type { ModuleId } from '../../access/permissions.ts';
 import type { RequestContext } from '../../context.ts';
 import { buildFilter } from '../../database/fragments.ts';
 import { addDaysToDate, getInstant } from '../../time/dates.ts';
+import { selectOrganizationCreatedAt } from '../organizations/queries.ts';
 import { getPeriod, getPreviousPeriod } from './periods.ts';
 import type { DashboardHeader, DashboardQuery, DateRange } from './schemas.ts';
 
@@ -22,8 +23,16 @@ export function createScope(context: RequestContext, query: DashboardQuery): Das
   return { ...context, siteId, period, previousPeriod: getPreviousPeriod(period) };
 }
 
-export function createHeader({ now, period, previousPeriod }: DashboardScope): DashboardHeader {
-  return { generatedAt: now.toISOString(), period, previousPeriod };
+export async function getHeader(scope: DashboardScope): Promise<DashboardHeader> {
+  const { database, organization, now, period, previousPeriod } = scope;
+  const createdAt = await selectOrganizationCreatedAt(database, organization.id);
+  const previousStart = getInstant(previousPeriod.from, '00:00', organization.timezone);
+  return {
+    generatedAt: now.toISOString(),
+    period,
+    previousPeriod,
+    hasPreviousPeriod: new Date(createdAt) <= previousStart,
+  };
 }
 
 /** Resolves to null while `moduleId` is disabled. */

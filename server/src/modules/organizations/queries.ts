@@ -23,6 +23,16 @@ export async function insertOrganization(
   return row.organization;
 }
 
+export async function selectOrganizationCreatedAt(
+  database: Database,
+  orgId: string,
+): Promise<string> {
+  const row = await database.queryRow<{ createdAt: string }>(sql`
+    SELECT created_at FROM organizations WHERE id = ${orgId}
+  `);
+  return row.createdAt;
+}
+
 export async function selectOrganizations(database: Database): Promise<Organization[]> {
   const rows = await database.queryRows<{ organization: Organization }>(sql`
     SELECT ${ORGANIZATION_JSON} AS organization FROM organizations o
