@@ -30,6 +30,8 @@ describe('search', () => {
   it.each([
     ['task', 'in_progress', 'In progress'],
     ['incident', 'investigating', 'Investigating'],
+    ['permit', 'active', 'Active'],
+    ['permit', 'suspended', 'Work stopped'],
     ['permit', 'closed', 'Closed'],
     ['inspection', 'in_review', 'In review'],
     ['scaffold', 'unsafe', 'Red tag'],

@@ -17,8 +17,11 @@ const STATUS_KEY_PREFIXES: Record<SearchRecordType, string> = {
 
 /** Any other status is neutral. */
 const STATUSES_BY_TONE: [Tone, string[]][] = [
-  ['danger', ['unsafe', 'not_inspected', 'rejected', 'returned']],
-  ['warning', ['submitted', 'requested', 'pending', 'inspection_due']],
+  ['danger', ['unsafe', 'not_inspected', 'rejected', 'returned', 'suspended']],
+  [
+    'warning',
+    ['submitted', 'requested', 'pending', 'inspection_due', 'awaitingClosureConfirmation'],
+  ],
   ['info', ['in_progress', 'investigating', 'in_review']],
   ['success', ['done', 'verified', 'approved', 'active', 'accepted', 'signed', 'in_date', 'safe']],
 ];

@@ -13,7 +13,12 @@ import { buildIncidentVisibilityCondition } from '../incidents/visibility.ts';
 import { buildInspectionVisibilityCondition } from '../inspections/visibility.ts';
 import { buildJhaVisibilityCondition } from '../jhas/visibility.ts';
 import { buildObservationVisibilityCondition } from '../observations/visibility.ts';
-import { buildPermitStatus, buildPermitVisibilityCondition } from '../permits/visibility.ts';
+import {
+  buildAwaitingClosureConfirmationCondition,
+  buildPermitActiveCondition,
+  buildPermitStatus,
+  buildPermitVisibilityCondition,
+} from '../permits/visibility.ts';
 import { buildScaffoldState, buildScaffoldVisibilityCondition } from '../scaffolds/visibility.ts';
 import { buildTaskSearchCondition } from '../tasks/list-conditions.ts';
 import { buildTaskVisibilityCondition } from '../tasks/visibility.ts';
@@ -79,7 +84,11 @@ export function listRecordSources(context: RequestContext): RecordSource[] {
       numberPrefix: 'PTW',
       number: sql`p.number`,
       title: sql`p.title`,
-      status: buildPermitStatus(now),
+      status: sql`(CASE
+        WHEN ${buildPermitActiveCondition(now)} AND p.suspended_at IS NOT NULL THEN 'suspended'
+        WHEN ${buildAwaitingClosureConfirmationCondition(now)} THEN 'awaitingClosureConfirmation'
+        ELSE ${buildPermitStatus(now)}
+      END)`,
       date: buildLocalDate(sql`p.starts_at`),
       order: sql`p.starts_at DESC`,
     },

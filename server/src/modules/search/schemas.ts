@@ -16,7 +16,8 @@ export const RecordSummarySchema = z
       .openapi({ description: "A scaffold's tag; null for an observation" }),
     title: z.string(),
     status: z.string().openapi({
-      description: "The record's status; a scaffold's ScaffoldState; an observation's kind",
+      description:
+        "The record's status; a scaffold's ScaffoldState; an observation's kind; for a permit also suspended or awaitingClosureConfirmation",
     }),
     date: DateSchema.openapi({
       description: 'The due, occurrence, start, expiry or creation date',

@@ -57,6 +57,34 @@ describe('GET /search', () => {
     expect(await listRecordIds(manager, 'sc-009')).toEqual([scaffold.id]);
   });
 
+  it('shows a suspended permit as suspended', async () => {
+    const { manager, fixtures } = await setUpSearch();
+    const permit = await fixtures.insertPermit({
+      status: 'active',
+      activated_at: '2027-03-01T08:00:00+05:30',
+      suspended_at: '2027-03-01T08:30:00+05:30',
+      suspension_cause: 'manual',
+      suspension_reason: 'Smell of gas',
+    });
+
+    const { groups } = await getResults(manager, permit.number);
+
+    expect(groups[0].items[0].status).toBe('suspended');
+  });
+
+  it('shows an expired permit without a closure confirmation as awaiting it', async () => {
+    const { organization, manager, fixtures } = await setUpSearch();
+    const permit = await fixtures.insertPermit({
+      status: 'active',
+      activated_at: '2027-03-01T08:00:00+05:30',
+    });
+    organization.setTime('2027-03-01T16:00:00+05:30');
+
+    const { groups } = await getResults(manager, permit.number);
+
+    expect(groups[0].items[0].status).toBe('awaitingClosureConfirmation');
+  });
+
   it('shows a permit past its end as closed', async () => {
     const { organization, manager, fixtures } = await setUpSearch();
     const permit = await fixtures.insertPermit();
