@@ -59,7 +59,7 @@ export const jhas = {
   },
   form: {
     job: 'What is the job?',
-    jobPlaceholder: 'Such as: replace the seal on pump P-204',
+    jobPlaceholder: 'E.g. replace a pump seal',
     noSteps:
       'Add the steps in the order that you will do them. You can also save now and add them later.',
     addStep: 'Add a step',
@@ -106,14 +106,6 @@ export const jhas = {
     signTitle: 'Sign {{number}}?',
     signMessage: 'I have read every step, I understand the hazards, and I will use the controls.',
     signed: 'You signed this JHA',
-    permitStatuses: {
-      requested: 'Requested',
-      approved: 'Approved',
-      active: 'Active',
-      closed: 'Closed',
-      rejected: 'Rejected',
-      suspended: 'Suspended',
-    },
   },
   errors: {
     JHA_STEPS_CHANGED:

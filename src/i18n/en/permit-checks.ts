@@ -27,7 +27,7 @@ export const permitChecks = {
     outsideLimit: 'Outside the limit',
     validity: 'A gas test is good for two hours.',
     waived: 'The approver recorded that the area needs none',
-    commentPlaceholder: 'Detector and sample point',
+    commentPlaceholder: 'E.g. detector 3, at the manway',
     failureTitle: 'Nobody may enter or start work',
     submit: 'Save gas test',
     submitFailure: 'Save failed test',

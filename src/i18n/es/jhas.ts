@@ -62,7 +62,7 @@ export const jhas: typeof english = {
   },
   form: {
     job: '¿Cuál es el trabajo?',
-    jobPlaceholder: 'Por ejemplo: cambiar un sello',
+    jobPlaceholder: 'P. ej., cambiar una junta',
     noSteps:
       'Añade los pasos en el orden en que los harás. También puedes guardar ahora y añadirlos después.',
     addStep: 'Añadir un paso',
@@ -109,14 +109,6 @@ export const jhas: typeof english = {
     signTitle: '¿Firmar {{number}}?',
     signMessage: 'He leído todos los pasos, entiendo los peligros y aplicaré los controles.',
     signed: 'Has firmado este AST',
-    permitStatuses: {
-      requested: 'Solicitado',
-      approved: 'Aprobado',
-      active: 'Activo',
-      closed: 'Cerrado',
-      rejected: 'Rechazado',
-      suspended: 'Suspendido',
-    },
   },
   errors: {
     JHA_STEPS_CHANGED:

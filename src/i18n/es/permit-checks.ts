@@ -6,7 +6,7 @@ export const permitChecks: typeof english = {
     failed: 'Con fallos',
     inForce: 'vigente',
     recordedOffline: 'Hora indicada por el teléfono. Recibido: {{time}}',
-    failureMessage: 'Avisa ya al equipo. Al guardarlo, el trabajo se para o no puede empezar.',
+    failureMessage: 'Avisa ya a la cuadrilla. Al guardarlo, el trabajo se para o no puede empezar.',
   },
   gas: {
     title: 'Medición de gases',
@@ -29,7 +29,7 @@ export const permitChecks: typeof english = {
     outsideLimit: 'Fuera del límite',
     validity: 'Una medición vale dos horas.',
     waived: 'Quien aprobó indicó que la zona no la necesita',
-    commentPlaceholder: 'Detector y punto de muestreo',
+    commentPlaceholder: 'P. ej., detector 3, en la entrada',
     failureTitle: 'Nadie puede entrar ni empezar',
     submit: 'Guardar la medición',
     submitFailure: 'Guardar con fallos',
@@ -73,7 +73,7 @@ export const permitChecks: typeof english = {
       },
       rescue_plan: {
         name: 'Plan de rescate',
-        question: '¿El equipo lo conoce y tiene el material a mano?',
+        question: '¿La cuadrilla lo conoce y tiene el material a mano?',
       },
       weather: {
         name: 'Meteorología',

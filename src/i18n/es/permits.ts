@@ -11,7 +11,7 @@ export const permits: typeof english = {
   details: 'Detalles',
   optionalComment: 'Comentario (opcional)',
   timeLeft: 'Quedan {{duration}}',
-  crewOf: 'Equipo de {{count}}',
+  crewOf: 'Cuadrilla de {{count}}',
   types: {
     general: 'Trabajo general',
     hot_work: 'Trabajo en caliente',
@@ -34,7 +34,7 @@ export const permits: typeof english = {
     start: 'Inicio',
     end: 'Fin',
     hazards: 'Peligros',
-    crew: 'Equipo',
+    crew: 'Cuadrilla',
     attendant: 'Vigilante exterior',
     fireWatch: 'Vigilante de incendios',
     jha: 'AST',
@@ -48,7 +48,7 @@ export const permits: typeof english = {
     resume: 'Reanudar',
     suspend: 'Parar',
     close: 'Entregar',
-    amend: 'Cambiar equipo o fin',
+    amend: 'Cambiar cuadrilla o fin',
     copy: 'Copiar en una solicitud nueva',
     recordGasTest: 'Medir gases',
     recordHeightCheck: 'Hacer control',
@@ -89,7 +89,8 @@ export const permits: typeof english = {
     success: 'Permiso solicitado',
     copy: 'Copiar un permiso anterior',
     copyHint: 'El mismo trabajo, con otro horario',
-    copiedFrom: 'Copiado de {{number}}. Revisa el horario, los peligros, el equipo y los andamios.',
+    copiedFrom:
+      'Copiado de {{number}}. Revisa el horario, los peligros, la cuadrilla y los andamios.',
     work: 'El trabajo',
     typeHints: {
       general: 'Mantenimiento y otros trabajos que necesitan permiso.',
@@ -100,11 +101,11 @@ export const permits: typeof english = {
     additionalTypes: 'También incluye',
     additionalTypesHint: 'Se aplican los controles de cada tipo.',
     job: '¿Qué trabajo es?',
-    jobPlaceholder: 'Por ejemplo, cambiar una junta',
+    jobPlaceholder: 'P. ej., cambiar una junta',
     description: 'Método y herramientas (opcional)',
     whereAndWhen: 'Dónde y cuándo',
     location: 'Zona o equipo',
-    locationPlaceholder: 'Por ejemplo, tanque 12',
+    locationPlaceholder: 'P. ej., tanque 12',
     pin: 'Punto en el mapa',
     endHint: 'El permiso se cierra solo a esta hora.',
     suggestedHazards: 'Toca los que correspondan',
@@ -116,7 +117,7 @@ export const permits: typeof english = {
     crewRequired: 'Elige al menos a una persona.',
     standbyHint: 'Puedes elegirlo más tarde, pero antes de empezar.',
     links: 'Registros vinculados (opcional)',
-    jhaHint: 'El equipo debe firmarlo antes de empezar.',
+    jhaHint: 'La cuadrilla debe firmarlo antes de empezar.',
     scaffoldHint: 'Solo se pueden usar andamios en verde y al día.',
   },
   hazards: {
@@ -160,7 +161,7 @@ export const permits: typeof english = {
     inspectedAt: 'Inspección: {{time}}',
     needsInspection: 'Debe inspeccionarlo un técnico de seguridad',
     needsNewPermit: 'Solicita un permiso nuevo con otro andamio',
-    jhaSigned: 'AST firmado por el equipo',
+    jhaSigned: 'AST firmado por la cuadrilla',
     jhaUnsigned: 'Faltan firmas en el AST',
     jhaSignatures: '{{number}} · {{signedCount}} de {{crewCount}} firmas',
     heightCheckMissing: 'Falta el control de altura',
@@ -199,7 +200,7 @@ export const permits: typeof english = {
     rejectedBy: 'Rechazado por {{name}}',
     ended: 'Terminó: {{time}}',
     needsClosure:
-      'No se puede seguir con este permiso. Alguien debe confirmar que el equipo ha salido y la zona es segura.',
+      'No se puede seguir con este permiso. Alguien debe confirmar que la cuadrilla ha salido y la zona es segura.',
     suspended: 'Trabajo parado: {{time}}',
     nearbyActive: '{{number}} está activo a {{distance}}',
     nearbyApproved: '{{number}} está aprobado a {{distance}}',
@@ -211,12 +212,12 @@ export const permits: typeof english = {
   },
   activation: {
     title: '¿Empezar el trabajo de {{number}}?',
-    message: 'El permiso se activa y se avisa al equipo.',
+    message: 'El permiso se activa y se avisa a la cuadrilla.',
     success: 'El permiso está activo',
   },
   suspension: {
     message:
-      'Di al equipo que pare ya, en persona o por radio. Solo un supervisor o un técnico de seguridad puede reanudar el trabajo.',
+      'Di a la cuadrilla que pare ya, en persona o por radio. Solo un supervisor o un técnico de seguridad puede reanudar el trabajo.',
     reason: '¿Qué ocurre?',
     submit: 'Parar el trabajo ahora',
     success: 'Trabajo parado',
@@ -233,7 +234,7 @@ export const permits: typeof english = {
   resumption: {
     title: '¿Reanudar {{number}}?',
     message:
-      'Reanuda solo si el motivo de la parada está resuelto. Se repiten los controles y se avisa al equipo.',
+      'Reanuda solo si el motivo de la parada está resuelto. Se repiten los controles y se avisa a la cuadrilla.',
     submit: 'Reanudar el trabajo',
     success: 'Trabajo reanudado',
   },
@@ -244,7 +245,7 @@ export const permits: typeof english = {
     success: 'Permiso retirado',
   },
   amendment: {
-    title: 'Equipo y fin',
+    title: 'Cuadrilla y fin',
     currentEnd: 'Fin previsto: {{time}}',
     extendBy: '+{{hours}} h',
     fitnessHint: 'Quien se incorpore debe declarar su aptitud en un nuevo control de altura.',
@@ -254,7 +255,7 @@ export const permits: typeof english = {
     title: 'Entrega',
     earlyMessage: 'La entrega cierra el permiso. Para seguir hará falta uno nuevo.',
     expiredMessage: 'El permiso ha terminado. Recorre la zona antes de confirmar.',
-    crewOut: 'Todo el equipo ha salido',
+    crewOut: 'Toda la cuadrilla ha salido',
     areaSafe: 'La zona es segura',
     areaSafeHint: 'Sin herramientas, con las protecciones puestas, nada caliente ni abierto',
     confirmationRequired: 'Confírmalo antes de entregar.',
@@ -293,7 +294,7 @@ export const permits: typeof english = {
         heightCheckFailed: '{{name}} registró un control de altura con fallos',
       },
       fields: {
-        crew: 'Equipo',
+        crew: 'Cuadrilla',
         end: 'Fin',
         attendant: 'Vigilante exterior',
         fireWatch: 'Vigilante de incendios',

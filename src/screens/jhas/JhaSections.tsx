@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { StatusStepper } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useOpenRecord } from '../../features/record-links';
+import { LinkedPermitRow } from '../../features/permits/LinkedPermitRow';
 import { useFormatters } from '../../features/use-formatters';
 import { useUser } from '../../store/session-store';
 import { RiskChange, StepSummary } from './StepSummary';
@@ -159,20 +159,12 @@ export function CrewSection({
 
 export function PermitSection({ jha: { permits } }: { jha: Jha }) {
   const { t } = useTranslation();
-  const openRecord = useOpenRecord();
   if (permits.length === 0) return null;
   return (
     <Section title={t('modules.permits')}>
       <RowGroup>
-        {permits.map(({ id, number, title, status, suspended }) => (
-          <ListRow
-            key={id}
-            icon="document-text"
-            tone={suspended ? 'danger' : 'success'}
-            title={title}
-            subtitle={`${number} · ${t(`jhas.detail.permitStatuses.${suspended ? 'suspended' : status}`)}`}
-            onPress={() => openRecord('permit', id)}
-          />
+        {permits.map((permit) => (
+          <LinkedPermitRow key={permit.id} permit={permit} isSuspended={permit.suspended} />
         ))}
       </RowGroup>
     </Section>

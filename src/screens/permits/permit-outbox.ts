@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import type { Permit } from '../../api/generated/lanyard.schemas';
 import { getPermitQueryKey } from '../../api/permits';
 import { useOperationItems } from '../../outbox/use-outbox-items';
 
@@ -23,4 +24,19 @@ export function useUnsentReports(permitId?: string) {
     'closePermit',
     'confirmPermitClosure',
   ]).filter(({ args: [id] }) => !permitId || id === permitId);
+}
+
+/** Removes the closure actions while a closure is in the outbox, because a second one is refused. */
+export function applyUnsentClosure(
+  permit: Permit,
+  unsentReports: ReturnType<typeof useUnsentReports>,
+): Permit {
+  const hasUnsentClosure = unsentReports.some(
+    ({ operation }) => operation === 'closePermit' || operation === 'confirmPermitClosure',
+  );
+  if (!hasUnsentClosure) return permit;
+  const allowedActions = permit.allowedActions.filter(
+    (action) => action !== 'close' && action !== 'confirmClosure',
+  );
+  return { ...permit, allowedActions };
 }

@@ -33,6 +33,11 @@ export function getPermitPhase(permit: PermitSummary, now: number): PermitPhase 
   return permit.suspendedAt ? 'suspended' : status;
 }
 
+/** The server does not know of an unsent suspension or failed check, but work must stop for it. */
+export function applyUnsentStop(phase: PermitPhase, hasUnsentStop: boolean): PermitPhase {
+  return phase === 'active' && hasUnsentStop ? 'suspended' : phase;
+}
+
 export function isLivePhase(phase: PermitPhase): boolean {
   return phase === 'active' || phase === 'suspended';
 }

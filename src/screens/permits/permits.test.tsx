@@ -65,6 +65,58 @@ describe('a permit', () => {
     expect(screen.getByText(/^Nobody has been told yet/)).toBeOnTheScreen();
   });
 
+  it('shows an offline stop on the board', async () => {
+    const permit = createPermit({ status: 'active', allowedActions: ['suspend'] });
+    const { server } = await renderApp({ path: 'permits', handlers: createPermitHandlers(permit) });
+    await pressButton(new RegExp(permit.title));
+    await pressButton('Stop work');
+    server.isReachable = false;
+
+    await typeText('What is wrong?', 'Smell of gas');
+    await pressButton('Stop work now');
+
+    // The board is hidden under the detail screen, which has the other badge.
+    expect(
+      await screen.findAllByText('Work stopped', { includeHiddenElements: true }),
+    ).toHaveLength(2);
+  });
+
+  it('offers no second hand-back while the first is in the outbox', async () => {
+    const { server } = await renderPermit({ status: 'active', allowedActions: ['close'] });
+    await pressButton('Hand back');
+    server.isReachable = false;
+
+    await pressButton(/The whole crew is out/, 'checkbox');
+    await pressButton(/The area is safe/, 'checkbox');
+    await pressButton('Confirm hand-back');
+
+    await screen.findByText('Pending');
+    expect(screen.queryByRole('button', { name: 'Hand back' })).toBeNull();
+  });
+
+  it('words the cause of an automatic suspension in the timeline', async () => {
+    const suspension = {
+      id: 1,
+      action: 'suspended',
+      actor: COLLEAGUE,
+      changes: [{ field: 'suspensionCause', to: 'scaffold' }],
+      comment: 'SC-001',
+      at: createTimestamp(0),
+    };
+
+    await renderPermit({ auditEvents: [suspension] });
+
+    expect(screen.getByText('Scaffold SC-001 was tagged red or dismantled.')).toBeOnTheScreen();
+  });
+
+  it('lists its fire watch with the crew', async () => {
+    await renderPermit({ fireWatch: COLLEAGUE, crewNotClockedIn: [COLLEAGUE] });
+
+    await pressButton(/Crew of/);
+
+    expect(await screen.findByText('Fire watch · Not clocked in')).toBeOnTheScreen();
+  });
+
   it('stops showing as active when its end passes offline', async () => {
     const { server } = await renderPermit({ status: 'active', end: createTimestamp(MINUTE_MS) });
     server.isReachable = false;
@@ -132,6 +184,21 @@ describe('a check', () => {
     await typeText('Flammables', '10,0');
 
     expect(screen.getByText('Outside the limit')).toBeOnTheScreen();
+  });
+
+  it('dates a gas test from its last reading, not from its submission', async () => {
+    const { server } = await renderPermit({ allowedActions: ['recordGasTest'] });
+    await chooseMenuAction('Record gas test');
+    await advanceTime(10 * MINUTE_MS);
+    for (const name of ['Oxygen', 'Flammables', 'Hydrogen sulphide', 'Carbon monoxide'])
+      await typeText(name, name === 'Oxygen' ? '20.9' : '0');
+    const readingTime = Date.now();
+    await advanceTime(10 * MINUTE_MS);
+
+    await pressButton('Save gas test');
+
+    const [, { capturedAt }] = server.listRequests('recordGasTest')[0].args;
+    expect(Math.abs(Date.parse(capturedAt) - readingTime)).toBeLessThan(MINUTE_MS);
   });
 
   it('needs a fitness declaration from each crew member', async () => {

@@ -7,8 +7,8 @@ import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { LinkedPermitRow } from '../../features/permits/LinkedPermitRow';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
-import { getRecordIcon, useOpenRecord } from '../../features/record-links';
 import { Timeline } from '../../features/timeline/Timeline';
 import { useFormatters } from '../../features/use-formatters';
 import { spacing } from '../../theme/theme';
@@ -45,7 +45,6 @@ function InspectionRow({ inspection }: { inspection: ScaffoldInspection }) {
 /** The permits, inspections and timeline under a scaffold's tag. */
 export function ScaffoldHistory({ scaffold }: { scaffold: ScaffoldDetail }) {
   const { t } = useTranslation();
-  const openRecord = useOpenRecord();
   const [isExpanded, setIsExpanded] = useState(false);
   const { permits, inspections } = scaffold;
   const shownInspections = isExpanded ? inspections : inspections.slice(0, RECENT_INSPECTION_COUNT);
@@ -55,14 +54,11 @@ export function ScaffoldHistory({ scaffold }: { scaffold: ScaffoldDetail }) {
       {permits.length > 0 && (
         <Section title={t('scaffolds.permits')}>
           <RowGroup>
-            {permits.map(({ id, number, title, status, suspendedAt }) => (
-              <ListRow
-                key={id}
-                icon={getRecordIcon('permit')}
-                tone={suspendedAt ? 'danger' : 'success'}
-                title={title}
-                subtitle={`${number} · ${t(`scaffolds.permitStatus.${suspendedAt ? 'suspended' : status}`)}`}
-                onPress={() => openRecord('permit', id)}
+            {permits.map((permit) => (
+              <LinkedPermitRow
+                key={permit.id}
+                permit={permit}
+                isSuspended={permit.suspendedAt !== null}
               />
             ))}
           </RowGroup>

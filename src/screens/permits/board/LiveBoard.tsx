@@ -9,16 +9,12 @@ import { SiteMap } from '../../../features/location/SiteMap';
 import { useOpenRecord } from '../../../features/record-links';
 import { useActiveSite, useUser } from '../../../store/session-store';
 import { spacing, type Tone } from '../../../theme/theme';
+import { useUnsentReports } from '../permit-outbox';
 import { getPermitPhase, isEndingSoon, isLivePhase } from '../permit-state';
 
 interface LiveBoardProps {
   permits: PermitSummary[];
   now: number;
-}
-
-function getPinTone(permit: PermitSummary, now: number): Tone {
-  if (permit.suspendedAt) return 'danger';
-  return isEndingSoon(permit, now) ? 'warning' : 'success';
 }
 
 /** The figures and the map above the live permits. The map shows one site at a time. */
@@ -27,12 +23,21 @@ export function LiveBoard({ permits, now }: LiveBoardProps) {
   const { sites } = useUser();
   const activeSite = useActiveSite();
   const openRecord = useOpenRecord();
+  const unsentStops = useUnsentReports().filter((item) => item.isUrgent);
   const livePermits = permits.filter((permit) => isLivePhase(getPermitPhase(permit, now)));
   const mappedPermit =
     livePermits.find(({ siteId }) => siteId === activeSite?.id) ?? livePermits[0];
   if (!mappedPermit) return null;
 
-  const suspendedCount = livePermits.filter((permit) => permit.suspendedAt).length;
+  const isSuspended = (permit: PermitSummary) =>
+    permit.suspendedAt !== null || unsentStops.some(({ args: [id] }) => id === permit.id);
+
+  function getPinTone(permit: PermitSummary): Tone {
+    if (isSuspended(permit)) return 'danger';
+    return isEndingSoon(permit, now) ? 'warning' : 'success';
+  }
+
+  const suspendedCount = livePermits.filter(isSuspended).length;
   const endingCount = livePermits.filter((permit) => isEndingSoon(permit, now)).length;
   const pins = livePermits
     .filter(({ siteId }) => siteId === mappedPermit.siteId)
@@ -41,7 +46,7 @@ export function LiveBoard({ permits, now }: LiveBoardProps) {
       lat: permit.lat,
       lng: permit.lng,
       label: `${permit.number} · ${permit.location}`,
-      tone: getPinTone(permit, now),
+      tone: getPinTone(permit),
     }));
   return (
     <Card>

@@ -5,7 +5,9 @@ import { RecordCard } from '../../../components/RecordCard';
 import { Text } from '../../../components/Text';
 import { useOpenRecord } from '../../../features/record-links';
 import { useFormatters } from '../../../features/use-formatters';
+import { useUnsentReports } from '../permit-outbox';
 import {
+  applyUnsentStop,
   getPermitPhase,
   getRemainingMs,
   isEndingSoon,
@@ -26,7 +28,8 @@ export function PermitCard({ permit, now, showsHeightCheck }: PermitCardProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration } = useFormatters();
   const openRecord = useOpenRecord();
-  const phase = getPermitPhase(permit, now);
+  const hasUnsentStop = useUnsentReports(permit.id).some((item) => item.isUrgent);
+  const phase = applyUnsentStop(getPermitPhase(permit, now), hasUnsentStop);
   const heightCheckState = showsHeightCheck && permit.heightCheckState;
   const hasFailedCheck = isOpenPhase(phase) && permit.heightCheckState === 'failed';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -32,6 +33,8 @@ const GasTestSchema = z.object({
   hydrogenSulphidePpm: PpmSchema,
   carbonMonoxidePpm: PpmSchema,
   comment: OptionalTextSchema,
+  /** When a reading was last edited. The validity of a restored draft counts from then. */
+  capturedAt: z.string(),
 });
 
 function GasTestForm({ permit }: { permit: Permit }) {
@@ -50,20 +53,30 @@ function GasTestForm({ permit }: { permit: Permit }) {
       hydrogenSulphidePpm: '',
       carbonMonoxidePpm: '',
       comment: '',
+      capturedAt: new Date().toISOString(),
     },
     buildRequest: (test) => ({
       ...createReportOptions(permit.id),
       operation: 'recordGasTest',
-      args: [
-        permit.id,
-        { ...test, capturedAt: new Date().toISOString() },
-      ] satisfies OperationArguments<'recordGasTest'>,
+      args: [permit.id, test] satisfies OperationArguments<'recordGasTest'>,
       text: GAS_READING_NAMES.map((name) => formatGasReading(name, test, formatters)).join('\n'),
       isUrgent: GAS_READING_NAMES.some((name) => !isWithinLimit(name, test[name], gasLimits)),
     }),
     successMessage: t('permits.gas.success'),
   });
-  const { control } = controller.form;
+  const { form } = controller;
+  const { control } = form;
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          if (GAS_READING_NAMES.some((readingName) => readingName === name))
+            form.setValue('capturedAt', new Date().toISOString());
+        },
+      }),
+    [form],
+  );
   const values = useWatch({ control });
   const readings = GAS_READING_NAMES.map((name) => {
     const value = parseDecimal(values[name] ?? '');

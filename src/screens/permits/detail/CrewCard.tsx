@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Permit } from '../../../api/generated/lanyard.schemas';
+import type { Permit, UserReference } from '../../../api/generated/lanyard.schemas';
 import { Avatar } from '../../../components/Avatar';
 import { RowGroup } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
@@ -29,23 +29,32 @@ export function CrewCard({
     return showsAttendance ? t('permits.crew.allClockedIn') : formatUserNames(permit.crew);
   }
 
+  function renderUser({ id, displayName }: UserReference, role?: 'attendant' | 'fireWatch') {
+    const isAbsent = absentUsers.some((user) => user.id === id);
+    const details = [
+      role && t(`permits.fields.${role}`),
+      isAbsent && t('permits.crew.notClockedIn'),
+    ];
+    return (
+      <ListRow
+        key={role ?? id}
+        leading={<Avatar name={displayName} />}
+        title={displayName}
+        subtitle={details.filter(Boolean).join(' · ')}
+        subtitleColor={isAbsent ? 'warning' : 'secondary'}
+      />
+    );
+  }
+
   function showCrew() {
     return openSheet({ title }, () => (
-      <RowGroup>
-        {permit.crew.map(({ id, displayName }) => (
-          <ListRow
-            key={id}
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-            subtitle={
-              absentUsers.some((user) => user.id === id)
-                ? t('permits.crew.notClockedIn')
-                : undefined
-            }
-            subtitleColor="warning"
-          />
-        ))}
-      </RowGroup>
+      <>
+        <RowGroup>{permit.crew.map((user) => renderUser(user))}</RowGroup>
+        <RowGroup>
+          {permit.attendant && renderUser(permit.attendant, 'attendant')}
+          {permit.fireWatch && renderUser(permit.fireWatch, 'fireWatch')}
+        </RowGroup>
+      </>
     ));
   }
 

@@ -15,8 +15,9 @@ import { Timeline } from '../../../features/timeline/Timeline';
 import { useCurrentTime, useFormatters } from '../../../features/use-formatters';
 import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
-import { useUnsentReports } from '../permit-outbox';
-import { getPermitPhase, isOpenPhase, listPermitTypes } from '../permit-state';
+import { applyUnsentClosure, useUnsentReports } from '../permit-outbox';
+import { applyUnsentStop, getPermitPhase, isOpenPhase, listPermitTypes } from '../permit-state';
+import { describeSuspensionEvents } from '../permit-wording';
 import { CheckHistory } from './CheckHistory';
 import { CrewCard } from './CrewCard';
 import { listFooterButtons } from './footer-buttons';
@@ -36,10 +37,8 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
   const actions = usePermitActions(permit);
   const unsentReports = useUnsentReports(permit.id);
 
-  // The server does not know of an unsent suspension or failed check, but work must stop for it.
   const hasUnsentStop = unsentReports.some((item) => item.isUrgent);
-  const storedPhase = getPermitPhase(permit, now);
-  const phase = storedPhase === 'active' && hasUnsentStop ? 'suspended' : storedPhase;
+  const phase = applyUnsentStop(getPermitPhase(permit, now), hasUnsentStop);
   const isOpen = isOpenPhase(phase);
   const lines: ReadinessLine[] = listReadinessLines({ permit, userId, now, formatters });
   if (hasUnsentStop) {
@@ -103,16 +102,19 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
       {phase !== 'requested' && <HazardSection hazards={permit.hazards} />}
       <CheckHistory permit={permit} />
       <PermitFacts permit={permit} showsLinks={!isOpen} />
-      <Timeline recordType="permit" events={permit.auditEvents} />
+      <Timeline recordType="permit" events={describeSuspensionEvents(permit.auditEvents)} />
     </Screen>
   );
 }
 
 export function PermitDetailScreen({ route }: ScreenProps<'PermitDetail'>) {
   const query = usePermitQuery(route.params.id, { isPolling: useIsFocused() });
+  const unsentReports = useUnsentReports(route.params.id);
   return (
     <QueryGate query={query}>
-      {(permit) => <PermitDetail permit={permit} query={query} />}
+      {(permit) => (
+        <PermitDetail permit={applyUnsentClosure(permit, unsentReports)} query={query} />
+      )}
     </QueryGate>
   );
 }

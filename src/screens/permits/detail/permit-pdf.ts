@@ -6,7 +6,7 @@ import { formatCoordinates } from '../../../features/location/SiteMap';
 import type { Formatters } from '../../../i18n/formatters';
 import { formatGasValue, GAS_READING_NAMES } from '../checks/gas-readings';
 import type { PermitPhase } from '../permit-state';
-import { formatPermitTypes, formatUserNames } from '../permit-wording';
+import { describeSuspensionEvents, formatPermitTypes, formatUserNames } from '../permit-wording';
 
 function formatCheckOutcome(check: GasTest | HeightCheck, formatters: Formatters): string {
   const outcome = i18next.t(check.passed ? 'permits.checks.passed' : 'permits.checks.failed');
@@ -92,7 +92,7 @@ export function buildPermitPdf(
       },
       buildGasTestSection(permit.gasTests, formatters),
       ...permit.heightChecks.map((check) => buildHeightCheckSection(check, formatters)),
-      buildTimelineSection('permit', permit.auditEvents, formatters),
+      buildTimelineSection('permit', describeSuspensionEvents(permit.auditEvents), formatters),
     ],
   };
 }
