@@ -3,7 +3,7 @@ import { test } from '../support/screenshot-test';
 test('observation list and map', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', 'observations');
   await capture('observation-list', { maxHeight: 932 });
-  await page.getByRole('button', { name: t('observations.map.show') }).click();
+  await page.getByRole('radio', { name: t('observations.views.map') }).click();
   await page
     .getByRole('button', { name: `${t('observations.kinds.unsafe')} · ` })
     .last()

@@ -19,7 +19,7 @@ export const deviations = {
   renewalHint: 'This is a new request, linked to {{number}}. Check that the controls still hold.',
   renewedBy: 'Renewed by {{number}}',
   standard: 'Standard deviated from',
-  standardPlaceholder: 'Yearly relief valve test',
+  standardPlaceholder: 'E.g. yearly relief valve test',
   justification: 'Justification',
   justificationHint: 'Why the standard cannot be met now.',
   controls: 'Compensating controls',

@@ -30,7 +30,7 @@ export const inspections = {
   chooseChecklist: 'Choose a checklist',
   checklistRequired: 'Choose a checklist to start.',
   location: 'Area or equipment (optional)',
-  locationPlaceholder: 'Tank farm, pump P-204',
+  locationPlaceholder: 'E.g. pump P-204',
   progress: '{{answeredCount}} of {{totalCount}} answered',
   addComment: 'Comment',
   addPhoto: 'Photo',

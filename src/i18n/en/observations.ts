@@ -28,8 +28,8 @@ export const observations = {
     emptyMessage:
       'Tell the site about anything safe or unsafe that you see. Your anonymous ones are not listed as yours.',
   },
+  views: { list: 'List', map: 'Map' },
   map: {
-    show: 'Show the map',
     showList: 'Show the list',
     count: '{{kind}}: {{count, number}}',
     tapPin: 'Tap a pin to see its observation.',

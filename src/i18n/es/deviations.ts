@@ -23,7 +23,7 @@ export const deviations: typeof english = {
     'Es una solicitud nueva, vinculada a {{number}}. Comprueba que los controles siguen siendo válidos.',
   renewedBy: 'Renovada por {{number}}',
   standard: 'Norma que no se cumple',
-  standardPlaceholder: 'Prueba anual de válvulas',
+  standardPlaceholder: 'P. ej., prueba anual de válvulas',
   justification: 'Justificación',
   justificationHint: 'Por qué no se puede cumplir la norma ahora.',
   controls: 'Controles compensatorios',

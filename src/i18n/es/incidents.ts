@@ -14,7 +14,7 @@ const statuses = { submitted: 'Enviado', investigating: 'Investigando', closed: 
 
 export const incidents: typeof english = {
   title: 'Incidente',
-  report: 'Reportar incidente',
+  report: 'Nuevo incidente',
   types,
   statuses,
   severityFrom: '{{name}} o peor',
@@ -64,7 +64,7 @@ export const incidents: typeof english = {
   list: {
     mine: 'Míos',
     emptyTitle: 'No hay incidentes',
-    emptyMessage: 'Reporta aquí lesiones, daños y casi accidentes, incluso sin cobertura.',
+    emptyMessage: 'Informa aquí de lesiones, daños y casi accidentes, incluso sin cobertura.',
   },
   form: {
     type: '¿Qué tipo de incidente?',
@@ -73,10 +73,10 @@ export const incidents: typeof english = {
     severityHint: 'Toca un nivel para ver qué significa.',
     description: '¿Qué pasó?',
     descriptionPlaceholder: 'Basta con una frase. Puedes añadir más después.',
-    raiseAlarm: 'Si alguien corre peligro, da primero la alarma. Este reporte no pide ayuda.',
+    raiseAlarm: 'Si alguien corre peligro, da primero la alarma. Este informe no pide ayuda.',
     whenAndWhere: 'Cuándo y dónde',
-    submit: 'Enviar reporte',
-    sent: 'Incidente reportado',
+    submit: 'Enviar informe',
+    sent: 'Informe enviado',
   },
   injured: {
     title: 'Personas lesionadas',
@@ -94,7 +94,7 @@ export const incidents: typeof english = {
     noOutcome: 'Consecuencia sin registrar',
     dayCounts: { restricted_work: 'Días de trabajo restringido', lost_time: 'Días de baja' },
     dayCountInvalid: 'Escribe días enteros, hasta {{maximum, number}}.',
-    privacy: 'Solo ven estos datos quien reporta, quienes investigan y la propia persona.',
+    privacy: 'Solo ven estos datos quien informa, quienes investigan y la propia persona.',
     hidden_one: 'Los datos de {{count}} persona lesionada son privados',
     hidden_other: 'Los datos de {{count}} personas lesionadas son privados',
   },
@@ -158,7 +158,7 @@ export const incidents: typeof english = {
   audit: {
     incident: {
       actions: {
-        reported: '{{name}} lo reportó',
+        reported: '{{name}} informó del incidente',
         investigationStarted: '{{name}} inició la investigación',
         investigatorChanged: '{{name}} reasignó la investigación',
         edited: '{{name}} actualizó las conclusiones',

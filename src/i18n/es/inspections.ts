@@ -32,7 +32,7 @@ export const inspections: typeof english = {
   chooseChecklist: 'Elige una lista',
   checklistRequired: 'Elige una lista para empezar.',
   location: 'Zona o equipo (opcional)',
-  locationPlaceholder: 'Parque de tanques, bomba P-204',
+  locationPlaceholder: 'P. ej., bomba P-204',
   progress: '{{answeredCount}} de {{totalCount}} hechos',
   addComment: 'Comentario',
   addPhoto: 'Foto',

@@ -123,7 +123,7 @@ export const muster: typeof english = {
       drill: 'Se avisa a todos de que es una práctica',
     },
     instructions: 'Instrucciones (opcional)',
-    instructionsPlaceholder: 'A qué punto de reunión ir y qué evitar',
+    instructionsPlaceholder: 'P. ej., id al punto de reunión B',
     submit: 'Empezar el recuento',
     success: 'Recuento iniciado',
     openRunning: 'Abrir la evacuación en curso',

@@ -30,8 +30,8 @@ export const observations: typeof english = {
     emptyMessage:
       'Cuenta lo que veas seguro o inseguro en el centro. Las anónimas no aparecen como tuyas.',
   },
+  views: { list: 'Lista', map: 'Mapa' },
   map: {
-    show: 'Ver el mapa',
     showList: 'Ver la lista',
     count: '{{kind}}: {{count, number}}',
     tapPin: 'Toca un punto para ver su observación.',
@@ -62,8 +62,8 @@ export const observations: typeof english = {
   audit: {
     observation: {
       actions: {
-        reported: '{{name}} la reportó',
-        reportedAnonymously: 'Reportada de forma anónima',
+        reported: '{{name}} la envió',
+        reportedAnonymously: 'Enviada de forma anónima',
         actionAdded: '{{name}} añadió una acción',
       },
     },

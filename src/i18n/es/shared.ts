@@ -229,7 +229,7 @@ export const shared: typeof english = {
     scaffolds: 'Andamios',
     deviations: 'Desviaciones',
     safetyDashboard: 'Panel de seguridad',
-    processSafetyDashboard: 'Seguridad de procesos',
+    processSafetyDashboard: 'Panel de procesos',
     adminDashboard: 'Panel de admin.',
     administration: 'Administrar',
     profile: 'Perfil',

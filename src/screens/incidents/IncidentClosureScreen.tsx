@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Incident } from '../../api/generated/lanyard.schemas';
@@ -32,6 +34,9 @@ export function IncidentClosureScreen({ route }: ScreenProps<'IncidentClosure'>)
   const { id } = route.params;
   const { t } = useTranslation();
   const query = useIncidentQuery(id);
+  const { refetch } = query;
+  // Other users finish the blocking tasks, so the cached checklist may be out of date.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
   const closure = useCloseIncidentMutation(id);
   const unsentItems = useOperationItems(['editIncident', 'addIncidentAction'], id);
   const controller = useOnlineForm({

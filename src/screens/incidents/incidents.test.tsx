@@ -105,6 +105,16 @@ describe('the investigation', () => {
     ]);
   });
 
+  it('refetches the blockers when the closing screen opens', async () => {
+    const { server } = await openIncident();
+    await pressButton('More actions');
+    const requestCount = server.listRequests('getIncident').length;
+
+    await pressButton('Review and close');
+
+    await waitFor(() => expect(server.listRequests('getIncident')).toHaveLength(requestCount + 1));
+  });
+
   it('lists a deleted action with its reason on the closing screen', async () => {
     const deletion = {
       id: 1,

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exportObservations } from '../../api/generated';
 import type { ListObservationsParams } from '../../api/generated/lanyard.schemas';
 import { useObservationListQuery } from '../../api/observations';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useHasPermission } from '../../features/access';
 import { CsvExportHeader } from '../../features/export/CsvExportHeader';
 import { useListFilters, type ListFilters } from '../../features/filters/use-list-filters';
@@ -21,7 +22,16 @@ import { ObservationMapView } from './ObservationMapView';
 /** The pins of every observation ever made would cover the site. */
 const DEFAULT_MAP_DAY_COUNT = 30;
 
-function ObservationList({ filters }: { filters: ListFilters<ListObservationsParams> }) {
+const VIEWS = ['list', 'map'] as const;
+
+type ObservationView = (typeof VIEWS)[number];
+
+interface ObservationListProps {
+  filters: ListFilters<ListObservationsParams>;
+  viewSwitch: ReactNode;
+}
+
+function ObservationList({ filters, viewSwitch }: ObservationListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatters();
@@ -36,6 +46,7 @@ function ObservationList({ filters }: { filters: ListFilters<ListObservationsPar
       getGroupTitle={({ observedOn }) => formatRelativeDate(observedOn)}
       header={
         <>
+          {viewSwitch}
           <ObservationFilters {...filters} />
           <UnsentRows items={unsentItems} drafts={drafts} />
         </>
@@ -64,34 +75,38 @@ export function ObservationListScreen({ route }: ScreenProps<'ObservationList'>)
   const { t } = useTranslation();
   const canReadSite = useHasPermission('safetyRecords.read');
   const filters = useListFilters<ListObservationsParams>(route.params?.filters);
-  const [isMapShown, setIsMapShown] = useState(false);
+  const [view, setView] = useState<ObservationView>('list');
   const { getToday } = useFormatters();
 
-  function toggleMap() {
+  function changeView(newView: ObservationView) {
     const isUnfiltered = !filters.onClearFilters;
-    if (!isMapShown && isUnfiltered)
+    if (newView === 'map' && isUnfiltered)
       filters.changeFilters({ from: addDaysToDate(getToday(), 1 - DEFAULT_MAP_DAY_COUNT) });
-    setIsMapShown(!isMapShown);
+    setView(newView);
   }
+
+  const viewSwitch = canReadSite && (
+    <SegmentedControl
+      options={VIEWS.map((value) => ({ value, label: t(`observations.views.${value}`) }))}
+      value={view}
+      onChange={changeView}
+    />
+  );
 
   return (
     <>
       <CsvExportHeader
         baseName="observations"
         download={(options) => exportObservations(filters.params, options)}
-      >
-        {canReadSite && (
-          <IconButton
-            icon={isMapShown ? 'list' : 'map-outline'}
-            label={t(isMapShown ? 'observations.map.showList' : 'observations.map.show')}
-            onPress={toggleMap}
-          />
-        )}
-      </CsvExportHeader>
-      {isMapShown ? (
-        <ObservationMapView filters={filters} onShowList={() => setIsMapShown(false)} />
+      />
+      {view === 'map' ? (
+        <ObservationMapView
+          filters={filters}
+          viewSwitch={viewSwitch}
+          onShowList={() => setView('list')}
+        />
       ) : (
-        <ObservationList filters={filters} />
+        <ObservationList filters={filters} viewSwitch={viewSwitch} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import {
@@ -87,11 +87,12 @@ function PinMap({ site, map: { items, isTruncated }, onShowList }: PinMapProps) 
 
 interface ObservationMapViewProps {
   filters: ListFilters<ListObservationsParams>;
+  viewSwitch: ReactNode;
   onShowList: () => void;
 }
 
 /** A map shows one site: the filter's, or else the user's active one. */
-export function ObservationMapView({ filters, onShowList }: ObservationMapViewProps) {
+export function ObservationMapView({ filters, viewSwitch, onShowList }: ObservationMapViewProps) {
   const { sites } = useUser();
   const activeSite = useActiveSite();
   const siteId = filters.params.siteId ?? activeSite?.id;
@@ -99,7 +100,12 @@ export function ObservationMapView({ filters, onShowList }: ObservationMapViewPr
   return (
     <QueryScreen
       query={useObservationMapQuery(params)}
-      header={<ObservationFilters {...filters} params={params} />}
+      header={
+        <>
+          {viewSwitch}
+          <ObservationFilters {...filters} params={params} />
+        </>
+      }
     >
       {(map) => (
         <PinMap site={sites.find(({ id }) => id === siteId)} map={map} onShowList={onShowList} />

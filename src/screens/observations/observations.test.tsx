@@ -48,7 +48,7 @@ describe('the observation map', () => {
   it('says when no map can be drawn', async () => {
     await openPath('observations', ['safetyRecords.read']);
 
-    await pressButton('Show the map');
+    await pressButton('Map', 'radio');
 
     expect(await screen.findByText('The map cannot be shown')).toBeOnTheScreen();
   });
