@@ -2,6 +2,7 @@ import { createRefusal } from '../../dev/in-memory-server/server';
 import { createTestSession, PASSWORD } from '../../test/test-session';
 import { httpClient } from '../api/client';
 import { clearSession, startSession } from '../api/session';
+import '../i18n';
 import { useConnectionStore } from '../store/connection-store';
 import { outboxStore } from '../store/outbox-store';
 import { enqueueRequest, sendEnqueuedItem, sendOutbox } from './outbox';
@@ -231,5 +232,30 @@ describe('sessions', () => {
 
     expect(otherSession.server.listRequests('createTask')).toEqual([]);
     expect(listStatuses()).toEqual(['pending']);
+  });
+});
+
+describe('an item that no form waits for', () => {
+  const listAlertBodies = (services) =>
+    [...services.localNotifications.notifications.values()].map(({ body }) => body);
+
+  it('raises an alert when it is refused', async () => {
+    const { services, enqueueTask, sendAll, refuseOnce } = await createOutbox();
+    refuseOnce(createRefusal(422, 'USER_NOT_AT_SITE'));
+    await enqueueTask('A');
+
+    await sendAll();
+
+    expect(listAlertBodies(services)).toEqual([expect.stringContaining('could not be sent')]);
+  });
+
+  it('raises an alert when nobody can approve it', async () => {
+    const { services, server, enqueueTask, sendAll } = await createOutbox();
+    server.handlers.createLeaveRequest = () => ({ hasApprover: false });
+    await enqueueTask('Leave', { operation: 'createLeaveRequest' });
+
+    await sendAll();
+
+    expect(listAlertBodies(services)).toEqual([expect.stringContaining('nobody else')]);
   });
 });

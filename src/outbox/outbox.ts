@@ -11,6 +11,7 @@ import {
   type OutboxItemOptions,
 } from '../store/outbox-store';
 import { getCurrentUser, useTokenStore } from '../store/session-store';
+import { announceOutcome } from './announce-outcome';
 import { sendItem, type SendOutcome } from './send-item';
 
 const FIRST_RETRY_DELAY_MS = 5000;
@@ -56,7 +57,9 @@ async function sendItemsInOrder(services: Services, orderKey: string, ignoresBac
     const { token } = useTokenStore.getState();
     if (!item || !token || (!ignoresBackoff && isBackingOff(item))) return;
     const outcome = await sendItem(services, item, token);
-    outcomeListeners.get(item.id)?.(outcome);
+    const listener = outcomeListeners.get(item.id);
+    if (listener) listener(outcome);
+    else await announceOutcome(services, item, outcome);
     if (outcome.status === 'pending') return;
   }
 }

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { Alert } from 'react-native';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;

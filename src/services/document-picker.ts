@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { FormDataFile } from './photo-files';
 
-export interface PickedDocument {
+interface PickedDocument {
   name: string;
   sizeBytes?: number;
   file: FormDataFile;

@@ -6,7 +6,7 @@ export interface PositionFix extends Coordinates {
   mocked: boolean;
 }
 
-export type LocationAccess = 'granted' | 'denied' | 'switchedOff';
+type LocationAccess = 'granted' | 'denied' | 'switchedOff';
 
 export interface LocationService {
   /** Shows the system prompt when the user has not answered it yet. */

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Converts the stored state of version `index + 1` to the next version. */
-export type StateMigration = (state: unknown) => unknown;
+type StateMigration = (state: unknown) => unknown;
 
 /**
  * A zustand store in AsyncStorage. Its version is `migrations.length + 1`: to change the shape of

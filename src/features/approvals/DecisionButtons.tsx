@@ -17,9 +17,17 @@ interface DecisionButtonsProps {
   title: string;
   /** For a hot work permit: the approver chooses whether it needs a gas test. */
   canWaiveGasTest?: boolean;
+  /** For a permit: the version on screen, so that a later amendment is not approved unseen. */
+  version?: number;
 }
 
-export function DecisionButtons({ id, kind, title, canWaiveGasTest }: DecisionButtonsProps) {
+export function DecisionButtons({
+  id,
+  kind,
+  title,
+  canWaiveGasTest,
+  version,
+}: DecisionButtonsProps) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const showError = useShowError();
@@ -29,7 +37,7 @@ export function DecisionButtons({ id, kind, title, canWaiveGasTest }: DecisionBu
 
   function approveRequest(gasTestWaived?: boolean) {
     decide
-      .mutateAsync({ decision: 'approve', kind, gasTestWaived })
+      .mutateAsync({ decision: 'approve', kind, gasTestWaived, version })
       .then(() => showToast(t('approvals.approved')), showError);
   }
 

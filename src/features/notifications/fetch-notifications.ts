@@ -4,6 +4,8 @@ import { notificationStore } from '../../store/notification-store';
 import { getCurrentUser } from '../../store/session-store';
 import { settingsStore } from '../../store/settings-store';
 
+const MAX_SEEN_ID_COUNT = 40;
+
 /**
  * Fetches the notifications since the last call and returns their count. With `showsAlerts`, each
  * one of an unmuted kind becomes a device alert. A user's first call only sets the starting point.
@@ -18,10 +20,17 @@ export async function fetchNewNotifications(
   const { cursor } = notificationStore.useStore.getState();
   const isFirstFetch = cursor?.userId !== userId;
   const afterId = isFirstFetch ? undefined : cursor.afterId;
+  const previousIds = isFirstFetch ? undefined : cursor.seenIds;
 
-  const { items } = await listNewNotifications({ afterId });
+  const { items } = await listNewNotifications({
+    afterId,
+    seenIds: previousIds?.join(',') || undefined,
+  });
   if (getCurrentUser()?.id !== userId || (items.length === 0 && !isFirstFetch)) return 0;
-  await notificationStore.update(() => ({ cursor: { userId, afterId: items.at(-1)?.id } }));
+  const seenIds = [...(previousIds ?? []), ...items.map(({ id }) => id)].slice(-MAX_SEEN_ID_COUNT);
+  await notificationStore.update(() => ({
+    cursor: { userId, afterId: items.at(-1)?.id, seenIds },
+  }));
   if (isFirstFetch) return 0;
 
   const { mutedNotificationKinds } = settingsStore.useStore.getState();

@@ -83,6 +83,7 @@ function useNotificationTaps(): void {
 
   const openTarget = useEffectEvent((data: Record<string, unknown>) => {
     if (data.module === 'attendance') return navigation.navigate('Attendance');
+    if (data.module === 'unsentItems') return navigation.navigate('UnsentItems');
     const target = NotificationDataSchema.safeParse(data).data;
     if (!target) return navigation.navigate('Notifications');
     openNotification({ ...target, id: target.notificationId, read: false });

@@ -223,7 +223,7 @@ export const permits = {
     causes: {
       manual: '{{reason}}',
       gas_test: 'A gas test failed.',
-      height_check: 'A height check failed.',
+      height_check: 'The height check failed, or does not cover the whole crew.',
       scaffold: 'Scaffold {{reason}} was tagged red or dismantled.',
       jha: 'The steps of {{reason}} changed.',
       muster: 'Muster {{reason}} was called.',
@@ -308,7 +308,7 @@ export const permits = {
         suspensionCause: {
           manual: 'Safety concern',
           gas_test: 'Failed gas test',
-          height_check: 'Failed height check',
+          height_check: 'Failed or incomplete height check',
           scaffold: 'Scaffold red or dismantled',
           jha: 'JHA changed',
           muster: 'Muster',

@@ -113,6 +113,8 @@ export const shared = {
     needsYou: 'Needs your attention',
     waiting: 'Waiting to send',
     sendNow: 'Send now',
+    refusedLater: 'This could not be sent. Tap to see why.',
+    noApprover: 'Sent, but nobody else at your site can approve it yet. Tell your administrator.',
     savedForLater: 'Saved on this phone. It sends when there is signal.',
     savedButNobodyTold: 'Saved, but nobody has been told yet. Use the radio or tell a supervisor.',
     nobodyTold: 'Nobody has been told yet. Use the radio or tell a supervisor.',

@@ -225,7 +225,7 @@ export const permits: typeof english = {
     causes: {
       manual: '{{reason}}',
       gas_test: 'Ha fallado una medición de gases.',
-      height_check: 'Ha fallado un control de altura.',
+      height_check: 'El control de altura ha fallado o no incluye a toda la cuadrilla.',
       scaffold: 'El andamio {{reason}} se marcó en rojo o se desmontó.',
       jha: 'Han cambiado los pasos de {{reason}}.',
       muster: 'Se inició la evacuación {{reason}}.',
@@ -310,7 +310,7 @@ export const permits: typeof english = {
         suspensionCause: {
           manual: 'Motivo de seguridad',
           gas_test: 'Medición de gases con fallos',
-          height_check: 'Control de altura con fallos',
+          height_check: 'Control de altura con fallos o incompleto',
           scaffold: 'Andamio en rojo o desmontado',
           jha: 'AST modificado',
           muster: 'Evacuación',

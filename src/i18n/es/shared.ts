@@ -115,6 +115,9 @@ export const shared: typeof english = {
     needsYou: 'Requiere tu atención',
     waiting: 'En espera',
     sendNow: 'Enviar ahora',
+    refusedLater: 'No se pudo enviar. Toca para ver por qué.',
+    noApprover:
+      'Enviado, pero aún nadie más en tu centro puede aprobarlo. Avisa a tu administrador.',
     savedForLater: 'Guardado en este teléfono. Se enviará cuando haya señal.',
     savedButNobodyTold:
       'Guardado, pero aún no se ha avisado a nadie. Usa la radio o avisa a un supervisor.',

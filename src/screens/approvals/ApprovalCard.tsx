@@ -66,6 +66,7 @@ export function ApprovalCard({ item }: { item: ApprovalItem }) {
         id={item.id}
         kind={item.kind}
         title={`${name} · ${title}`}
+        version={item.kind === 'permit' ? item.summary.version : undefined}
         canWaiveGasTest={item.kind === 'permit' && item.summary.gasTestWaivable}
       />
     </Card>

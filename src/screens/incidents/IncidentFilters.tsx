@@ -6,6 +6,7 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import { Pill } from '../../components/Pill';
 import { createOptionFilter } from '../../features/filters/filter-definitions';
+import { useHasPermission } from '../../features/access';
 import { FilterBar } from '../../features/filters/FilterBar';
 import type { ListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
@@ -19,6 +20,8 @@ import { listTierOptions, listTypeOptions } from './incident-labels';
 export function IncidentFilters(filters: ListFilters<ListIncidentsParams>) {
   const { params, changeFilters } = filters;
   const { t } = useTranslation();
+  const canInvestigate = useHasPermission('incidents.investigate');
+  const canReadRates = useHasPermission('dashboards.read');
   const statusOptions = createEnumOptions(IncidentStatus, (value) =>
     t(`incidents.statuses.${value}`),
   );
@@ -53,7 +56,7 @@ export function IncidentFilters(filters: ListFilters<ListIncidentsParams>) {
   return (
     <FilterBar
       filters={filters}
-      pills={pills}
+      pills={pills.filter(({ key }) => key !== 'injuryClass' || canInvestigate || canReadRates)}
       searchPlaceholder={t('common.searchByTextOrNumber')}
       mineLabel={t('incidents.list.mine')}
     />

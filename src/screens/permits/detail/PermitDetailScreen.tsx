@@ -60,6 +60,7 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
           id={permit.id}
           kind="permit"
           title={permit.title}
+          version={permit.version}
           canWaiveGasTest={canWaiveGasTest}
         />
       );
