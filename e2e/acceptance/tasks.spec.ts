@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { getVisibleText, openApp, pressButton, setOffline } from '../support/app';
+import { getVisibleText, goBack, openApp, pressButton, setOffline } from '../support/app';
 import { expect, test } from '../support/test';
 
 async function chooseMenuAction(page, name) {
@@ -120,6 +120,19 @@ test('several actions are reassigned at once', async ({ page, organization }) =>
 
   await expect(getVisibleText(page, '2 tasks reassigned to Lucía Ortega')).toBeVisible();
   expect((await contractor.get('/tasks?scope=mine')).items).toHaveLength(2);
+});
+
+test('going back ends a selection and stays in the tracker', async ({ page, organization }) => {
+  const { supervisor, createAction } = await createTeam(organization);
+  await createAction('Replace pump guard');
+  await openApp(page, supervisor, 'actions');
+  await expect(getVisibleText(page, 'Replace pump guard')).toBeVisible();
+  await chooseMenuAction(page, 'Select several');
+
+  await goBack(page);
+
+  await expect(page.getByRole('button', { name: 'Select all' })).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Action tracker' })).toBeVisible();
 });
 
 test('the CSV holds the searched rows, with a formula as text', async ({ page, organization }) => {

@@ -1,4 +1,5 @@
-import { test } from '../support/screenshot-test';
+import { getVisibleText, setOffline } from '../support/app';
+import { expect, test } from '../support/screenshot-test';
 
 test('leave', async ({ page, t, openAs, capture }) => {
   await openAs('worker', 'leave');
@@ -20,4 +21,17 @@ test('manpower', async ({ page, t, openAs, capture }) => {
   await capture('manpower', { maxHeight: 932 });
   await page.getByRole('radio', { name: t('manpower.views.companies') }).click();
   await capture('manpower-companies');
+});
+
+test('leave offline', async ({ page, t, openAs, capture }) => {
+  const listResponse = page.waitForResponse('**/leave-requests?*');
+  await openAs('worker', 'modules');
+  await listResponse;
+  await setOffline(page, true);
+  await page.getByRole('button', { name: t('modules.leave'), exact: true }).click();
+  await page.getByRole('button', { name: t('leave.request') }).click();
+  await page.getByRole('textbox', { name: t('common.reason') }).fill('Family visit');
+  await page.getByRole('button', { name: t('leave.send') }).click();
+  await expect(getVisibleText(page, t('outbox.pending'), { exact: true })).toBeVisible();
+  await capture('leave-offline', { maxHeight: 932 });
 });

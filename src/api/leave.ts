@@ -8,6 +8,7 @@ import {
 } from './generated';
 import type { ListLeaveRequestsParams } from './generated/lanyard.schemas';
 import { createListQueryOptions } from './list-query';
+import { queryClient } from './query-client';
 
 export const leaveOverviewQueryOptions = queryOptions({
   queryKey: ['leave', 'overview'],
@@ -18,8 +19,16 @@ export function useLeaveOverviewQuery() {
   return useQuery(leaveOverviewQueryOptions);
 }
 
+function createRequestListQueryOptions(params: ListLeaveRequestsParams) {
+  return createListQueryOptions('leave', listLeaveRequests, params);
+}
+
 export function useLeaveRequestListQuery(params: ListLeaveRequestsParams) {
-  return useInfiniteQuery(createListQueryOptions('leave', listLeaveRequests, params));
+  return useInfiniteQuery(createRequestListQueryOptions(params));
+}
+
+export function prefetchOwnLeaveRequests(): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(createRequestListQueryOptions({ scope: 'mine' }));
 }
 
 export function useLeaveRequestQuery(id: string) {

@@ -3,25 +3,20 @@ import { Shift, TeamScope, type Site } from '../../api/generated/lanyard.schemas
 import { FilterPill } from '../../components/FilterPill';
 import { useOptionPicker } from '../../components/OptionPicker';
 import { Pill } from '../../components/Pill';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useUser } from '../../store/session-store';
 import { createEnumOptions, createRecordOptions } from '../options';
 
-interface ScopePillsProps {
+interface ScopeControlProps {
   /** Undefined until the server has chosen the default. */
   scope: TeamScope | undefined;
   onChange: (scope: TeamScope) => void;
 }
 
-export function ScopePills({ scope, onChange }: ScopePillsProps) {
+export function ScopeControl({ scope = 'team', onChange }: ScopeControlProps) {
   const { t } = useTranslation();
-  return Object.values(TeamScope).map((option) => (
-    <Pill
-      key={option}
-      label={t(`attendance.scopes.${option}`)}
-      isSelected={option === scope}
-      onPress={() => onChange(option)}
-    />
-  ));
+  const options = createEnumOptions(TeamScope, (value) => t(`attendance.scopes.${value}`));
+  return <SegmentedControl options={options} value={scope} onChange={onChange} />;
 }
 
 /** Chooses exactly one site. It renders nothing for a user who has only one. */

@@ -3,7 +3,7 @@ export const auth = {
   username: 'Username',
   password: 'Password',
   signIn: 'Sign in',
-  noAccount: 'No account, or forgot your password? Contact your administrator.',
+  noAccount: 'No account, or forgot your password?\nContact your administrator.',
   sessionExpired: 'You were signed out. Sign in again: anything unsent is still on this phone.',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -5,7 +5,7 @@ export const auth: typeof english = {
   username: 'Usuario',
   password: 'Contraseña',
   signIn: 'Iniciar sesión',
-  noAccount: '¿No tienes cuenta u olvidaste la contraseña? Contacta con tu administrador.',
+  noAccount: '¿No tienes cuenta u olvidaste la contraseña?\nContacta con tu administrador.',
   sessionExpired: 'Tu sesión terminó. Vuelve a entrar: lo que no se envió sigue en este teléfono.',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',

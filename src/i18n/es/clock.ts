@@ -18,7 +18,7 @@ export const clock: typeof english = {
   reminderTitle: 'Tu turno ha terminado',
   reminderBody: 'Aún no has fichado la salida. Hazlo al marcharte.',
   insideSite: 'Dentro del centro',
-  fromCentre: 'a {{distance}} del centro',
+  fromCentre: 'a {{distance}} del punto central',
   accuracy: 'GPS ±{{distance}}',
   locateAgain: 'Actualizar posición',
   pinRequired: 'Coloca antes el punto donde estás.',

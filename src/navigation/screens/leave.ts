@@ -1,4 +1,4 @@
-import { leaveOverviewQueryOptions } from '../../api/leave';
+import { leaveOverviewQueryOptions, prefetchOwnLeaveRequests } from '../../api/leave';
 import { queryClient } from '../../api/query-client';
 import { appModules } from '../../modules';
 import { LeaveDetailScreen } from '../../screens/leave/LeaveDetailScreen';
@@ -9,7 +9,7 @@ import type { LeaveRoutes } from '../../types/routes/leave';
 import type { ScreenMap } from '../screen-map';
 
 export const leaveScreens: ScreenMap<LeaveRoutes> = {
-  Leave: { component: LeaveScreen, titleKey: 'modules.leave' },
+  Leave: { component: LeaveScreen, titleKey: 'modules.leave', prefetch: prefetchOwnLeaveRequests },
   LeaveDetail: {
     component: LeaveDetailScreen,
     titleKey: 'leave.requestTitle',

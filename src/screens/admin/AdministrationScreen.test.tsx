@@ -68,6 +68,16 @@ describe('users', () => {
     );
   });
 
+  it('offers no language for a user who has signed in', async () => {
+    const user = createUserDetail({ firstSignedInAt: '2027-01-04T08:00:00Z' });
+    await renderAdmin({ path: USER_PATH, handlers: createAdminHandlers(user) });
+
+    await pressButton('Edit');
+
+    await screen.findByLabelText('Trade');
+    expect(screen.queryByRole('radio', { name: 'Español' })).not.toBeOnTheScreen();
+  });
+
   it('refetches the directory after a user is edited', async () => {
     const { server } = await renderAdmin({ path: USER_PATH });
     await pressButton('Edit');
@@ -175,6 +185,32 @@ describe('leave adjustments', () => {
 });
 
 describe('the audit log', () => {
+  it('moves the rest of a long list of changes into a sheet', async () => {
+    const entry = {
+      id: 1,
+      recordType: 'roster',
+      recordId: 'user-2',
+      recordLabel: 'Asha Patel',
+      action: 'updated',
+      actor: null,
+      comment: null,
+      at: '2027-03-01T03:00:00Z',
+      changes: Array.from({ length: 12 }, (_, index) => ({
+        field: 'shift',
+        to: `2027-03-${index + 10} A`,
+      })),
+    };
+    await renderAdmin({
+      handlers: { listAuditEvents: () => ({ items: [entry], nextCursor: null }) },
+    });
+    await pressButton(/Audit log/);
+    await pressButton(/and 4 more changes/);
+
+    await pressButton('Show all changes');
+
+    expect(await screen.findByText(/Shift: 21 Mar A/)).toBeOnTheScreen();
+  });
+
   it('filters by the chosen person', async () => {
     const { server } = await renderAdmin();
     await pressButton(/Audit log/);

@@ -46,6 +46,27 @@ describe('the approvals inbox', () => {
     expect(await screen.findByText('Nothing to decide')).toBeOnTheScreen();
   });
 
+  it('offers to clear a filter that hides the waiting requests', async () => {
+    const counts = [
+      { kind: 'leave', teamCount: 1, siteCount: 1 },
+      { kind: 'permit', teamCount: 0, siteCount: 0 },
+    ];
+    const listApprovals = ({ kind }) => ({
+      items: kind ? [] : [LEAVE_ITEM],
+      nextCursor: null,
+      counts,
+    });
+    await renderApp({
+      path: 'approvals',
+      permissions: ['leave.decide'],
+      handlers: { listApprovals },
+    });
+
+    await pressButton('Permits 0', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Clear filters' })).toBeOnTheScreen();
+  });
+
   it('sends no rejection without a comment', async () => {
     const { server } = await renderInbox();
     await pressButton(/^Reject:/);

@@ -27,6 +27,9 @@ export function ApprovalsScreen() {
   const teamCount = sumCounts(counts, 'team');
   const siteCount = sumCounts(counts, 'site');
   const hasMoreAtSite = scope === 'team' && siteCount > teamCount;
+  const hasOtherKinds =
+    kind !== undefined &&
+    counts.some((count) => count.kind !== kind && sumCounts([count], scope) > 0);
 
   return (
     <RecordList
@@ -70,6 +73,7 @@ export function ApprovalsScreen() {
         </>
       }
       renderItem={(item) => <ApprovalCard item={item} />}
+      onClearFilters={hasOtherKinds && (() => setKind(undefined))}
       emptyState={{
         icon: 'checkmark-done',
         tone: 'success',

@@ -7,6 +7,7 @@ import {
 } from '../../../dev/in-memory-server/attendance';
 import { createRefusal } from '../../../dev/in-memory-server/server';
 import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
+import { saveOutboxItem } from '../../store/outbox-store';
 import { settingsStore } from '../../store/settings-store';
 
 const MISSED_DAY = createAttendanceDay('2027-02-26', {
@@ -99,6 +100,44 @@ describe('regularizing a day', () => {
     await pressButton('Friday 26 February, Missed clock-out');
 
     expect(await screen.findByText('06:02, no clock-out')).toBeOnTheScreen();
+  });
+});
+
+describe('a night shift whose clock events were refused', () => {
+  async function regularizeClockOut() {
+    const { user } = await renderAttendance({ path: 'unsent' });
+    const captureTimes = { in: '2027-02-18T21:55:00+05:30', out: '2027-02-19T06:10:00+05:30' };
+    for (const [direction, capturedAt] of Object.entries(captureTimes)) {
+      const item = {
+        id: direction,
+        recordId: direction,
+        userId: user.id,
+        operation: 'recordClockEvent',
+        args: [{ direction, capturedAt }],
+        status: 'failed',
+        title: `Clock ${direction}`,
+        icon: 'time',
+        createdAt: capturedAt,
+      };
+      await act(() => saveOutboxItem(item));
+    }
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Request a correction' }).at(-1));
+  }
+
+  it('is regularized on the day that it started, with both captured times', async () => {
+    await regularizeClockOut();
+
+    expect(await screen.findByText('Thursday 18 February')).toBeOnTheScreen();
+    expect(screen.getByLabelText('I started at: 21:55')).toBeOnTheScreen();
+    expect(screen.getByLabelText('I finished at: 06:10')).toBeOnTheScreen();
+  });
+
+  it('leaves the unsent items once its request is sent', async () => {
+    await regularizeClockOut();
+
+    await sendRequest();
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
 });
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,13 +13,15 @@ import { Screen } from '../../components/Screen';
 import { Skeleton, StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import { CLOCK_ORDER_KEY } from '../../features/clock/use-clock-state';
+import { useShowError } from '../../features/error-messages';
 import { FormDateField } from '../../features/forms/DateFields';
 import { FormSwitchField, FormTextField } from '../../features/forms/FormFields';
 import { FormScreen } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
+import { useRefusedClockEvents } from '../../features/refused-clock-events/use-refused-clock-events';
 import { useFormatters } from '../../features/use-formatters';
-import { useOperationItems } from '../../outbox/use-outbox-items';
 import { useIsOnline } from '../../store/connection-store';
+import { deleteOutboxItem } from '../../store/outbox-store';
 import { useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
 import { addDaysToDate } from '../../utils/dates';
@@ -88,12 +91,12 @@ function PeriodNotice({ date, times }: { date: string; times: CorrectedTimes }) 
 function RegularizationForm({ date, day: latestDay }: DayProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const navigation = useNavigation();
+  const showError = useShowError();
   const { shiftTimes } = useUser().organization;
   // Submitting refreshes the day, which would show the new request as an earlier one.
   const [day] = useState(latestDay);
-  const refusedEvents = useOperationItems(['recordClockEvent'])
-    .filter((item) => item.status === 'failed' && formatters.getLocalDate(item.createdAt) === date)
-    .map((item) => item.args[0]);
+  const refusedEvents = useRefusedClockEvents().filter((event) => event.workDate === date);
 
   const controller = useDraftForm({
     draftKey: `${REGULARIZATION_DRAFT_PREFIX}${date}`,
@@ -115,6 +118,11 @@ function RegularizationForm({ date, day: latestDay }: DayProps) {
     }),
     successMessage: t('attendance.regularization.sent'),
     inlineRefusalFields: ['requestedIn', 'requestedOut'],
+    onSubmitted() {
+      // The request replaces the refused events, which would otherwise stay marked as not sent.
+      for (const { itemId } of refusedEvents) deleteOutboxItem(itemId).catch(showError);
+      navigation.goBack();
+    },
   });
   const { control } = controller.form;
   const [requestedIn, requestedOut, startsNextDay] = useWatch({

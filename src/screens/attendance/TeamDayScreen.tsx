@@ -28,7 +28,7 @@ import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList, useSearchText } from '../../features/queries/RecordList';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { PersonCard } from '../../features/team/PersonCard';
-import { ScopePills, ShiftFilterPill, SitePill } from '../../features/team/TeamPills';
+import { ScopeControl, ShiftFilterPill, SitePill } from '../../features/team/TeamPills';
 import { useFormatters } from '../../features/use-formatters';
 import { useOperationItems } from '../../outbox/use-outbox-items';
 import { useUser } from '../../store/session-store';
@@ -179,6 +179,7 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
           <HeaderActions>
             <TimesheetButton siteId={siteId} scope={scope} search={search} />
           </HeaderActions>
+          <ScopeControl scope={scope} onChange={setChosenScope} />
           <Card style={styles.summary}>
             <PeriodStepper
               title={formatLongDate(date)}
@@ -190,7 +191,6 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
           </Card>
           <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
           <PillRow>
-            <ScopePills scope={scope} onChange={setChosenScope} />
             <CountFilterPill {...countFilterProps} />
             <ShiftFilterPill shift={shift} onChange={setShift} />
             <SitePill site={site} onChange={setSite} />

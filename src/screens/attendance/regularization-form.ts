@@ -1,7 +1,8 @@
 import i18next from 'i18next';
 import { z } from 'zod';
-import type { AttendanceDay, ClockEvent } from '../../api/generated/lanyard.schemas';
+import type { AttendanceDay } from '../../api/generated/lanyard.schemas';
 import { TextSchema } from '../../features/forms/field-schemas';
+import type { CapturedEvent } from '../../features/refused-clock-events/work-date';
 import type { Formatters } from '../../i18n/formatters';
 import { addDaysToDate } from '../../utils/dates';
 
@@ -34,12 +35,12 @@ export function resolvePeriod(date: string, times: CorrectedTimes, { getTimestam
 export function suggestTimes(
   date: string,
   day: AttendanceDay | undefined,
-  refusedEvents: ClockEvent[],
+  refusedEvents: CapturedEvent[],
   { formatTime, getLocalDate }: Formatters,
 ): CorrectedTimes {
   const records = day?.records ?? [];
   const unclosedRecord = records.find((record) => record.clockOut === null);
-  const findRefusedTime = (direction: ClockEvent['direction']) =>
+  const findRefusedTime = (direction: CapturedEvent['direction']) =>
     refusedEvents.find((event) => event.direction === direction)?.capturedAt;
 
   const start =

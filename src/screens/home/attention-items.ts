@@ -1,7 +1,7 @@
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import { t } from 'i18next';
 import type {
-  ApprovalHomeSummary,
+  ApprovalItem,
   Home,
   InspectionHomeSummary,
   JhaHomeSummary,
@@ -9,6 +9,7 @@ import type {
   TaskHomeSummary,
 } from '../../api/generated/lanyard.schemas';
 import { APPROVAL_KINDS, describeApproval } from '../../features/approvals/describe-approval';
+import { PERMIT_TYPE_ICONS } from '../../features/permits/permit-type-icons';
 import { createOpenRecordAction, getRecordIcon } from '../../features/record-links';
 import type { Formatters } from '../../i18n/formatters';
 import type { Tone } from '../../theme/theme';
@@ -32,11 +33,12 @@ function createPushAction<Name extends keyof ScreenRoutes>(name: Name, params: S
   return StackActions.push(name, params);
 }
 
-function describeDueDate(dueDate: string, { getToday, formatRelativeDate }: Formatters): string {
-  const overdueDays = countDaysBetween(dueDate, getToday());
-  return overdueDays > 0
-    ? t('home.overdueBy', { count: overdueDays })
-    : t('home.due', { date: formatRelativeDate(dueDate) });
+function describeDueDate(dueDate: string, { getToday, formatDate }: Formatters): string {
+  const dayOffset = countDaysBetween(getToday(), dueDate);
+  if (dayOffset < 0) return t('tasks.due.overdue', { count: -dayOffset });
+  if (dayOffset === 0) return t('tasks.due.today');
+  if (dayOffset === 1) return t('tasks.due.tomorrow');
+  return t('tasks.due.onDate', { date: formatDate(dueDate) });
 }
 
 function describePermitState(
@@ -54,7 +56,7 @@ function createPermitItem(permit: PermitSummary, formatters: Formatters): Attent
   const [tone, state] = describePermitState(permit, formatters);
   return {
     key: permit.id,
-    icon: getRecordIcon('permit'),
+    icon: PERMIT_TYPE_ICONS[permit.type],
     tone,
     title: permit.title,
     subtitle: `${permit.number} · ${state}`,
@@ -87,18 +89,19 @@ function listTaskItems(
   return items;
 }
 
-function listApprovalItems(
-  { items }: ApprovalHomeSummary,
-  formatters: Formatters,
-): AttentionItem[] {
-  return items.slice(0, MAX_APPROVAL_COUNT).map((item) => ({
+function createApprovalItem(item: ApprovalItem, formatters: Formatters): AttentionItem {
+  const { recordType } = APPROVAL_KINDS[item.kind];
+  const { title } = describeApproval(item, formatters);
+  return {
     key: `approval.${item.id}`,
-    icon: getRecordIcon(APPROVAL_KINDS[item.kind].recordType),
+    icon: item.kind === 'permit' ? PERMIT_TYPE_ICONS[item.summary.type] : getRecordIcon(recordType),
     tone: 'accent',
-    title: describeApproval(item, formatters).title,
+    // The title of a regularization is only its date.
+    title:
+      item.kind === 'regularization' ? `${t('attendance.regularization.title')}, ${title}` : title,
     subtitle: `${item.requester.displayName} · ${t('home.awaitsApproval')}`,
-    action: createPushAction('Approvals', undefined),
-  }));
+    action: createOpenRecordAction(recordType, item.id),
+  };
 }
 
 function listInspectionItems(
@@ -158,7 +161,9 @@ export function listAttentionItems(
 ): AttentionItem[] {
   const items = [
     permits?.items.map((permit) => createPermitItem(permit, formatters)),
-    approvals && listApprovalItems(approvals, formatters),
+    approvals?.items
+      .slice(0, MAX_APPROVAL_COUNT)
+      .map((item) => createApprovalItem(item, formatters)),
     jhas && listJhaItems(jhas),
     inspections && listInspectionItems(inspections, user.id, formatters),
     tasks && listTaskItems(tasks, formatters),

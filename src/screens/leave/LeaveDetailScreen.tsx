@@ -52,6 +52,11 @@ function LeaveDetails({ request }: { request: LeaveRequest }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const { status, user, approver, comment, approvalSummary: summary } = request;
+  // The card above shows the reason, and the sentence of each event gives the status.
+  const events = request.auditEvents.map((event) => ({
+    ...event,
+    changes: event.changes.filter(({ field }) => field !== 'reason' && field !== 'status'),
+  }));
   const isOnTrack = status === 'pending' || status === 'approved';
   const balanceText = summary
     ? t('approvals.balance', { before: summary.balanceBefore, after: summary.balanceAfter })
@@ -107,7 +112,7 @@ function LeaveDetails({ request }: { request: LeaveRequest }) {
         />
         {summary && <ListRow icon="people" tone="info" title={describeOthersOff(summary)} />}
       </RowGroup>
-      <Timeline recordType="leaveRequest" events={request.auditEvents} />
+      <Timeline recordType="leaveRequest" events={events} />
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { getRefusalMessage, useShowError } from '../../features/error-messages';
 import { DraftRow, OutboxBadge } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
+import { useRefusedClockEvents } from '../../features/refused-clock-events/use-refused-clock-events';
 import { useFormatters } from '../../features/use-formatters';
 import { retryItem, sendOutbox } from '../../outbox/outbox';
 import { useDrafts, useOutboxItems } from '../../outbox/use-outbox-items';
@@ -26,7 +27,7 @@ function FailedItemActions({ item }: { item: OutboxItem }) {
   const services = useServices();
   const navigation = useNavigation();
   const showError = useShowError();
-  const { getLocalDate } = useFormatters();
+  const clockEvent = useRefusedClockEvents().find((event) => event.itemId === item.id);
 
   async function discardItem() {
     const isConfirmed = await services.dialogs.confirm({
@@ -41,11 +42,10 @@ function FailedItemActions({ item }: { item: OutboxItem }) {
   }
 
   function getNextStep() {
-    if (item.operation === 'recordClockEvent') {
+    if (clockEvent) {
       return {
         label: t('outbox.regularize'),
-        onPress: () =>
-          navigation.navigate('RegularizationForm', { date: getLocalDate(item.createdAt) }),
+        onPress: () => navigation.navigate('RegularizationForm', { date: clockEvent.workDate }),
       };
     }
     if (!item.form)

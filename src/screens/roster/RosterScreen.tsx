@@ -22,8 +22,9 @@ import {
 import { useSearchText } from '../../features/queries/RecordList';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { describeEmployment } from '../../features/team/PersonCard';
-import { ScopePills, SitePill } from '../../features/team/TeamPills';
+import { ScopeControl, SitePill } from '../../features/team/TeamPills';
 import { useFormatters } from '../../features/use-formatters';
+import { useUser } from '../../store/session-store';
 import { sizes, spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import { addDaysToDate } from '../../utils/dates';
@@ -91,6 +92,7 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatLongDate, getToday } = useFormatters();
+  const hasSeveralSites = useUser().sites.length > 1;
   const { search, searchFieldProps } = useSearchText();
   const [isSearching, setIsSearching] = useState(false);
   const [site, setSite] = useState(initialSite);
@@ -178,10 +180,12 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
           <>
             {hasRows && <ShiftTotals totals={calculateTotals(roster, editor.edits)} />}
             <Column gap="sm" style={styles.padded}>
-              <PillRow>
-                <ScopePills scope={scope ?? roster?.scope} onChange={setScope} />
-                <SitePill site={site} onChange={changeSite} />
-              </PillRow>
+              <ScopeControl scope={scope ?? roster?.scope} onChange={setScope} />
+              {hasSeveralSites && (
+                <PillRow>
+                  <SitePill site={site} onChange={changeSite} />
+                </PillRow>
+              )}
               <CachedDataNotice query={query} />
             </Column>
           </>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import type { TaskListItem } from '../../api/generated/lanyard.schemas';
 
@@ -17,6 +18,9 @@ export function useTaskSelection(tasks: TaskListItem[]) {
   const selectedTasks = selectableTasks.filter((task) => selectedIds?.includes(task.id));
   const isSelected = (id: string) => selectedTasks.some((task) => task.id === id);
   const selectTasks = (ids: string[]) => setSelectedIds(ids.slice(0, MAX_SELECTED_COUNT));
+
+  // Going back ends the selection first, as in the platform's own lists.
+  usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
 
   function toggleTask(id: string) {
     const otherIds = selectedTasks.map((task) => task.id).filter((otherId) => otherId !== id);

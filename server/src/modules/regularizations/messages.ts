@@ -4,11 +4,11 @@ import type { NotificationText } from '../notifications/notify.ts';
 export function createRequestedText(requesterName: string, date: string): NotificationText {
   return {
     en: {
-      title: 'Attendance correction to approve',
+      title: 'Regularization to approve',
       body: `${requesterName} asked to correct ${formatDayAndMonth(date, 'en')}.`,
     },
     es: {
-      title: 'Corrección de asistencia por aprobar',
+      title: 'Regularización por aprobar',
       body: `${requesterName} pidió corregir el ${formatDayAndMonth(date, 'es')}.`,
     },
   };
@@ -22,11 +22,11 @@ export function createDecidedText(
   const spanishStatus = status === 'approved' ? 'aprobada' : 'rechazada';
   return {
     en: {
-      title: `Your attendance correction was ${status}`,
+      title: `Your regularization was ${status}`,
       body: `${formatDayAndMonth(date, 'en')} · ${approverName}`,
     },
     es: {
-      title: `Tu corrección de asistencia fue ${spanishStatus}`,
+      title: `Tu regularización fue ${spanishStatus}`,
       body: `${formatDayAndMonth(date, 'es')} · ${approverName}`,
     },
   };

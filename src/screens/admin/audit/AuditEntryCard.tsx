@@ -18,6 +18,9 @@ const ADMINISTRATION_ICONS: Partial<Record<RecordType, IconName>> = {
   leaveType: 'pricetags',
 };
 
+/** A roster pattern writes one line for each day. */
+export const MAX_CHANGE_LINE_COUNT = 8;
+
 export function useGetRecordLabel() {
   const { t } = useTranslation();
   return ({ recordLabel }: AuditLogEntry) => recordLabel ?? t('admin.auditLog.deletedRecord');
@@ -29,6 +32,14 @@ export function AuditEntryCard({ entry, onPress }: { entry: AuditLogEntry; onPre
   const getRecordLabel = useGetRecordLabel();
   const { recordType, comment, at } = entry;
   const { summary, changeLines } = describeAuditEvent(recordType, entry, formatters);
+  const hiddenCount = changeLines.length - MAX_CHANGE_LINE_COUNT;
+  const shownLines =
+    hiddenCount > 0
+      ? [
+          ...changeLines.slice(0, MAX_CHANGE_LINE_COUNT),
+          t('admin.auditLog.moreChanges', { count: hiddenCount }),
+        ]
+      : changeLines;
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
@@ -51,7 +62,7 @@ export function AuditEntryCard({ entry, onPress }: { entry: AuditLogEntry; onPre
           <Text>{summary}</Text>
           {changeLines.length > 0 && (
             <Text variant="caption" color="secondary">
-              {changeLines.join('\n')}
+              {shownLines.join('\n')}
             </Text>
           )}
           {comment !== null && (

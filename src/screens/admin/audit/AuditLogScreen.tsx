@@ -9,16 +9,19 @@ import {
 import { FilterPill } from '../../../components/FilterPill';
 import { useActionMenu, type MenuAction } from '../../../components/HeaderActions';
 import { Pill, PillRow } from '../../../components/Pill';
+import { useSheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import type { DateRange } from '../../../features/filters/DateRangePill';
 import { PeriodFilterPill } from '../../../features/filters/FilterControls';
 import { createEnumOptions } from '../../../features/options';
 import { RecordList } from '../../../features/queries/RecordList';
 import { useOpenRecord } from '../../../features/record-links';
+import { describeAuditEvent } from '../../../features/timeline/audit-wording';
 import { useFormatters } from '../../../features/use-formatters';
 import { recordLinks } from '../../../modules';
 import type { ScreenProps } from '../../../types/routes';
 import { ActorFilterPill } from './ActorFilterPill';
-import { AuditEntryCard, useGetRecordLabel } from './AuditEntryCard';
+import { AuditEntryCard, MAX_CHANGE_LINE_COUNT, useGetRecordLabel } from './AuditEntryCard';
 
 interface AuditFilters {
   actor?: UserReference;
@@ -29,7 +32,9 @@ interface AuditFilters {
 
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
   const { t } = useTranslation();
-  const { formatRelativeDate, getLocalDate } = useFormatters();
+  const formatters = useFormatters();
+  const { formatRelativeDate, getLocalDate } = formatters;
+  const openSheet = useSheet();
   const openActionMenu = useActionMenu();
   const openRecord = useOpenRecord();
   const getRecordLabel = useGetRecordLabel();
@@ -48,7 +53,14 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
     const label = getRecordLabel(entry);
     const hasScreen =
       entry.recordLabel !== null && recordLinks[entry.recordType].route !== undefined;
+    const { changeLines } = describeAuditEvent(entry.recordType, entry, formatters);
     const actions: (MenuAction | false)[] = [
+      changeLines.length > MAX_CHANGE_LINE_COUNT && {
+        label: t('admin.auditLog.showChanges'),
+        icon: 'list-outline',
+        onPress: () =>
+          openSheet({ title: label }, () => <Text selectable>{changeLines.join('\n')}</Text>),
+      },
       hasScreen && {
         label: t('admin.auditLog.openRecord'),
         icon: 'open-outline',

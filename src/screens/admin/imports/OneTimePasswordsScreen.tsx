@@ -116,6 +116,7 @@ function RunProgress({ run, controller }: { run: PasswordRun; controller: RunCon
   const { isComplete, error, resumeRun, shareFile } = controller;
   const { issuedCount, remainingCount, sharedCount } = run;
   const total = issuedCount + remainingCount;
+  const phase = error ? 'stopped' : 'issuing';
   const isFinished = isComplete && sharedCount === issuedCount;
 
   const footer = (
@@ -155,9 +156,9 @@ function RunProgress({ run, controller }: { run: PasswordRun; controller: RunCon
         title={
           isComplete
             ? t('admin.passwords.ready', { count: issuedCount })
-            : t('admin.passwords.issuing')
+            : t(`admin.passwords.${phase}`)
         }
-        subtitle={t(isComplete ? 'admin.passwords.readyHint' : 'admin.passwords.issuingHint')}
+        subtitle={t(isComplete ? 'admin.passwords.readyHint' : `admin.passwords.${phase}Hint`)}
       >
         <LabelledProgress
           label={t('admin.countOfTotal', { selectedCount: issuedCount, total })}

@@ -113,6 +113,18 @@ describe('one-time passwords', () => {
     expect(new TextDecoder().decode(content)).toBe('first\nsecond\n');
   });
 
+  it('asks before leaving, because the share sheet may have been cancelled', async () => {
+    const confirm = jest.fn(async () => false);
+    await openPasswords(issueTwoBatches, { dialogs: { confirm } });
+    await pressButton('Issue 2 passwords');
+    await pressButton('Share the file');
+
+    await pressButton('Done');
+
+    expect(confirm.mock.lastCall[0].title).toBe('Do you have the file?');
+    expect(screen.getByText('2 passwords are ready')).toBeOnTheScreen();
+  });
+
   it('repeats a lost batch with the same request', async () => {
     const issue = jest
       .fn(issueTwoBatches)

@@ -17,7 +17,7 @@ export interface PasswordRun {
   csv: string;
   issuedCount: number;
   remainingCount: number;
-  /** How many of the issued passwords were in the file when it was last shared. */
+  /** How many of the issued passwords were in the file when the share sheet last closed. */
   sharedCount: number;
 }
 
@@ -45,14 +45,26 @@ export function usePasswordRun() {
     isCancelled: () => hasLeftRef.current,
   });
 
-  const hasUnsharedPasswords = run !== undefined && run.issuedCount > run.sharedCount;
-  usePreventRemove(issuePasswords.isPending || hasUnsharedPasswords, async ({ data }) => {
-    hasLeftRef.current = await dialogs.confirm({
+  function confirmLeaving(): Promise<boolean> {
+    // The share sheet does not report a cancellation, so only the user knows if the file was kept.
+    if (!issuePasswords.isPending && run?.sharedCount === run?.issuedCount) {
+      return dialogs.confirm({
+        title: t('admin.passwords.hasFileTitle'),
+        message: t('admin.passwords.hasFileMessage'),
+        confirmLabel: t('admin.passwords.hasFile'),
+      });
+    }
+    return dialogs.confirm({
       title: t('admin.passwords.leaveTitle'),
       message: t('admin.passwords.leaveMessage'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
+  }
+
+  const hasPasswords = run !== undefined && run.issuedCount > 0;
+  usePreventRemove(issuePasswords.isPending || hasPasswords, async ({ data }) => {
+    hasLeftRef.current = await confirmLeaving();
     if (hasLeftRef.current) navigation.dispatch(data.action);
   });
 

@@ -13,12 +13,12 @@ import { FormDateField } from '../../../features/forms/DateFields';
 import { FormTextField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
 import { QueryGate } from '../../../features/queries/QueryScreen';
+import { SHIFT_TONES } from '../../../features/team/ShiftTile';
 import { useFormatters } from '../../../features/use-formatters';
 import { createIntegerSchema } from '../integer-schema';
 import { useOrganizationForm } from './use-organization-form';
 
 const MAX_OPEN_RECORD_HOURS = 48;
-const SHIFT_COLORS = { A: 'primary', B: 'success', C: 'info' } as const;
 
 const ShiftHoursSchema = z.object({ start: z.string(), end: z.string() });
 const ShiftFormSchema = z.object({
@@ -40,7 +40,7 @@ function ShiftBar({ shift, hours }: { shift: Shift; hours: ShiftHours }) {
     ((end - start + minutesInDay) % minutesInDay) * millisecondsInMinute,
   );
   const summary = isOvernight ? t('admin.shifts.overnight', { duration }) : duration;
-  const color = SHIFT_COLORS[shift];
+  const color = SHIFT_TONES[shift];
   return (
     <>
       <Row justify="space-between" wrap>

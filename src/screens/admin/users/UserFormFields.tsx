@@ -151,12 +151,16 @@ export function UserFormFields({ form, roles, user }: UserFormFieldsProps) {
         autoComplete="off"
         maxLength={MAX_PHONE_LENGTH}
       />
-      <FormChipField
-        control={control}
-        name="language"
-        label={t('admin.userFields.language')}
-        options={createEnumOptions(Language, (value) => t(`admin.languages.${value}`))}
-      />
+      {/* From the first sign-in on, the user's phone sets the language. */}
+      {!user?.firstSignedInAt && (
+        <FormChipField
+          control={control}
+          name="language"
+          label={t('admin.userFields.language')}
+          hint={t('admin.users.languageHint')}
+          options={createEnumOptions(Language, (value) => t(`admin.languages.${value}`))}
+        />
+      )}
     </>
   );
 }

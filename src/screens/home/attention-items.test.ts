@@ -1,0 +1,32 @@
+import { COLLEAGUE, createHome, createProfile } from '../../../dev/in-memory-server/account';
+import { i18next } from '../../i18n';
+import { createFormatters } from '../../i18n/formatters';
+import { listAttentionItems } from './attention-items';
+
+const formatters = createFormatters(i18next.t, 'en', 'Asia/Kolkata');
+const listItems = (fields) => listAttentionItems(createHome(createProfile(), fields), formatters);
+
+describe('listAttentionItems', () => {
+  it('gives a permit the icon of its type', () => {
+    const permit = { id: 'permit-1', type: 'hot_work', awaitingClosureConfirmation: true };
+
+    expect(listItems({ permits: { items: [permit] } })).toMatchObject([{ icon: 'flame' }]);
+  });
+
+  it('names and opens a regularization that awaits approval', () => {
+    const summary = {
+      date: '2027-02-26',
+      requestedIn: '2027-02-26T06:00:00+05:30',
+      requestedOut: '2027-02-26T14:00:00+05:30',
+      recordedTimes: [],
+    };
+    const request = { kind: 'regularization', id: 'request-1', requester: COLLEAGUE, summary };
+
+    expect(listItems({ approvals: { items: [request] } })).toMatchObject([
+      {
+        title: 'Regularization, Friday 26 February',
+        action: { payload: { name: 'RegularizationDetail', params: { id: 'request-1' } } },
+      },
+    ]);
+  });
+});
