@@ -1,4 +1,4 @@
-import { getVisibleText, openApp, setOffline, setPosition } from '../support/app';
+import { getVisibleText, goBack, openApp, setOffline, setPosition } from '../support/app';
 import { expect, test } from '../support/screenshot-test';
 
 test('sign-in', async ({ page, t, capture }) => {
@@ -49,6 +49,7 @@ test('unsent items', async ({ page, t, openAs, capture }) => {
   await page.getByRole('button', { name: t('clock.in'), exact: true }).click();
   await page.getByRole('button', { name: t('outbox.offlineCount', { count: 1 }) }).click();
   await capture('unsent-pending');
-  await page.goto(process.env.E2E_PREVIEW_URL);
+  await goBack(page);
+  await goBack(page);
   await capture('home-offline');
 });

@@ -129,11 +129,18 @@ export function ClockCard({ activeSite, state }: { activeSite: Site; state: Cloc
         {(clockIn ?? clockOut) !== undefined && (
           <Row wrap>
             {clockIn && (
-              <Badge
-                tone="success"
-                icon="ellipse"
-                label={`${t('clock.onSiteSince', { time: formatTime(clockIn) })} · ${formatDuration(now - Date.parse(clockIn))}`}
-              />
+              <>
+                <Badge
+                  tone="success"
+                  icon="ellipse"
+                  label={t('clock.onSiteSince', { time: formatTime(clockIn) })}
+                />
+                <Badge
+                  tone="neutral"
+                  icon="time-outline"
+                  label={formatDuration(now - Date.parse(clockIn))}
+                />
+              </>
             )}
             {clockOut && (
               <Badge

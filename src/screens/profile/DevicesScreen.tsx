@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useEndSessionMutation, useSessionListQuery } from '../../api/auth';
 import type { DeviceSession } from '../../api/generated/lanyard.schemas';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -47,10 +47,10 @@ function DeviceRow({ session }: { session: DeviceSession }) {
         title={device}
         subtitle={`${usage}\n${t('auth.signedIn', { time: formatDateTime(session.createdAt) })}`}
         trailing={
-          <Button
-            variant="link"
-            label={t('auth.signOut')}
-            accessibilityLabel={signOutLabel}
+          <IconButton
+            icon="log-out-outline"
+            color="danger"
+            label={signOutLabel}
             isLoading={endSession.isPending}
             onPress={session.isCurrent ? signOut : signOutOtherDevice}
           />
