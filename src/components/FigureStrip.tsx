@@ -32,7 +32,7 @@ export function FigureStrip({ figures }: { figures: Figure[] }) {
               <Text variant="pageTitle" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {value}
               </Text>
-              <Text variant="caption" color="secondary" align="center">
+              <Text variant="caption" color="secondary" align="center" maxFontSizeMultiplier={1.5}>
                 {label}
               </Text>
             </Container>

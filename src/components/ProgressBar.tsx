@@ -52,7 +52,11 @@ export function StatusStepper({ steps, currentIndex }: { steps: string[]; curren
           <View
             style={{ height: 5, borderRadius: radii.pill, backgroundColor: getStepColor(index) }}
           />
-          <Text variant="badge" color={index === currentIndex ? 'text' : 'secondary'}>
+          <Text
+            variant="badge"
+            maxFontSizeMultiplier={1.3}
+            color={index === currentIndex ? 'text' : 'secondary'}
+          >
             {step}
           </Text>
         </Column>

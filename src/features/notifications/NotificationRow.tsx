@@ -14,7 +14,7 @@ export const NOTIFICATION_KIND_STYLES: Record<NotificationKind, { icon: IconName
   attendance: { icon: 'time', tone: 'info' },
   tasks: { icon: 'checkbox', tone: 'accent' },
   safety: { icon: 'warning', tone: 'warning' },
-  permits: { icon: 'document-text', tone: 'info' },
+  permits: { icon: 'document-text', tone: 'warning' },
   muster: { icon: 'megaphone', tone: 'danger' },
 };
 
