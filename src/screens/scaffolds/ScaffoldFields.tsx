@@ -2,11 +2,14 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/Field';
 import { ResultButtons } from '../../components/ResultButtons';
+import { useCaptureTime } from '../../features/capture-time/use-capture-time';
 import { FormTextField } from '../../features/forms/FormFields';
 import { useFormField } from '../../features/forms/use-form-field';
 import { FormPhotoField } from '../../features/photos/PhotoGrid';
 import { useUser } from '../../store/session-store';
 import type { InspectionValues } from './scaffold-schemas';
+
+const RESULT_FIELDS = ['result'] as const;
 
 /** Needs a `FormProvider` whose values include `tag` and `location`. */
 export function IdentityFields() {
@@ -38,7 +41,9 @@ export function IdentityFields() {
 export function InspectionFields() {
   const { t } = useTranslation();
   const { scaffoldValidityDays } = useUser().organization;
-  const { control } = useFormContext<InspectionValues>();
+  const form = useFormContext<InspectionValues>();
+  const { control } = form;
+  useCaptureTime(form, RESULT_FIELDS);
   const label = t('scaffolds.resultLabel');
   const { value, onChange, fieldProps } = useFormField<
     InspectionValues,

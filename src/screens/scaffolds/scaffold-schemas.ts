@@ -12,14 +12,21 @@ const InspectionValuesSchema = z.object({
   result: z.enum(ScaffoldInspectionResult).nullable(),
   reason: OptionalTextSchema,
   photos: z.array(z.string()),
+  /** Empty until a result is chosen. */
+  capturedAt: z.string(),
 });
 export type InspectionValues = z.infer<typeof InspectionValuesSchema>;
 
-export const EMPTY_INSPECTION: InspectionValues = { result: null, reason: '', photos: [] };
+export const EMPTY_INSPECTION: InspectionValues = {
+  result: null,
+  reason: '',
+  photos: [],
+  capturedAt: '',
+};
 
 /** Validates the inspection's fields, and converts them to the request body. */
 function convertInspection(
-  { result, reason, photos }: InspectionValues,
+  { result, reason, photos, capturedAt }: InspectionValues,
   context: z.RefinementCtx,
 ): NewScaffoldInspection {
   if (result === null) {
@@ -33,7 +40,7 @@ function convertInspection(
       message: t('scaffolds.errors.SCAFFOLD_REASON_REQUIRED'),
     });
   }
-  return { result, reason, photos, capturedAt: new Date().toISOString() };
+  return { result, reason, photos, capturedAt };
 }
 
 export const ScaffoldInspectionSchema = InspectionValuesSchema.transform(convertInspection);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
 import { createScaffold, createScaffoldHandlers } from '../../../dev/in-memory-server/scaffolds';
-import { pressButton, renderApp, typeText } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
 
 const { id } = createScaffold();
 const permissions = ['scaffolds.read', 'scaffolds.inspect'];
@@ -40,6 +40,19 @@ describe('a scaffold tag', () => {
     await renderScaffold({ dueAt: '2027-03-01T03:00:00Z' });
 
     expect(await screen.findByText('Inspect before use')).toBeOnTheScreen();
+  });
+
+  it('dates an inspection from the choice of its result, not from its submission', async () => {
+    const { server } = await renderScaffold();
+    await pressButton('Inspect scaffold');
+    await pressButton('Green tag', 'radio');
+    const resultTime = Date.now();
+    await advanceTime(600_000);
+
+    await pressButton('Save inspection');
+
+    const [, { capturedAt }] = server.listRequests('inspectScaffold')[0].args;
+    expect(Math.abs(Date.parse(capturedAt) - resultTime)).toBeLessThan(60_000);
   });
 
   it('requires a reason for red', async () => {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,6 +10,7 @@ import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { useCaptureTime } from '../../../features/capture-time/use-capture-time';
 import { createDecimalSchema, OptionalTextSchema } from '../../../features/forms/field-schemas';
 import { FormTextField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
@@ -33,7 +33,6 @@ const GasTestSchema = z.object({
   hydrogenSulphidePpm: PpmSchema,
   carbonMonoxidePpm: PpmSchema,
   comment: OptionalTextSchema,
-  /** When a reading was last edited. The validity of a restored draft counts from then. */
   capturedAt: z.string(),
 });
 
@@ -64,19 +63,8 @@ function GasTestForm({ permit }: { permit: Permit }) {
     }),
     successMessage: t('permits.gas.success'),
   });
-  const { form } = controller;
-  const { control } = form;
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ name }) {
-          if (GAS_READING_NAMES.some((readingName) => readingName === name))
-            form.setValue('capturedAt', new Date().toISOString());
-        },
-      }),
-    [form],
-  );
+  useCaptureTime(controller.form, GAS_READING_NAMES);
+  const { control } = controller.form;
   const values = useWatch({ control });
   const readings = GAS_READING_NAMES.map((name) => {
     const value = parseDecimal(values[name] ?? '');

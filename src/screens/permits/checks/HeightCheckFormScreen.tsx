@@ -9,6 +9,7 @@ import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { useCaptureTime } from '../../../features/capture-time/use-capture-time';
 import { FormTextField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
 import { useDraftForm } from '../../../features/forms/use-draft-form';
@@ -25,6 +26,8 @@ import {
   createHeightCheckValues,
   hasHeightFailure,
 } from './height-check-form';
+
+const RESULT_FIELDS = ['checks', 'fitness'] as const;
 
 function HeightCheckForm({ permit }: { permit: Permit }) {
   const { t } = useTranslation();
@@ -43,6 +46,7 @@ function HeightCheckForm({ permit }: { permit: Permit }) {
     }),
     successMessage: t('permits.height.success'),
   });
+  useCaptureTime(controller.form, RESULT_FIELDS);
   const { control } = controller.form;
   const [checks, fitness] = useWatch({ control, name: ['checks', 'fitness'] });
   const hasFailure = hasHeightFailure({ checks, fitness });

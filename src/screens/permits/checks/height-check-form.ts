@@ -20,6 +20,7 @@ const HeightCheckFieldsSchema = z.object({
   /** By user id, so that a draft survives a change of crew. */
   fitness: z.record(z.string(), z.enum(HeightFitness).optional()),
   comment: OptionalTextSchema,
+  capturedAt: z.string(),
 });
 
 export type HeightCheckValues = z.infer<typeof HeightCheckFieldsSchema>;
@@ -61,7 +62,13 @@ export function createHeightCheckValues(): HeightCheckValues {
     result: null,
     comment: '',
   }));
-  return { id: randomUUID(), checks, fitness: {}, comment: '' };
+  return {
+    id: randomUUID(),
+    checks,
+    fitness: {},
+    comment: '',
+    capturedAt: new Date().toISOString(),
+  };
 }
 
 export function buildHeightCheck({
@@ -69,11 +76,12 @@ export function buildHeightCheck({
   checks,
   fitness,
   comment,
+  capturedAt,
 }: HeightCheckValues): NewHeightCheck {
   return {
     id,
     comment,
-    capturedAt: new Date().toISOString(),
+    capturedAt,
     checks: checks.map((check) =>
       check.result === 'ok'
         ? { label: check.label, ok: true }
