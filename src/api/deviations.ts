@@ -1,5 +1,10 @@
 import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { changeDeviationApprover, getDeviation, listDeviationApprovers, listDeviations } from './generated';
+import {
+  changeDeviationApprover,
+  getDeviation,
+  listDeviationApprovers,
+  listDeviations,
+} from './generated';
 import type { ListDeviationsParams } from './generated/lanyard.schemas';
 import { createListQueryOptions } from './list-query';
 
@@ -25,5 +30,7 @@ export function useDeviationApproversQuery() {
 }
 
 export function useChangeApproverMutation(id: string) {
-  return useMutation({ mutationFn: (approverId: string) => changeDeviationApprover(id, { approverId }) });
+  return useMutation({
+    mutationFn: (approverId: string) => changeDeviationApprover(id, { approverId }),
+  });
 }

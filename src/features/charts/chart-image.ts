@@ -8,7 +8,12 @@ import {
   type ChartDatum,
   type ChartDefinition,
 } from './chart-types';
-import { createDonutSlices, createLengthScale, createPyramidLayerPath, sumValues } from './geometry';
+import {
+  createDonutSlices,
+  createLengthScale,
+  createPyramidLayerPath,
+  sumValues,
+} from './geometry';
 
 const IMAGE_WIDTH = 640;
 const ROW_HEIGHT = 24;

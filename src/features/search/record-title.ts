@@ -7,5 +7,7 @@ export function getRecordTitle({
   title,
 }: Pick<AssistantCitation, 'recordType' | 'title'>): string {
   const category = Object.values(ObservationCategory).find((value) => value === title);
-  return recordType === 'observation' && category ? t(`observations.categories.${category}`) : title;
+  return recordType === 'observation' && category
+    ? t(`observations.categories.${category}`)
+    : title;
 }

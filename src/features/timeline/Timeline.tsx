@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AuditEvent, RecordType } from '../../api/generated/lanyard.schemas';
@@ -11,6 +11,8 @@ import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../theme/theme';
 import { useFormatters } from '../use-formatters';
 import { describeAuditEvent } from './audit-wording';
+
+const COLLAPSED_EVENT_COUNT = 12;
 
 interface CommentBubbleProps {
   authorName: string;
@@ -74,17 +76,25 @@ interface TimelineProps {
   recordType: RecordType;
   events: AuditEvent[];
   title?: string;
+  /** Otherwise a long timeline starts with its latest events only. */
+  showsAll?: boolean;
   /** Follows the events, for comments that are not sent yet. */
   children?: ReactNode;
 }
 
 /** A record's changes and comments, oldest first. */
-export function Timeline({ recordType, events, title, children }: TimelineProps) {
+export function Timeline({ recordType, events, title, showsAll = false, children }: TimelineProps) {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(showsAll);
   if (events.length === 0 && !children) return null;
+  const shownEvents = isExpanded ? events : events.slice(-COLLAPSED_EVENT_COUNT);
+  const expandAction = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
   return (
-    <Section title={title ?? t('timeline.title')}>
-      {events.map((event) => (
+    <Section
+      title={title ?? t('timeline.title')}
+      action={shownEvents.length < events.length ? expandAction : undefined}
+    >
+      {shownEvents.map((event) => (
         <TimelineEntry key={event.id} recordType={recordType} event={event} />
       ))}
       {children}

@@ -39,7 +39,7 @@ export const approvals: typeof english = {
   noClockIn: 'sin entrada',
   noClockOut: 'sin salida',
   leaveClash: 'Ese día es una ausencia aprobada. El saldo no cambia.',
-  crew: 'equipo de {{count}}',
+  crew: 'cuadrilla de {{count}}',
   hazards: 'Peligros: {{hazards}}',
   noHazards: 'Sin peligros indicados',
   noJha: 'Sin AST vinculado',

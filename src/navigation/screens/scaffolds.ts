@@ -19,9 +19,29 @@ export const scaffoldScreens: ScreenMap<ScaffoldRoutes> = {
     titleKey: 'modules.scaffolds',
     prefetch: () => queryClient.prefetchQuery(scaffoldOptionsQueryOptions),
   },
-  ScaffoldDetail: { component: ScaffoldDetailScreen, titleKey: 'scaffolds.scaffold', access: readAccess },
-  ScaffoldForm: { component: ScaffoldFormScreen, titleKey: 'scaffolds.registerTitle', access: inspectAccess },
-  ScaffoldEdit: { component: ScaffoldEditScreen, titleKey: 'scaffolds.editTitle', access: inspectAccess },
-  ScaffoldInspection: { component: ScaffoldInspectionScreen, titleKey: 'scaffolds.inspect', access: inspectAccess },
-  ScaffoldLabel: { component: ScaffoldLabelScreen, titleKey: 'scaffolds.label', access: readAccess },
+  ScaffoldDetail: {
+    component: ScaffoldDetailScreen,
+    titleKey: 'scaffolds.scaffold',
+    access: readAccess,
+  },
+  ScaffoldForm: {
+    component: ScaffoldFormScreen,
+    titleKey: 'scaffolds.registerTitle',
+    access: inspectAccess,
+  },
+  ScaffoldEdit: {
+    component: ScaffoldEditScreen,
+    titleKey: 'scaffolds.editTitle',
+    access: inspectAccess,
+  },
+  ScaffoldInspection: {
+    component: ScaffoldInspectionScreen,
+    titleKey: 'scaffolds.inspect',
+    access: inspectAccess,
+  },
+  ScaffoldLabel: {
+    component: ScaffoldLabelScreen,
+    titleKey: 'scaffolds.label',
+    access: readAccess,
+  },
 };

@@ -43,11 +43,10 @@ function listEntries(
     return { ...entry, state: 'unanswered', error };
   }
 
-  const storedEntries = history.map(
-    (message): ChatEntry =>
-      message.role === 'user'
-        ? createUserEntry(message.id, message.text, message.at)
-        : { ...message, role: 'assistant' },
+  const storedEntries = history.map((message): ChatEntry =>
+    message.role === 'user'
+      ? createUserEntry(message.id, message.text, message.at)
+      : { ...message, role: 'assistant' },
   );
   const unstoredEntries = outgoingMessages
     .filter(({ id }) => !storedIds.has(id))

@@ -18,7 +18,14 @@ export function SafetyDashboardScreen() {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const query = useSafetyDashboardQuery(filters);
   return (
-    <DashboardLayout title={t('modules.safetyDashboard')} fileName="safety-dashboard" query={query} describe={describeSafetyDashboard} filters={filters} onFiltersChange={setFilters} />
+    <DashboardLayout
+      title={t('modules.safetyDashboard')}
+      fileName="safety-dashboard"
+      query={query}
+      describe={describeSafetyDashboard}
+      filters={filters}
+      onFiltersChange={setFilters}
+    />
   );
 }
 
@@ -27,7 +34,14 @@ export function ProcessSafetyDashboardScreen() {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const query = useProcessSafetyDashboardQuery(filters);
   return (
-    <DashboardLayout title={t('modules.processSafetyDashboard')} fileName="process-safety-dashboard" query={query} describe={describeProcessSafetyDashboard} filters={filters} onFiltersChange={setFilters} />
+    <DashboardLayout
+      title={t('modules.processSafetyDashboard')}
+      fileName="process-safety-dashboard"
+      query={query}
+      describe={describeProcessSafetyDashboard}
+      filters={filters}
+      onFiltersChange={setFilters}
+    />
   );
 }
 
@@ -36,6 +50,13 @@ export function AdminDashboardScreen() {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const query = useAdminDashboardQuery(filters);
   return (
-    <DashboardLayout title={t('modules.adminDashboard')} fileName="admin-dashboard" query={query} describe={describeAdminDashboard} filters={filters} onFiltersChange={setFilters} />
+    <DashboardLayout
+      title={t('modules.adminDashboard')}
+      fileName="admin-dashboard"
+      query={query}
+      describe={describeAdminDashboard}
+      filters={filters}
+      onFiltersChange={setFilters}
+    />
   );
 }

@@ -32,7 +32,10 @@ export function OpenActionListScreen({ route, navigation }: ScreenProps<'OpenAct
               onPress={() => updateFilters({ overdue })}
             />
           ))}
-          <SiteFilterPill siteId={filters.siteId} onChange={(siteId) => updateFilters({ siteId })} />
+          <SiteFilterPill
+            siteId={filters.siteId}
+            onChange={(siteId) => updateFilters({ siteId })}
+          />
         </PillRow>
       }
       renderItem={(action) => <TaskCard task={{ ...action, allowedActions: [] }} />}

@@ -18,7 +18,7 @@ export function MusterTimelineScreen({ route }: ScreenProps<'MusterTimeline'>) {
       {({ number, auditEvents }) => (
         <>
           <HeaderActions title={number} />
-          <Timeline recordType="muster" events={auditEvents.slice(0, eventCount)} />
+          <Timeline showsAll recordType="muster" events={auditEvents.slice(0, eventCount)} />
           {auditEvents.length > eventCount && (
             <Button
               variant="secondary"

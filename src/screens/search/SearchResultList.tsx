@@ -44,7 +44,11 @@ export function SearchResultList({ search }: { search: string }) {
   if (groups.length === 0) {
     if (query.isPlaceholderData) return <Skeleton />;
     return (
-      <StateMessage icon="search" title={t('common.noResults')} message={t('search.noResultsHint')} />
+      <StateMessage
+        icon="search"
+        title={t('common.noResults')}
+        message={t('search.noResultsHint')}
+      />
     );
   }
   return (
