@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import type { MapViewProps } from '../../src/services/map-view';
+import { getPinRadius } from '../../src/theme/theme';
 import { useTheme } from '../../src/theme/theme-context';
 import type { Coordinates } from '../../src/utils/geometry';
 
@@ -74,7 +75,7 @@ export function FakeMapView({ viewport, geofence, pins, onPress, onPinPress }: M
             <Circle
               key={pin.id}
               {...projectPoint(pin)}
-              r={9}
+              r={getPinRadius(pin.tone)}
               fill={colors[pin.tone]}
               stroke={colors.onMedia}
               strokeWidth={3}

@@ -2,7 +2,7 @@ import Mapbox from '@rnmapbox/maps';
 import { computeDestinationPoint } from 'geolib';
 import { useEffect, useRef, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Tone } from '../theme/theme';
+import { getPinRadius, type Tone } from '../theme/theme';
 import { useTheme } from '../theme/theme-context';
 import type { Coordinates } from '../utils/geometry';
 
@@ -96,7 +96,7 @@ function MapboxView({
           type: 'FeatureCollection',
           features: pins.map((pin) => ({
             type: 'Feature',
-            properties: { pinId: pin.id, color: colors[pin.tone] },
+            properties: { pinId: pin.id, color: colors[pin.tone], radius: getPinRadius(pin.tone) },
             geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
           })),
         }}
@@ -104,7 +104,7 @@ function MapboxView({
         <Mapbox.CircleLayer
           id="pin-circles"
           style={{
-            circleRadius: 9,
+            circleRadius: ['get', 'radius'],
             circleColor: ['get', 'color'],
             circleStrokeWidth: 3,
             circleStrokeColor: colors.onMedia,

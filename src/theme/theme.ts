@@ -96,3 +96,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { badge: 8, input: 12, button: 14, card: 16, hero: 28, pill: 999 };
 
 export const sizes = { touchTarget: 48, primaryButton: 56, iconTile: 40, thumbnail: 80, map: 190 };
+
+/** A map pin that needs attention is also larger, so that colour is not its only sign. */
+export function getPinRadius(color: ColorName): number {
+  return color === 'danger' || color === 'warning' ? 12 : 8;
+}
