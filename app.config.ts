@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.lanyard.field',
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 /** Stores an unread notification for `user` at the current time, and returns its id. */
-export async function insertNotification(organization, user, title = 'Task assigned') {
+export async function insertNotification(
+  organization,
+  user,
+  title = 'Task assigned',
+  columns = {},
+) {
   const id = randomUUID();
   await organization.insertRows('notifications', [
     {
@@ -15,6 +20,7 @@ export async function insertNotification(organization, user, title = 'Task assig
       record_type: 'task',
       record_id: randomUUID(),
       created_at: organization.dependencies.getCurrentTime(),
+      ...columns,
     },
   ]);
   return id;

@@ -167,6 +167,15 @@ describe('localNotifications', () => {
     });
   });
 
+  it('shows an urgent notification on its own channel, as time-sensitive', async () => {
+    await localNotifications.schedule({ id: 'a', title: '', body: '', data: {}, isUrgent: true });
+
+    expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+      content: { interruptionLevel: 'timeSensitive' },
+      trigger: { channelId: 'urgent' },
+    });
+  });
+
   it('reports the tap that started the app, and clears it', () => {
     const handler = jest.fn();
     Notifications.getLastNotificationResponse.mockReturnValue({

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
+import { lightTheme } from '../theme/theme';
 import { isPushRequest } from './push';
 
 export interface LocalNotification {
@@ -9,6 +10,8 @@ export interface LocalNotification {
   title: string;
   body: string;
   data: Record<string, unknown>;
+  /** Uses the urgent channel on Android, and breaks through Focus on iOS. */
+  isUrgent?: boolean;
   /** Omit it to show the notification at once. */
   showAt?: Date;
 }
@@ -25,14 +28,22 @@ export interface LocalNotifications {
   onTap(handler: (data: Record<string, unknown>) => void): () => void;
 }
 
-const CHANNEL_ID = 'alerts';
+const ROUTINE_CHANNEL_ID = 'alerts';
+const URGENT_CHANNEL_ID = 'urgent';
+const URGENT_VIBRATION_PATTERN_MS = [0, 800, 200, 800, 200, 800];
 
 /** Android shows its permission prompt only once a channel exists. */
-async function createAndroidChannel(): Promise<void> {
+async function createAndroidChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await Notifications.setNotificationChannelAsync(ROUTINE_CHANNEL_ID, {
     name: i18next.t('notifications.title'),
     importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync(URGENT_CHANNEL_ID, {
+    name: i18next.t('notifications.urgentChannel'),
+    importance: Notifications.AndroidImportance.MAX,
+    enableVibrate: true,
+    vibrationPattern: URGENT_VIBRATION_PATTERN_MS,
   });
 }
 
@@ -50,21 +61,28 @@ async function getForegroundBehavior({ request }: Notifications.Notification) {
 export const localNotifications: LocalNotifications = {
   async enable() {
     Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
-    await createAndroidChannel();
+    await createAndroidChannels();
     await Notifications.requestPermissionsAsync();
   },
   isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
-  async schedule({ id, title, body, data, showAt }) {
+  async schedule({ id, title, body, data, isUrgent, showAt }) {
+    const channelId = isUrgent ? URGENT_CHANNEL_ID : ROUTINE_CHANNEL_ID;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data, sound: true },
+      content: {
+        title,
+        body,
+        data,
+        sound: true,
+        ...(isUrgent && {
+          subtitle: i18next.t('notifications.urgent'),
+          color: lightTheme.colors.urgent,
+          interruptionLevel: 'timeSensitive',
+        }),
+      },
       trigger: showAt
-        ? {
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: showAt,
-            channelId: CHANNEL_ID,
-          }
-        : { channelId: CHANNEL_ID },
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: showAt, channelId }
+        : { channelId },
     });
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

@@ -8,6 +8,8 @@ const sharedColors = {
   heroControl: 'rgba(255, 255, 255, 0.14)',
   counter: '#D12E24',
   onCounter: '#FFFFFF',
+  urgent: '#B3261E',
+  onUrgent: '#FFFFFF',
   media: '#000000',
   onMedia: '#FFFFFF',
   mediaControl: 'rgba(0, 0, 0, 0.6)',

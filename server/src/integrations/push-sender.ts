@@ -4,6 +4,7 @@ export interface PushMessage {
   tokens: string[];
   notificationId: string;
   kind: string;
+  isUrgent: boolean;
   title: string;
   body: string;
   recordType: string;

@@ -14,7 +14,7 @@ export const NOTIFICATION_KIND_STYLES: Record<NotificationKind, { icon: IconName
   attendance: { icon: 'time', tone: 'info' },
   tasks: { icon: 'checkbox', tone: 'accent' },
   safety: { icon: 'warning', tone: 'warning' },
-  permits: { icon: 'document-text', tone: 'warning' },
+  permits: { icon: 'document-text', tone: 'success' },
   muster: { icon: 'megaphone', tone: 'danger' },
 };
 
@@ -23,15 +23,16 @@ export function NotificationRow({ notification }: { notification: UserNotificati
   const styles = useStyles();
   const { formatAge, formatRelativeDate, getLocalDate } = useFormatters();
   const openNotification = useOpenNotification();
-  const { kind, title, body, recordType, read, at } = notification;
+  const { kind, title, body, recordType, isUrgent, read, at } = notification;
   // An observation may be anonymous, and then it has no time of day.
   const time = recordType === 'observation' ? formatRelativeDate(getLocalDate(at)) : formatAge(at);
   return (
     <ListRow
-      icon={getRecordIcon(recordType)}
-      tone={NOTIFICATION_KIND_STYLES[kind].tone}
+      icon={isUrgent ? 'hand-left' : getRecordIcon(recordType)}
+      tone={isUrgent ? 'danger' : NOTIFICATION_KIND_STYLES[kind].tone}
       title={title}
-      subtitle={[body, time].filter(Boolean).join(' · ')}
+      subtitle={[isUrgent && t('notifications.urgent'), body, time].filter(Boolean).join(' · ')}
+      subtitleColor={isUrgent ? 'danger' : undefined}
       trailing={
         read ? undefined : (
           <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />

@@ -34,12 +34,13 @@ export async function fetchNewNotifications(
   if (isFirstFetch) return 0;
 
   const { mutedNotificationKinds } = settingsStore.useStore.getState();
-  for (const { id, kind, title, body, recordType, recordId } of items) {
+  for (const { id, kind, title, body, recordType, recordId, isUrgent } of items) {
     if (!showsAlerts || mutedNotificationKinds.includes(kind)) continue;
     await localNotifications.schedule({
       id,
       title,
       body,
+      isUrgent,
       data: { notificationId: id, recordType, recordId },
     });
   }

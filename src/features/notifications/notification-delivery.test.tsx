@@ -13,15 +13,16 @@ const NOTIFICATION = {
   body: 'Replace the guard',
   recordType: 'task',
   recordId: 'task-1',
+  isUrgent: false,
   read: false,
   at: '2027-03-01T03:40:00Z',
 };
 const TAP_DATA = { notificationId: 'notification-1', recordType: 'task', recordId: 'task-1' };
 
-function addNotification(server) {
+function addNotification(server, fields) {
   server.handlers.listNewNotifications = ({ afterId }) => ({
     unreadCount: 1,
-    items: afterId ? [] : [NOTIFICATION],
+    items: afterId ? [] : [{ ...NOTIFICATION, ...fields }],
   });
 }
 
@@ -36,6 +37,15 @@ describe('while the app is open', () => {
     await advanceTime(30_000);
 
     expect(listAlertTitles(services)).toEqual(['New task']);
+  });
+
+  it('shows an urgent notification as an urgent device alert', async () => {
+    const { server, services } = await renderApp();
+    addNotification(server, { isUrgent: true });
+
+    await advanceTime(30_000);
+
+    expect(services.localNotifications.notifications.get(NOTIFICATION.id).isUrgent).toBe(true);
   });
 
   it('fetches at once when a push arrives', async () => {

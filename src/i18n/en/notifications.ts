@@ -2,6 +2,8 @@ export const notifications = {
   title: 'Alerts',
   bell: 'Alerts, {{count}} unread',
   unread: 'Unread',
+  urgent: 'Urgent',
+  urgentChannel: 'Stop work and emergencies',
   markAllRead: 'Mark all as read',
   allRead: 'All alerts are read',
   emptyTitle: 'No alerts yet',

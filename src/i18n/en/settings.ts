@@ -14,7 +14,7 @@ export const settings = {
   },
   alerts: 'Alerts on this phone',
   alertsHint:
-    "A muted alert still appears in your list. Alerts can arrive late, so Lanyard is not the site's alarm.",
+    "Muting also silences urgent alerts of that kind. They still appear in your list. Alerts can arrive late, so Lanyard is not the site's alarm.",
   alertsBlocked: "This phone blocks Lanyard's alerts. Tap to allow them in Settings.",
   version: 'Lanyard {{version}}',
 };

@@ -4,6 +4,8 @@ export const notifications: typeof english = {
   title: 'Avisos',
   bell: 'Avisos, {{count}} sin leer',
   unread: 'Sin leer',
+  urgent: 'Urgente',
+  urgentChannel: 'Paradas de trabajo y emergencias',
   markAllRead: 'Marcar todo como leído',
   allRead: 'Todos los avisos están leídos',
   emptyTitle: 'Aún no hay avisos',

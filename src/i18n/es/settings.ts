@@ -16,7 +16,7 @@ export const settings: typeof english = {
   },
   alerts: 'Avisos en este teléfono',
   alertsHint:
-    'Un aviso silenciado sigue apareciendo en tu lista. Los avisos pueden llegar tarde, así que Lanyard no es la alarma del centro.',
+    'Silenciar un tipo también silencia sus avisos urgentes. Siguen apareciendo en tu lista. Los avisos pueden llegar tarde, así que Lanyard no es la alarma del centro.',
   alertsBlocked: 'Este teléfono bloquea los avisos de Lanyard. Toca para permitirlos en Ajustes.',
   version: 'Lanyard {{version}}',
 };

@@ -18,6 +18,7 @@ import {
   NOTIFICATION_KIND_STYLES,
   NotificationRow,
 } from '../../features/notifications/NotificationRow';
+import { UrgentAlertCard } from '../../features/notifications/UrgentAlertCard';
 import { RecordList } from '../../features/queries/RecordList';
 import { useFormatters } from '../../features/use-formatters';
 
@@ -60,11 +61,15 @@ export function NotificationsScreen() {
         </PillRow>
       }
       getGroupTitle={({ at }) => formatRelativeDate(getLocalDate(at))}
-      renderItem={(notification) => (
-        <RowGroup>
-          <NotificationRow notification={notification} />
-        </RowGroup>
-      )}
+      renderItem={(notification) =>
+        notification.isUrgent && !notification.read ? (
+          <UrgentAlertCard notification={notification} />
+        ) : (
+          <RowGroup>
+            <NotificationRow notification={notification} />
+          </RowGroup>
+        )
+      }
       emptyState={{
         icon: 'notifications',
         tone: 'info',

@@ -13,8 +13,8 @@ export function recordIncidentEvent(
 export function notifyOfIncident(
   context: ServiceContext,
   id: string,
-  { userIds, text }: { userIds: string[]; text: NotificationText },
+  notification: { userIds: string[]; text: NotificationText; isUrgent?: boolean },
 ): Promise<void> {
   const record = { recordType: 'incident', recordId: id } as const;
-  return notifyUsers(context, { ...record, userIds, kind: 'safety', text });
+  return notifyUsers(context, { ...record, ...notification, kind: 'safety' });
 }

@@ -124,6 +124,7 @@ async function notifyOfEscalation(context: RequestContext, before: Incident, aft
   await notifyOfIncident(context, after.id, {
     userIds: recipientIds.filter((userId) => !notifiedIds.includes(userId)),
     text: createEscalatedText(after),
+    isUrgent: true,
   });
 }
 

@@ -10,7 +10,7 @@ import { getIncident, requireUnclosedIncident } from './detail-service.ts';
 import { notifyOfIncident, recordIncidentEvent } from './events.ts';
 import { createCommentText, createReportedText } from './messages.ts';
 import { selectKnownUserIds } from './read-queries.ts';
-import { selectIncidentRecipientIds } from './recipients.ts';
+import { isSeriousSeverity, selectIncidentRecipientIds } from './recipients.ts';
 import { lockIncident } from './reopen-service.ts';
 import type { Incident, InjuredPersonEdit, NewIncident } from './schemas.ts';
 import { insertIncident, replaceInjuredPersons } from './write-queries.ts';
@@ -69,6 +69,7 @@ export async function reportIncident(
   await notifyOfIncident(context, id, {
     userIds: await selectIncidentRecipientIds(context, siteId, severity),
     text: createReportedText(incident),
+    isUrgent: isSeriousSeverity(severity),
   });
   return incident;
 }

@@ -7,7 +7,12 @@ import type { LockedMuster } from './queries.ts';
 export function notifyOfMuster(
   context: ServiceContext,
   muster: LockedMuster,
-  notification: { userIds: string[]; text: NotificationText; deduplicationKey?: string },
+  notification: {
+    userIds: string[];
+    text: NotificationText;
+    isUrgent?: boolean;
+    deduplicationKey?: string;
+  },
 ): Promise<void> {
   return notifyUsers(context, {
     ...notification,
@@ -21,16 +26,17 @@ export function notifyOfStart(context: ServiceContext, muster: LockedMuster, use
   return notifyOfMuster(context, muster, {
     userIds,
     text: createStartedText(muster),
+    isUrgent: true,
     deduplicationKey: `musterStart:${muster.id}`,
   });
 }
 
-/** Notifies the holders of `muster.run` at the site of `muster`. */
+/** Tells the holders of `muster.run` at the site of `muster` that somebody is missing. */
 export async function notifyRunners(
   context: ServiceContext,
   muster: LockedMuster,
   text: NotificationText,
 ): Promise<void> {
   const userIds = await selectPermissionHolderIds(context, 'muster.run', muster.siteId);
-  await notifyOfMuster(context, muster, { userIds, text });
+  await notifyOfMuster(context, muster, { userIds, text, isUrgent: true });
 }

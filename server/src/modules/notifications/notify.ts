@@ -16,6 +16,8 @@ interface NewNotification {
   text: NotificationText;
   recordType: RecordType;
   recordId: string;
+  /** The recipient must stop work or act at once. */
+  isUrgent?: boolean;
   /** A user receives at most one notification with this key. Jobs use it to stay idempotent. */
   deduplicationKey?: string;
 }
@@ -23,15 +25,23 @@ interface NewNotification {
 /** Notifies each enabled user in `userIds` once. The actor is left out. */
 export async function notifyUsers(context: ServiceContext, notification: NewNotification) {
   const { database, organization, actor, now } = context;
-  const { kind, text, recordType, recordId, deduplicationKey = null } = notification;
+  const {
+    kind,
+    text,
+    recordType,
+    recordId,
+    isUrgent = false,
+    deduplicationKey = null,
+  } = notification;
   const recipientIds = notification.userIds.filter((id) => id !== actor?.id);
   if (recipientIds.length === 0) return;
   await database.execute(sql`
     INSERT INTO notifications (
-      org_id, user_id, kind, localized_text, record_type, record_id, deduplication_key, created_at
+      org_id, user_id, kind, localized_text, record_type, record_id, is_urgent, deduplication_key,
+      created_at
     )
     SELECT org_id, id, ${kind}, ${JSON.stringify(text)}, ${recordType}, ${recordId},
-      ${deduplicationKey}, ${now}
+      ${isUrgent}, ${deduplicationKey}, ${now}
     FROM users WHERE org_id = ${organization.id} AND id = ANY (${recipientIds}) AND NOT disabled
     ON CONFLICT DO NOTHING
   `);

@@ -26,7 +26,7 @@ export function selectUnpushedMessages(
   { createdAfter, limit }: { createdAfter: Date; limit: number },
 ) {
   return database.queryRows<PushMessage>(sql`
-    SELECT n.id AS notification_id, n.kind, n.record_type, n.record_id,
+    SELECT n.id AS notification_id, n.kind, n.is_urgent, n.record_type, n.record_id,
       n.localized_text -> u.language ->> 'title' AS title,
       n.localized_text -> u.language ->> 'body' AS body,
       ARRAY(

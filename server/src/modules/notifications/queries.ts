@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { subHours } from 'date-fns';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
@@ -13,6 +14,7 @@ import type {
 } from './schemas.ts';
 
 const HOME_NOTIFICATION_COUNT = 3;
+const HOME_URGENT_MAX_AGE_HOURS = 24;
 const MAX_NEW_NOTIFICATION_COUNT = 20;
 
 const NEWEST_FIRST = sql`n.created_at DESC, n.sequence_number DESC`;
@@ -26,7 +28,8 @@ function buildNotificationJson({ language }: Actor): Sql {
   return sql`json_build_object(
     'id', n.id, 'kind', n.kind, 'title', n.localized_text -> ${language}::text ->> 'title',
     'body', n.localized_text -> ${language}::text ->> 'body', 'recordType', n.record_type,
-    'recordId', n.record_id, 'read', n.read_at IS NOT NULL, 'at', n.created_at
+    'recordId', n.record_id, 'isUrgent', n.is_urgent, 'read', n.read_at IS NOT NULL,
+    'at', n.created_at
   )`;
 }
 
@@ -61,12 +64,22 @@ export async function selectNotificationPage(
   return createPage(notifications, query.limit, (notification) => [notification.id]);
 }
 
-/** The unread count and the latest notifications, newest first. */
-export function selectLatestNotifications({ database, actor }: RequestContext) {
+/**
+ * The unread count and the latest notifications, newest first. Recent unread urgent ones are added,
+ * so that routine ones cannot displace them.
+ */
+export function selectLatestNotifications({ database, actor, now }: RequestContext) {
+  const buildLatestRows = (condition: Sql) => sql`(
+    SELECT * FROM ${buildOwnNotifications(actor)} AND ${condition}
+    ORDER BY ${NEWEST_FIRST} LIMIT ${HOME_NOTIFICATION_COUNT}
+  )`;
+  const isPendingUrgent = sql`n.is_urgent AND n.read_at IS NULL
+    AND n.created_at > ${subHours(now, HOME_URGENT_MAX_AGE_HOURS)}`;
   return database.queryRow<NotificationDigest>(sql`
     SELECT ${buildUnreadCount(actor)} AS unread_count, array_to_json(ARRAY(
-      SELECT ${buildNotificationJson(actor)} FROM ${buildOwnNotifications(actor)}
-      ORDER BY ${NEWEST_FIRST} LIMIT ${HOME_NOTIFICATION_COUNT}
+      SELECT ${buildNotificationJson(actor)}
+      FROM (${buildLatestRows(sql`true`)} UNION ${buildLatestRows(isPendingUrgent)}) n
+      ORDER BY ${NEWEST_FIRST}
     )) AS items
   `);
 }

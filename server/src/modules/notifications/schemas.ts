@@ -15,6 +15,9 @@ const NotificationSchema = z
   .object({
     id: IdSchema,
     kind: NotificationKindSchema,
+    isUrgent: z.boolean().openapi({
+      description: 'A permit suspension, a red tag, a muster or a serious incident',
+    }),
     title: z.string(),
     body: z.string(),
     recordType: RecordTypeSchema,

@@ -19,7 +19,7 @@ export function notifyPermitRecipients(
   context: ServiceContext,
   permit: Pick<NotifiablePermit, 'id' | 'recipientIds'>,
   text: NotificationText,
-  deduplicationKey?: string,
+  options?: { isUrgent?: boolean; deduplicationKey?: string },
 ): Promise<void> {
   return notifyUsers(context, {
     userIds: permit.recipientIds,
@@ -27,6 +27,6 @@ export function notifyPermitRecipients(
     text,
     recordType: 'permit',
     recordId: permit.id,
-    deduplicationKey,
+    ...options,
   });
 }

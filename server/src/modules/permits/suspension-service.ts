@@ -57,7 +57,7 @@ export async function suspendLockedPermits(
   );
   for (const permit of permits) {
     const text = notificationText ?? createSuspendedText(permit, cause, reason);
-    await notifyPermitRecipients(context, permit, text);
+    await notifyPermitRecipients(context, permit, text, { isUrgent: true });
   }
 }
 

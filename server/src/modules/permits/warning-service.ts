@@ -34,7 +34,9 @@ export async function warnOfEndingPermits(context: ServiceContext): Promise<void
   `);
   for (const permit of permits) {
     const text = createEndingText(permit, formatLocalTime(context, permit.dueAt));
-    await notifyPermitRecipients(context, permit, text, `permitEnd:${permit.id}:${permit.dueAt}`);
+    await notifyPermitRecipients(context, permit, text, {
+      deduplicationKey: `permitEnd:${permit.id}:${permit.dueAt}`,
+    });
   }
 }
 
@@ -60,7 +62,7 @@ export async function warnOfDueGasTests(context: ServiceContext): Promise<void> 
       context,
       { id: permit.id, recipientIds: [...permit.recipientIds, permit.testerId] },
       createGasTestDueText(permit, formatLocalTime(context, permit.dueAt)),
-      `permitGasTest:${permit.id}:${permit.dueAt}`,
+      { deduplicationKey: `permitGasTest:${permit.id}:${permit.dueAt}` },
     );
   }
 }
@@ -89,7 +91,7 @@ export async function warnOfDueScaffolds(context: ServiceContext): Promise<void>
       context,
       { id: permit.id, recipientIds: [...permit.recipientIds, ...inspectorIds] },
       createScaffoldDueText(permit, permit.tag),
-      `permitScaffold:${permit.id}:${permit.scaffoldId}:${permit.dueAt}`,
+      { deduplicationKey: `permitScaffold:${permit.id}:${permit.scaffoldId}:${permit.dueAt}` },
     );
   }
 }

@@ -88,6 +88,7 @@ async function notifyRedTag(context: RequestContext, scaffold: Scaffold) {
   await notifyUsers(context, {
     userIds: [...inspectorIds, ...supervisorIds],
     kind: 'safety',
+    isUrgent: true,
     text: createRedTagText(scaffold, context.actor.displayName),
     recordType: 'scaffold',
     recordId: scaffold.id,
