@@ -19,8 +19,8 @@ export function useJhaListQuery(params: ListJhasParams) {
   return useInfiniteQuery(createListQueryOptions('jhas', listJhas, params));
 }
 
-export function useJhaQuery(id: string) {
-  return useQuery(createJhaQueryOptions(id));
+export function useJhaQuery(id: string, { enabled }: { enabled: boolean }) {
+  return useQuery({ ...createJhaQueryOptions(id), enabled });
 }
 
 /** Resolves the current JHA, or its cached copy when the server is unreachable. */

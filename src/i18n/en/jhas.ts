@@ -103,7 +103,7 @@ export const jhas = {
     notSigned: 'Not signed yet',
     signaturePending: 'Signed on this phone',
     sign: 'Sign',
-    signTitle: 'Sign {{number}}?',
+    signTitle: 'Sign {{name}}?',
     signMessage: 'I have read every step, I understand the hazards, and I will use the controls.',
     signed: 'You signed this JHA',
   },

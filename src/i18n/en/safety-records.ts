@@ -18,6 +18,7 @@ export const safetyRecords = {
   severityLabel: '{{severity}} · {{name}}',
   severities: { '1': 'Slight', '2': 'Minor', '3': 'Moderate', '4': 'Serious', '5': 'Critical' },
   commentSent: 'Comment added',
+  onlyOnThisPhone: 'Nobody else can see this yet. It sends when there is signal.',
   reporter: 'Reporter',
   type: 'Type',
   openActions_one: '{{count}} open action',

@@ -106,7 +106,7 @@ export const jhas: typeof english = {
     notSigned: 'Aún no ha firmado',
     signaturePending: 'Firmado en este teléfono',
     sign: 'Firmar',
-    signTitle: '¿Firmar {{number}}?',
+    signTitle: '¿Firmar {{name}}?',
     signMessage: 'He leído todos los pasos, entiendo los peligros y aplicaré los controles.',
     signed: 'Has firmado este AST',
   },

@@ -20,6 +20,7 @@ export const safetyRecords: typeof english = {
   severityLabel: '{{severity}} · {{name}}',
   severities: { '1': 'Mínimo', '2': 'Leve', '3': 'Moderado', '4': 'Grave', '5': 'Crítico' },
   commentSent: 'Comentario añadido',
+  onlyOnThisPhone: 'Nadie más puede verlo todavía. Se enviará cuando haya señal.',
   reporter: 'Informante',
   type: 'Tipo',
   openActions_one: '{{count}} acción abierta',

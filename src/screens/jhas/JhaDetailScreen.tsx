@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Jha } from '../../api/generated/lanyard.schemas';
-import { getJhaQueryKey, useJhaQuery } from '../../api/jhas';
+import { getJhaQueryKey } from '../../api/jhas';
 import type { ButtonProps } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { useHasPermission } from '../../features/access';
@@ -8,11 +8,13 @@ import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
+import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { buildJhaPdf } from './jha-pdf';
 import { CrewSection, JhaSummaryCard, PermitSection, StepSection } from './JhaSections';
+import { useEditedJha } from './use-jha';
 import { useJhaSignature } from './use-jha-signature';
 
 export function JhaDetailScreen({ route, navigation }: ScreenProps<'JhaDetail'>) {
@@ -22,13 +24,13 @@ export function JhaDetailScreen({ route, navigation }: ScreenProps<'JhaDetail'>)
   const canWrite = useHasPermission('jhas.write');
   const { exportPdf, isExporting } = useExport();
   const { signJha, isSigning, isSignaturePending } = useJhaSignature(id);
-  const query = useJhaQuery(id);
+  const { query, creation, hasUnsentSteps } = useEditedJha(id);
   const unsentItems = useOperationItems(['editJha', 'signJha'], id);
   const drafts = useDrafts(`jha.edit.${id}`);
   const openEditForm = () => navigation.navigate('JhaEdit', { id });
 
   function getNextAction(jha: Jha): ButtonProps | undefined {
-    // An unsent edit may replace the steps on screen, so they cannot be signed yet.
+    // A refused edit would hold back a signature or another edit.
     if (isSignaturePending || unsentItems.some(({ operation }) => operation === 'editJha'))
       return undefined;
     if (jha.allowedActions.includes('sign')) {
@@ -55,7 +57,7 @@ export function JhaDetailScreen({ route, navigation }: ScreenProps<'JhaDetail'>)
         <RecordFooter
           recordType="jha"
           recordId={id}
-          recordName={jha.number}
+          recordName={jha.number || jha.job}
           queryKey={getJhaQueryKey(id)}
           nextAction={getNextAction(jha)}
         />
@@ -63,7 +65,7 @@ export function JhaDetailScreen({ route, navigation }: ScreenProps<'JhaDetail'>)
     >
       {(jha) => (
         <>
-          <HeaderActions title={jha.number}>
+          <HeaderActions title={jha.number || t('modules.jhas')}>
             <MenuButton
               isLoading={isExporting}
               actions={[
@@ -77,18 +79,22 @@ export function JhaDetailScreen({ route, navigation }: ScreenProps<'JhaDetail'>)
                   label: t('jhas.form.copyAction'),
                   onPress: () => navigation.push('JhaForm', { job: jha.job, steps: jha.steps }),
                 },
-                {
-                  icon: 'share-outline',
-                  label: t('common.exportPdf'),
-                  onPress: () => exportPdf(buildJhaPdf(jha, formatters)),
-                },
+                !creation &&
+                  unsentItems.length === 0 && {
+                    icon: 'share-outline',
+                    label: t('common.exportPdf'),
+                    onPress: () => exportPdf(buildJhaPdf(jha, formatters)),
+                  },
               ]}
             />
           </HeaderActions>
-          <JhaSummaryCard jha={jha} />
+          <UnsentRecordNotice creation={creation} />
+          <JhaSummaryCard
+            jha={{ ...jha, awaitingMySignature: jha.awaitingMySignature && !isSignaturePending }}
+          />
           <UnsentRows items={unsentItems} drafts={drafts} />
           <StepSection jha={jha} />
-          <CrewSection jha={jha} isSignaturePending={isSignaturePending} />
+          <CrewSection jha={jha} isSignaturePending={isSignaturePending && !hasUnsentSteps} />
           <PermitSection jha={jha} />
           <CommentTimeline recordType="jha" recordId={id} events={jha.auditEvents} />
         </>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Jha } from '../../api/generated/lanyard.schemas';
-import { fetchJha, getJhaQueryKey, useJhaQuery } from '../../api/jhas';
+import { fetchJha, getJhaQueryKey } from '../../api/jhas';
 import type { OperationArguments } from '../../api/operations';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -16,8 +16,9 @@ import { useIsOnline } from '../../store/connection-store';
 import type { ScreenProps } from '../../types/routes';
 import { createEditValues, JhaEditSchema, pickChanges } from './jha-values';
 import { JhaFormBody } from './JhaFormBody';
+import { useJha } from './use-jha';
 
-function JhaEditForm({ jha }: { jha: Jha }) {
+function JhaEditForm({ jha, isStored }: { jha: Jha; isStored: boolean }) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const showError = useShowError();
@@ -25,7 +26,7 @@ function JhaEditForm({ jha }: { jha: Jha }) {
   const [isRefetching, setIsRefetching] = useState(false);
   const controller = useDraftForm({
     draftKey: `jha.edit.${jha.id}`,
-    title: `${t('jhas.edit')} · ${jha.number}`,
+    title: `${t('jhas.edit')} · ${jha.number || jha.job}`,
     icon: 'list',
     schema: JhaEditSchema,
     defaultValues: createEditValues(jha),
@@ -63,7 +64,7 @@ function JhaEditForm({ jha }: { jha: Jha }) {
     const values = JhaEditSchema.safeParse(form.getValues()).data;
     if (!values || !pickChanges(values).steps) return true;
     // The crew may have signed while the form was open.
-    const message = describeConsequences(isOnline ? await refetchJha() : jha);
+    const message = describeConsequences(isOnline && isStored ? await refetchJha() : jha);
     if (!message) return true;
     return dialogs.confirm({
       title: t('jhas.form.changeStepsTitle'),
@@ -105,7 +106,8 @@ function JhaEditForm({ jha }: { jha: Jha }) {
 }
 
 export function JhaEditScreen({ route }: ScreenProps<'JhaEdit'>) {
+  const { query, creation } = useJha(route.params.id);
   return (
-    <QueryGate query={useJhaQuery(route.params.id)}>{(jha) => <JhaEditForm jha={jha} />}</QueryGate>
+    <QueryGate query={query}>{(jha) => <JhaEditForm jha={jha} isStored={!creation} />}</QueryGate>
   );
 }

@@ -48,8 +48,7 @@ function NewJhaForm({ site, draftKey, job, steps }: NewJhaFormProps) {
     }),
     successMessage: t('jhas.form.saved'),
     inlineRefusalFields: ['crewIds'],
-    onSubmitted: ({ id }, jha) =>
-      jha ? navigation.dispatch(StackActions.replace('JhaDetail', { id })) : navigation.goBack(),
+    onSubmitted: ({ id }) => navigation.dispatch(StackActions.replace('JhaDetail', { id })),
   });
   const { control } = controller.form;
   const siteId = useWatch({ control, name: 'siteId' });

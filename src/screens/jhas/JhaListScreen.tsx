@@ -66,6 +66,7 @@ function JhaFilters(filters: ListFilters<ListJhasParams>) {
 export function JhaListScreen({ navigation }: ScreenProps<'JhaList'>) {
   const { t } = useTranslation();
   const { getLocalDate, formatRelativeDate } = useFormatters();
+  const openRecord = useOpenRecord();
   const canWrite = useHasPermission('jhas.write');
   const filters = useListFilters<ListJhasParams>();
   const query = useJhaListQuery(filters.params);
@@ -84,7 +85,11 @@ export function JhaListScreen({ navigation }: ScreenProps<'JhaList'>) {
         header={
           <>
             <JhaFilters {...filters} />
-            <UnsentRows items={unsentItems} drafts={drafts} />
+            <UnsentRows
+              items={unsentItems}
+              drafts={drafts}
+              onOpenItem={({ recordId }) => openRecord('jha', recordId)}
+            />
           </>
         }
         footer={

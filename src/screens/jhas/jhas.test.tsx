@@ -2,7 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createProfile } from '../../../dev/in-memory-server/account';
 import { createJha, createJhaHandlers, STEP } from '../../../dev/in-memory-server/jhas';
 import { createRefusal } from '../../../dev/in-memory-server/server';
-import { advanceTime, launchApp, pressButton, renderApp, typeText } from '../../../test/render-app';
+import {
+  advanceTime,
+  chooseMenuAction,
+  launchApp,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../test/render-app';
 import { draftStore } from '../../store/draft-store';
 
 function openJha(fields) {
@@ -17,11 +24,6 @@ async function openNewForm({ handlers, profile } = {}) {
   });
   await pressButton('New JHA');
   return session;
-}
-
-async function pressMenuAction(name) {
-  await pressButton('More actions');
-  await pressButton(name);
 }
 
 async function waitForBody(server, operation) {
@@ -91,7 +93,7 @@ describe('a new JHA', () => {
     await screen.unmount();
     await launchApp(services, 'jhas/jha-1');
 
-    await pressMenuAction('Copy to a new JHA');
+    await chooseMenuAction('Copy to a new JHA');
 
     expect(await screen.findByLabelText('What is the job?')).toHaveDisplayValue(
       'Replace a pump seal',
@@ -102,11 +104,53 @@ describe('a new JHA', () => {
   });
 });
 
+describe('a JHA written offline', () => {
+  async function saveCopyOffline() {
+    const { server } = await openJha();
+    await chooseMenuAction('Copy to a new JHA');
+    server.isReachable = false;
+    await pressButton('Save JHA');
+    await screen.findByText(/^Nobody else can see this yet/);
+    return server;
+  }
+
+  it('shows its steps', async () => {
+    await saveCopyOffline();
+
+    expect(screen.getByText(STEP.control)).toBeOnTheScreen();
+  });
+
+  it('sends the author’s signature after the JHA itself', async () => {
+    const server = await saveCopyOffline();
+    await pressButton('Sign');
+    await screen.findByText('Signed on this phone');
+
+    server.isReachable = true;
+    await advanceTime(60_000);
+
+    const { id } = await waitForBody(server, 'createJha');
+    expect(server.listRequests('signJha')).toMatchObject([{ args: [id, { stepsVersion: 1 }] }]);
+  });
+});
+
 describe('editing a JHA', () => {
+  it('shows steps that were changed offline, without the signatures that they clear', async () => {
+    const { server } = await openJha();
+    await chooseMenuAction('Edit JHA');
+    await pressButton('Edit step 1');
+    await typeText('What could hurt someone?', 'Stored pressure');
+    server.isReachable = false;
+
+    await pressButton('Save JHA');
+
+    expect(await screen.findByText('0 of 2 signed')).toBeOnTheScreen();
+    expect(screen.getByText('Stored pressure')).toBeOnTheScreen();
+  });
+
   it('does not save changed steps until the user accepts the consequences', async () => {
     const { server, services } = await openJha({ runningPermitCount: 2 });
     services.dialogs.confirm.mockResolvedValue(false);
-    await pressMenuAction('Edit JHA');
+    await chooseMenuAction('Edit JHA');
     await pressButton('Edit step 1');
     await typeText('What could hurt someone?', 'Stored pressure');
 
@@ -121,7 +165,7 @@ describe('editing a JHA', () => {
 
   it('sends a new job name without the steps or a warning', async () => {
     const { server, services } = await openJha();
-    await pressMenuAction('Edit JHA');
+    await chooseMenuAction('Edit JHA');
     await typeText('What is the job?', 'Replace the seal of P-204');
 
     await pressButton('Save JHA');

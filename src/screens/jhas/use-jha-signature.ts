@@ -16,9 +16,10 @@ export function useJhaSignature(id: string) {
   const items = useOperationItems(['signJha'], id);
   const refusedItems = items.filter(({ status }) => status === 'failed');
 
-  async function confirmAndSign({ number, stepsVersion }: Jha) {
+  async function confirmAndSign({ number, job, stepsVersion }: Jha) {
+    const name = number || job;
     const isConfirmed = await dialogs.confirm({
-      title: t('jhas.detail.signTitle', { number }),
+      title: t('jhas.detail.signTitle', { name }),
       message: t('jhas.detail.signMessage'),
       confirmLabel: t('jhas.detail.sign'),
     });
@@ -30,7 +31,7 @@ export function useJhaSignature(id: string) {
         operation: 'signJha',
         args: [id, { stepsVersion, capturedAt: new Date().toISOString() }],
         recordId: id,
-        title: `${t('jhas.fields.signature')} · ${number}`,
+        title: `${t('jhas.fields.signature')} · ${name}`,
         icon: 'create',
         resultQueryKey: getJhaQueryKey(id),
       },
