@@ -16,8 +16,8 @@ export function getDeviationQueryKey(id: string) {
   return ['deviations', 'detail', id];
 }
 
-export function useDeviationQuery(id: string) {
-  return useQuery({ queryKey: getDeviationQueryKey(id), queryFn: () => getDeviation(id) });
+export function useDeviationQuery(id: string, { enabled = true } = {}) {
+  return useQuery({ queryKey: getDeviationQueryKey(id), queryFn: () => getDeviation(id), enabled });
 }
 
 export const deviationApproversQueryOptions = queryOptions({

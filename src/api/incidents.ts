@@ -18,8 +18,8 @@ export function useIncidentListQuery(params: ListIncidentsParams) {
   return useInfiniteQuery(createListQueryOptions('incidents', listIncidents, params));
 }
 
-export function useIncidentQuery(id: string) {
-  return useQuery({ queryKey: getIncidentQueryKey(id), queryFn: () => getIncident(id) });
+export function useIncidentQuery(id: string, { enabled = true } = {}) {
+  return useQuery({ queryKey: getIncidentQueryKey(id), queryFn: () => getIncident(id), enabled });
 }
 
 function cacheIncident(incident: Incident): void {

@@ -32,8 +32,12 @@ export function getInspectionQueryKey(id: string) {
   return ['inspections', 'detail', id];
 }
 
-export function useInspectionQuery(id: string) {
-  return useQuery({ queryKey: getInspectionQueryKey(id), queryFn: () => getInspection(id) });
+export function useInspectionQuery(id: string, { enabled = true } = {}) {
+  return useQuery({
+    queryKey: getInspectionQueryKey(id),
+    queryFn: () => getInspection(id),
+    enabled,
+  });
 }
 
 export function useReviewInspectionMutation(id: string) {

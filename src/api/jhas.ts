@@ -19,7 +19,7 @@ export function useJhaListQuery(params: ListJhasParams) {
   return useInfiniteQuery(createListQueryOptions('jhas', listJhas, params));
 }
 
-export function useJhaQuery(id: string, { enabled }: { enabled: boolean }) {
+export function useJhaQuery(id: string, { enabled = true } = {}) {
   return useQuery({ ...createJhaQueryOptions(id), enabled });
 }
 

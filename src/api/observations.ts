@@ -23,6 +23,10 @@ export function useObservationMapQuery(params: GetObservationMapParams) {
   });
 }
 
-export function useObservationQuery(id: string) {
-  return useQuery({ queryKey: getObservationQueryKey(id), queryFn: () => getObservation(id) });
+export function useObservationQuery(id: string, { enabled = true } = {}) {
+  return useQuery({
+    queryKey: getObservationQueryKey(id),
+    queryFn: () => getObservation(id),
+    enabled,
+  });
 }

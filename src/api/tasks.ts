@@ -76,7 +76,7 @@ function createTaskQueryOptions(id: string) {
   return queryOptions({ queryKey: getTaskQueryKey(id), queryFn: () => getTask(id) });
 }
 
-export function useTaskQuery(id: string, { enabled }: { enabled: boolean }) {
+export function useTaskQuery(id: string, { enabled = true } = {}) {
   return useQuery({ ...createTaskQueryOptions(id), enabled });
 }
 

@@ -191,7 +191,6 @@ export const tasks = {
     edit: 'Changes: {{title}}',
   },
   unsentChange: {
-    createTask: 'New task',
     editTask: 'Changes',
     startTask: 'Started',
     completeTask: 'Marked done',

@@ -193,7 +193,6 @@ export const tasks: typeof english = {
     edit: 'Cambios: {{title}}',
   },
   unsentChange: {
-    createTask: 'Nueva tarea',
     editTask: 'Cambios',
     startTask: 'Empezada',
     completeTask: 'Terminada',

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useDeviationQuery } from '../../api/deviations';
 import type { DeviationDetail, DeviationReference } from '../../api/generated/lanyard.schemas';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
@@ -18,23 +17,25 @@ import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { useOpenRecord } from '../../features/record-links';
 import { Timeline } from '../../features/timeline/Timeline';
+import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
 import { useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { ChangeApproverButton } from './ChangeApproverButton';
 import { buildDeviationPdf } from './deviation-pdf';
 import { describeExpiry, getCurrentStatus, STATUS_TONES } from './deviation-status';
+import { useDeviation } from './use-deviation';
 
 const STEPS = ['pending', 'approved', 'expired'] as const;
 
-function SummaryCard({ deviation }: { deviation: DeviationDetail }) {
+function SummaryCard({ deviation, isStored }: { deviation: DeviationDetail; isStored: boolean }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const status = getCurrentStatus(deviation, formatters.getToday());
   return (
     <Card>
       <Row wrap>
-        <Badge tone={STATUS_TONES[status]} label={t(`deviations.status.${status}`)} />
+        {isStored && <Badge tone={STATUS_TONES[status]} label={t(`deviations.status.${status}`)} />}
         {status !== 'rejected' && (
           <Badge
             tone={deviation.expiringSoon ? 'warning' : 'neutral'}
@@ -52,7 +53,7 @@ function SummaryCard({ deviation }: { deviation: DeviationDetail }) {
           color="secondary"
         >{`${deviation.site.name} · ${formatters.formatDateTime(deviation.createdAt)}`}</Text>
       </Column>
-      {(status === 'pending' || status === 'approved') && (
+      {isStored && (status === 'pending' || status === 'approved') && (
         <StatusStepper
           steps={STEPS.map((step) => t(`deviations.status.${step}`))}
           currentIndex={STEPS.indexOf(status)}
@@ -127,7 +128,7 @@ export function DeviationDetailScreen({ route, navigation }: ScreenProps<'Deviat
   const { id } = route.params;
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const query = useDeviationQuery(id);
+  const { query, creation } = useDeviation(id);
   const unsentRenewals = useOperationItems(['createDeviation']).filter(
     ({ args }) => args[0].previousId === id,
   );
@@ -155,17 +156,23 @@ export function DeviationDetailScreen({ route, navigation }: ScreenProps<'Deviat
     const { requester, approver, previous, renewal } = deviation;
     return (
       <>
-        <HeaderActions title={deviation.number}>
-          <IconButton
-            icon="share-outline"
-            label={t('common.exportPdf')}
-            isLoading={isExporting}
-            onPress={() => exportPdf(buildDeviationPdf(deviation, formatters))}
-          />
+        <HeaderActions title={deviation.number || t('deviations.deviation')}>
+          {!creation && (
+            <IconButton
+              icon="share-outline"
+              label={t('common.exportPdf')}
+              isLoading={isExporting}
+              onPress={() => exportPdf(buildDeviationPdf(deviation, formatters))}
+            />
+          )}
         </HeaderActions>
-        <SummaryCard deviation={deviation} />
+        <UnsentRecordNotice creation={creation} />
+        <SummaryCard deviation={deviation} isStored={!creation} />
         <StatusNotice deviation={deviation} />
-        <UnsentRows items={unsentRenewals} />
+        <UnsentRows
+          items={unsentRenewals}
+          onOpenItem={({ recordId }) => navigation.push('DeviationDetail', { id: recordId })}
+        />
         <TextSection title={t('deviations.justification')} text={deviation.justification} />
         <TextSection title={t('deviations.controls')} text={deviation.compensatingControls} />
         <RowGroup>

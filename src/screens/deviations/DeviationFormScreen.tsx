@@ -1,4 +1,4 @@
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import { useWatch } from 'react-hook-form';
@@ -97,10 +97,7 @@ function DeviationForm({ siteId, approvers, previous }: DeviationFormProps) {
     }),
     successMessage: t('deviations.sent'),
     inlineRefusalFields: ['expiresAt'],
-    onSubmitted: ({ id }, savedDeviation) =>
-      savedDeviation
-        ? navigation.dispatch(StackActions.replace('DeviationDetail', { id }))
-        : navigation.goBack(),
+    onSubmitted: ({ id }) => navigation.dispatch(StackActions.replace('DeviationDetail', { id })),
   });
   const { control } = controller.form;
   const approverOptions = listApproverOptions(approvers, useWatch({ control, name: 'siteId' }));

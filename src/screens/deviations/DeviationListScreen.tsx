@@ -23,6 +23,7 @@ import { useListFilters, type ListFilters } from '../../features/filters/use-lis
 import { createEnumOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
+import { useOpenRecord } from '../../features/record-links';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
@@ -75,6 +76,7 @@ function DeviationFilters(filters: ListFilters<ListDeviationsParams>) {
 
 export function DeviationListScreen({ route, navigation }: ScreenProps<'DeviationList'>) {
   const { t } = useTranslation();
+  const openRecord = useOpenRecord();
   const canRequest = useHasPermission('deviations.request');
   const filters = useListFilters<ListDeviationsParams>(route.params?.filters);
   const { params, searchFieldProps, onClearFilters } = filters;
@@ -86,7 +88,11 @@ export function DeviationListScreen({ route, navigation }: ScreenProps<'Deviatio
     <>
       <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
       <DeviationFilters {...filters} />
-      <UnsentRows items={unsentItems} drafts={drafts} />
+      <UnsentRows
+        items={unsentItems}
+        drafts={drafts}
+        onOpenItem={({ recordId }) => openRecord('deviation', recordId)}
+      />
     </>
   );
 
@@ -102,7 +108,7 @@ export function DeviationListScreen({ route, navigation }: ScreenProps<'Deviatio
         renderItem={(deviation) => (
           <DeviationCard
             deviation={deviation}
-            onPress={() => navigation.navigate('DeviationDetail', { id: deviation.id })}
+            onPress={() => openRecord('deviation', deviation.id)}
           />
         )}
         emptyState={{

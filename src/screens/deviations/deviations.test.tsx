@@ -39,6 +39,16 @@ describe('a deviation', () => {
     expect(server.listRequests('createDeviation')[0].args[0]).not.toHaveProperty('approverId');
   });
 
+  it('opens while it is unsent', async () => {
+    const { server } = await renderDeviations('deviations', { approvers: [] });
+    await fillRequest();
+    server.isReachable = false;
+
+    await pressButton('Send request');
+
+    expect(await screen.findByText('A hired pump stands by.')).toBeOnTheScreen();
+  });
+
   it('is renewed as a linked request that runs on from its expiry', async () => {
     const { server } = await renderDeviations('deviations/deviation-1');
     await pressButton('Request renewal');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Incident } from '../../api/generated/lanyard.schemas';
-import { getIncidentQueryKey, useIncidentQuery } from '../../api/incidents';
+import { getIncidentQueryKey } from '../../api/incidents';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { Section } from '../../components/Section';
 import { useExport } from '../../features/export/use-export';
@@ -9,9 +9,11 @@ import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
+import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
+import { getIncidentName } from './incident-labels';
 import { buildIncidentPdf } from './incident-pdf';
 import {
   FindingsSection,
@@ -20,9 +22,10 @@ import {
   IncidentSummaryCard,
   InjuredSection,
 } from './IncidentSections';
+import { useIncident } from './use-incident';
 import { useIncidentActions } from './use-incident-actions';
 
-function IncidentContent({ incident }: { incident: Incident }) {
+function IncidentContent({ incident, isStored }: { incident: Incident; isStored: boolean }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { exportPdf, isExporting } = useExport();
@@ -34,20 +37,21 @@ function IncidentContent({ incident }: { incident: Incident }) {
   const drafts = useDrafts().filter(({ key }) => key.endsWith(incident.id));
   return (
     <>
-      <HeaderActions title={incident.number}>
+      <HeaderActions title={incident.number || t('incidents.title')}>
         <MenuButton
           isLoading={isExporting || isAssigning}
           actions={[
             ...Object.values(actions).filter((action) => action !== undefined),
-            {
-              icon: 'share-outline',
-              label: t('common.exportPdf'),
-              onPress: () => exportPdf(buildIncidentPdf(incident, formatters)),
-            },
+            isStored &&
+              unsentItems.length === 0 && {
+                icon: 'share-outline',
+                label: t('common.exportPdf'),
+                onPress: () => exportPdf(buildIncidentPdf(incident, formatters)),
+              },
           ]}
         />
       </HeaderActions>
-      <IncidentSummaryCard incident={incident} />
+      <IncidentSummaryCard incident={incident} isStored={isStored} />
       <UnsentRows items={unsentItems} drafts={drafts} />
       <IncidentPeople incident={incident} onAssign={actions.assign?.onPress} />
       <InjuredSection incident={incident} />
@@ -68,7 +72,7 @@ function IncidentFooter({ incident }: { incident: Incident }) {
     <RecordFooter
       recordType="incident"
       recordId={incident.id}
-      recordName={incident.number}
+      recordName={getIncidentName(incident)}
       queryKey={getIncidentQueryKey(incident.id)}
       nextAction={nextAction}
     />
@@ -76,12 +80,15 @@ function IncidentFooter({ incident }: { incident: Incident }) {
 }
 
 export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
+  const { query, creation } = useIncident(route.params.id);
   return (
-    <QueryScreen
-      query={useIncidentQuery(route.params.id)}
-      renderFooter={(incident) => <IncidentFooter incident={incident} />}
-    >
-      {(incident) => <IncidentContent incident={incident} />}
+    <QueryScreen query={query} renderFooter={(incident) => <IncidentFooter incident={incident} />}>
+      {(incident) => (
+        <>
+          <UnsentRecordNotice creation={creation} />
+          <IncidentContent incident={incident} isStored={!creation} />
+        </>
+      )}
     </QueryScreen>
   );
 }

@@ -19,7 +19,7 @@ import { MIN_SERIOUS_SEVERITY } from '../../features/safety-records/severity';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { useFormatters } from '../../features/use-formatters';
 import type { ScreenProps } from '../../types/routes';
-import { listTypeOptions } from './incident-labels';
+import { getIncidentName, listTypeOptions } from './incident-labels';
 import { buildNewIncident, createReportValues, IncidentReportSchema } from './incident-report';
 import { InjuredPersonsField } from './InjuredPersonsField';
 import { SeverityField } from './SeverityField';
@@ -39,7 +39,7 @@ function IncidentForm({ site, initialDescription }: { site: Site; initialDescrip
       operation: 'reportIncident',
       args: [buildNewIncident(values)] satisfies OperationArguments<'reportIncident'>,
       recordId: values.id,
-      title: `${t('incidents.title')} · ${t(`incidents.types.${values.type}`)}`,
+      title: getIncidentName({ number: '', type: values.type }),
       text: values.description,
       photoIds: values.photos,
       isUrgent: values.severity >= MIN_SERIOUS_SEVERITY,
@@ -47,10 +47,7 @@ function IncidentForm({ site, initialDescription }: { site: Site; initialDescrip
     }),
     successMessage: t('incidents.form.sent'),
     inlineRefusalFields: ['occurredAt', 'photos'],
-    onSubmitted: ({ id }, incident) =>
-      incident
-        ? navigation.dispatch(StackActions.replace('IncidentDetail', { id }))
-        : navigation.goBack(),
+    onSubmitted: ({ id }) => navigation.dispatch(StackActions.replace('IncidentDetail', { id })),
   });
   const { form } = controller;
   const { control } = form;

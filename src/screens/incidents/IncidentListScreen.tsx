@@ -59,6 +59,7 @@ function IncidentCard({ incident }: { incident: IncidentSummary }) {
 export function IncidentListScreen({ route, navigation }: ScreenProps<'IncidentList'>) {
   const { t } = useTranslation();
   const { getLocalDate, formatDateWithPattern } = useFormatters();
+  const openRecord = useOpenRecord();
   const canReport = useHasPermission('incidents.report');
   const filters = useListFilters<ListIncidentsParams>(route.params?.filters);
   const query = useIncidentListQuery(filters.params);
@@ -80,7 +81,11 @@ export function IncidentListScreen({ route, navigation }: ScreenProps<'IncidentL
         header={
           <>
             <IncidentFilters {...filters} />
-            <UnsentRows items={unsentItems} drafts={drafts} />
+            <UnsentRows
+              items={unsentItems}
+              drafts={drafts}
+              onOpenItem={({ recordId }) => openRecord('incident', recordId)}
+            />
           </>
         }
         footer={

@@ -15,7 +15,13 @@ import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { getSeverityLabel, getSeverityTone } from '../../features/safety-records/severity';
 import { useFormatters } from '../../features/use-formatters';
 import { useOperationItems } from '../../outbox/use-outbox-items';
-import { describeOutcome, findTierOption, getInjuredName, TYPE_ICONS } from './incident-labels';
+import {
+  describeOutcome,
+  findTierOption,
+  getIncidentName,
+  getInjuredName,
+  TYPE_ICONS,
+} from './incident-labels';
 
 /** A longer description is set as body text. */
 const MAX_HEADLINE_LENGTH = 140;
@@ -24,7 +30,7 @@ interface IncidentProps {
   incident: Incident;
 }
 
-export function IncidentSummaryCard({ incident }: IncidentProps) {
+export function IncidentSummaryCard({ incident, isStored }: IncidentProps & { isStored: boolean }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { type, severity, capturedAt } = incident;
@@ -52,10 +58,12 @@ export function IncidentSummaryCard({ incident }: IncidentProps) {
           })}
         </Text>
       )}
-      <StatusStepper
-        steps={statuses.map((status) => t(`incidents.statuses.${status}`))}
-        currentIndex={statuses.indexOf(incident.status)}
-      />
+      {isStored && (
+        <StatusStepper
+          steps={statuses.map((status) => t(`incidents.statuses.${status}`))}
+          currentIndex={statuses.indexOf(incident.status)}
+        />
+      )}
     </Card>
   );
 }
@@ -137,9 +145,8 @@ export function FindingsSection({
   );
 }
 
-export function IncidentPhotos({
-  incident: { id, number, photos, allowedActions },
-}: IncidentProps) {
+export function IncidentPhotos({ incident }: IncidentProps) {
+  const { id, photos, allowedActions } = incident;
   const { t } = useTranslation();
   const showError = useShowError();
   const { submitAction } = useOutboxAction();
@@ -155,7 +162,7 @@ export function IncidentPhotos({
         operation: 'addIncidentPhotos',
         args: [id, { photos: newPhotoIds }],
         recordId: id,
-        title: `${t('photos.title')} · ${number}`,
+        title: `${t('photos.title')} · ${getIncidentName(incident)}`,
         icon: 'camera',
         photoIds: newPhotoIds,
         resultQueryKey: getIncidentQueryKey(id),

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {
   IncidentType,
+  type Incident,
   type IncidentStatus,
   type InjuredPerson,
 } from '../../api/generated/lanyard.schemas';
@@ -44,6 +45,11 @@ export function listTierOptions(): Option<number>[] {
 
 export function findTierOption(psmTier: number | null): Option<number> | undefined {
   return listTierOptions().find((option) => option.value === psmTier);
+}
+
+/** Its number, or "Incident · Fire" until the server has given it one. */
+export function getIncidentName({ number, type }: Pick<Incident, 'number' | 'type'>): string {
+  return number || `${i18next.t('incidents.title')} · ${i18next.t(`incidents.types.${type}`)}`;
 }
 
 export function getInjuredName({ user, visitorName }: InjuredPerson): string {

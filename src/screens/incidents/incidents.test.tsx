@@ -62,6 +62,18 @@ describe('the incident report', () => {
     expect(await screen.findByText(/^Nobody has been told yet/)).toBeOnTheScreen();
   });
 
+  it('opens while it is unsent, with the injured that it names', async () => {
+    const { server } = await openReportForm();
+    await fillReport();
+    await pressButton('Add an injured visitor');
+    await typeText('Visitor’s name', 'Joseph Mathew');
+    server.isReachable = false;
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Joseph Mathew · Visitor')).toBeOnTheScreen();
+  });
+
   it('keeps the typed description when the assistant’s draft is not confirmed', async () => {
     await openReportForm({
       generateAssistantDraft: () => ({ type: 'incidentDescription', description: 'Drafted text' }),
@@ -103,6 +115,17 @@ describe('the investigation', () => {
       'incident-1',
       { rootCause: 'No guard', version: 1 },
     ]);
+  });
+
+  it('shows findings that were saved offline', async () => {
+    const { server } = await openIncident();
+    await pressButton('Record findings');
+    await typeText('Root cause', 'No guard');
+    server.isReachable = false;
+
+    await pressButton('Save findings');
+
+    expect(await screen.findByText('No guard')).toBeOnTheScreen();
   });
 
   it('refetches the blockers when the closing screen opens', async () => {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { InspectionDetail } from '../../api/generated/lanyard.schemas';
-import { useInspectionQuery } from '../../api/inspections';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
@@ -20,8 +19,9 @@ import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { SourceTaskRows } from '../../features/tasks/SourceTaskRows';
 import { Timeline } from '../../features/timeline/Timeline';
+import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
-import { useOutboxItems } from '../../outbox/use-outbox-items';
+import { useOperationItems } from '../../outbox/use-outbox-items';
 import { spacing } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
 import {
@@ -39,8 +39,15 @@ import {
 import { ItemSections } from './ItemSections';
 import { ReturnedNotice } from './ReturnedNotice';
 import { ReviewButtons } from './ReviewButtons';
+import { useInspection } from './use-inspection';
 
-function SummaryCard({ inspection }: { inspection: InspectionDetail }) {
+function SummaryCard({
+  inspection,
+  isStored,
+}: {
+  inspection: InspectionDetail;
+  isStored: boolean;
+}) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { status, site, location } = inspection;
@@ -51,9 +58,11 @@ function SummaryCard({ inspection }: { inspection: InspectionDetail }) {
   ];
   return (
     <Card>
-      <Row>
-        <Badge tone={STATUS_TONES[status]} label={t(`inspections.status.${status}`)} />
-      </Row>
+      {isStored && (
+        <Row>
+          <Badge tone={STATUS_TONES[status]} label={t(`inspections.status.${status}`)} />
+        </Row>
+      )}
       <Column gap="xs">
         <Text role="heading" variant="screenTitle">
           {inspection.templateName}
@@ -69,7 +78,7 @@ function SummaryCard({ inspection }: { inspection: InspectionDetail }) {
           </Text>
         )}
       </Column>
-      <StatusStepper steps={steps} currentIndex={status === 'accepted' ? 2 : 1} />
+      {isStored && <StatusStepper steps={steps} currentIndex={status === 'accepted' ? 2 : 1} />}
     </Card>
   );
 }
@@ -161,8 +170,8 @@ export function InspectionDetailScreen({ route, navigation }: ScreenProps<'Inspe
   const { id } = route.params;
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const query = useInspectionQuery(id);
-  const unsentItems = useOutboxItems(id);
+  const { query, creation } = useInspection(id);
+  const unsentItems = useOperationItems(['resubmitInspection'], id);
   const { exportPdf, isExporting } = useExport();
 
   function renderFooter(inspection: InspectionDetail) {
@@ -184,15 +193,18 @@ export function InspectionDetailScreen({ route, navigation }: ScreenProps<'Inspe
     <QueryScreen query={query} renderFooter={renderFooter}>
       {(inspection) => (
         <>
-          <HeaderActions title={inspection.number}>
-            <IconButton
-              icon="share-outline"
-              label={t('common.exportPdf')}
-              isLoading={isExporting}
-              onPress={() => exportPdf(buildInspectionPdf(inspection, formatters))}
-            />
+          <HeaderActions title={inspection.number || t('inspections.inspection')}>
+            {!creation && (
+              <IconButton
+                icon="share-outline"
+                label={t('common.exportPdf')}
+                isLoading={isExporting}
+                onPress={() => exportPdf(buildInspectionPdf(inspection, formatters))}
+              />
+            )}
           </HeaderActions>
-          <SummaryCard inspection={inspection} />
+          <UnsentRecordNotice creation={creation} />
+          <SummaryCard inspection={inspection} isStored={!creation} />
           <ReturnedNotice inspection={inspection} />
           {inspection.status === 'in_review' && !inspection.hasReviewer && (
             <Notice tone="warning" message={t('inspections.noReviewer')} />

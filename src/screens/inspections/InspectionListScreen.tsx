@@ -27,6 +27,7 @@ import { useListFilters, type ListFilters } from '../../features/filters/use-lis
 import { createEnumOptions, createRecordOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
+import { useOpenRecord } from '../../features/record-links';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
@@ -89,9 +90,16 @@ function InspectionFilters(filters: ListFilters<ListInspectionsParams>) {
 
 /** Apart from the list, which would otherwise render on each autosave of the inspection above it. */
 function UnsentInspections() {
+  const openRecord = useOpenRecord();
   const items = useOperationItems(['submitInspection', 'resubmitInspection']);
   const drafts = useDrafts('inspection.');
-  return <UnsentRows items={items} drafts={drafts} />;
+  return (
+    <UnsentRows
+      items={items}
+      drafts={drafts}
+      onOpenItem={({ recordId }) => openRecord('inspection', recordId)}
+    />
+  );
 }
 
 export function InspectionListScreen({ route, navigation }: ScreenProps<'InspectionList'>) {

@@ -33,7 +33,7 @@ export function countResults(answers: { result: InspectionResult | null }[]): Re
 }
 
 /** pass / (pass + fail) x 100, or null when nothing passed or failed. */
-function calculateCompliance({ passCount, failCount }: ResultCounts): number | null {
+export function calculateCompliance({ passCount, failCount }: ResultCounts): number | null {
   return passCount + failCount === 0 ? null : (100 * passCount) / (passCount + failCount);
 }
 

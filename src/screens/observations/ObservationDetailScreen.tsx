@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Observation } from '../../api/generated/lanyard.schemas';
-import { getObservationQueryKey, useObservationQuery } from '../../api/observations';
+import { getObservationQueryKey } from '../../api/observations';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
@@ -16,12 +16,14 @@ import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
+import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { getObservationName, listTimedEvents } from './observation-labels';
 import { buildObservationPdf } from './observation-pdf';
 import { KindBadge } from './ObservationCard';
+import { useObservation } from './use-observation';
 
 function ObservationSummaryCard({ observation }: { observation: Observation }) {
   const { t } = useTranslation();
@@ -71,7 +73,7 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { exportPdf, isExporting } = useExport();
-  const query = useObservationQuery(id);
+  const { query, creation } = useObservation(id);
   const unsentItems = useOperationItems(['addObservationAction'], id);
   const drafts = useDrafts(`correctiveAction.${id}`);
   const canAddAction = query.data?.allowedActions.includes('addCorrectiveAction');
@@ -103,13 +105,16 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
       {(observation) => (
         <>
           <HeaderActions>
-            <IconButton
-              icon="share-outline"
-              label={t('common.exportPdf')}
-              isLoading={isExporting}
-              onPress={() => exportPdf(buildObservationPdf(observation, formatters))}
-            />
+            {!creation && (
+              <IconButton
+                icon="share-outline"
+                label={t('common.exportPdf')}
+                isLoading={isExporting}
+                onPress={() => exportPdf(buildObservationPdf(observation, formatters))}
+              />
+            )}
           </HeaderActions>
+          <UnsentRecordNotice creation={creation} />
           <ObservationSummaryCard observation={observation} />
           <UnsentRows items={unsentItems} drafts={drafts} />
           <RowGroup>

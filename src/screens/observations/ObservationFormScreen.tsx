@@ -7,6 +7,7 @@ import {
   ObservationKind,
   type Site,
 } from '../../api/generated/lanyard.schemas';
+import { getObservationQueryKey } from '../../api/observations';
 import type { OperationArguments } from '../../api/operations';
 import { RowGroup } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -61,6 +62,7 @@ function ObservationForm({ site }: { site: Site }) {
       text: fields.note,
       photoIds: fields.photos,
       isAnonymous,
+      resultQueryKey: isAnonymous ? undefined : getObservationQueryKey(fields.id),
     }),
     successMessage: t('observations.form.sent'),
     inlineRefusalFields: ['photos'],

@@ -13,6 +13,7 @@ import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
+import type { OutboxItem } from '../../store/outbox-store';
 import type { ScreenProps } from '../../types/routes';
 import { addDaysToDate } from '../../utils/dates';
 import { ObservationCard } from './ObservationCard';
@@ -39,6 +40,13 @@ function ObservationList({ filters, viewSwitch }: ObservationListProps) {
   const query = useObservationListQuery(filters.params);
   const unsentItems = useOperationItems(['reportObservation', 'reportAnonymousObservation']);
   const drafts = useDrafts('observation.');
+
+  function openUnsentItem({ isAnonymous, recordId }: OutboxItem) {
+    // Once it is sent, the detail screen would request an anonymous report under its author's session.
+    if (isAnonymous) navigation.navigate('UnsentItems');
+    else navigation.navigate('ObservationDetail', { id: recordId });
+  }
+
   return (
     <RecordList
       query={query}
@@ -48,7 +56,7 @@ function ObservationList({ filters, viewSwitch }: ObservationListProps) {
         <>
           {viewSwitch}
           <ObservationFilters {...filters} />
-          <UnsentRows items={unsentItems} drafts={drafts} />
+          <UnsentRows items={unsentItems} drafts={drafts} onOpenItem={openUnsentItem} />
         </>
       }
       footer={

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createObservationHandlers } from '../../../dev/in-memory-server/observations';
-import { pressButton, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 
 function openPath(path, permissions = []) {
   return renderApp({ path, permissions, handlers: createObservationHandlers() });
@@ -41,6 +41,39 @@ describe('an anonymous observation', () => {
     const [, html] = services.sharing.sharePdf.mock.calls[0];
     expect(html).toContain('<td>10 Feb 2027</td>');
     expect(html).not.toContain('00:00');
+  });
+});
+
+describe('an unsent observation', () => {
+  async function openOfflineForm() {
+    const { server } = await openPath('observations');
+    await pressButton('Report an observation');
+    await pressButton('Unsafe', 'radio');
+    await pressButton('Electrical', 'radio');
+    server.isReachable = false;
+    return server;
+  }
+
+  it('opens from the list', async () => {
+    await openOfflineForm();
+    await pressButton('Send observation');
+
+    await pressButton(/Unsafe · Electrical/);
+
+    expect(await screen.findByText('Reporter')).toBeOnTheScreen();
+  });
+
+  it('is not requested by id after it is sent anonymously', async () => {
+    const server = await openOfflineForm();
+    await pressButton(/Send anonymously/, 'switch');
+    await pressButton('Send without my name');
+    await pressButton(/Unsafe · Electrical/);
+
+    server.isReachable = true;
+    await advanceTime(60_000);
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+    expect(server.listRequests('getObservation')).toEqual([]);
   });
 });
 

@@ -7,6 +7,7 @@ import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import type { TaskOutboxItem } from '../../features/tasks/unsent-changes';
 import { CommentBubble, Timeline } from '../../features/timeline/Timeline';
+import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts } from '../../outbox/use-outbox-items';
 import { useUser } from '../../store/session-store';
@@ -58,6 +59,7 @@ function UnsentChanges({ id, items }: { id: string; items: TaskOutboxItem[] }) {
   return (
     <UnsentRows
       items={items
+        .filter((item) => item.operation !== 'createTask')
         .filter((item) => item.operation !== 'addTaskComment' || item.status === 'failed')
         .map((item) => ({ ...item, title: t(`tasks.unsentChange.${item.operation}`) }))}
       drafts={[
@@ -120,12 +122,13 @@ function FollowUpSection({
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const { query, unsentItems, storedTask, isPartial } = useTask(id);
+  const { query, creation, unsentItems, storedTask, isPartial } = useTask(id);
   return (
     <QueryScreen query={query} renderFooter={(task) => <TaskFooter task={task} />}>
       {(task) => (
         <>
           <TaskMenu task={task} storedTask={storedTask} />
+          <UnsentRecordNotice creation={creation} />
           <TaskSummaryCard task={task} />
           <UnsentChanges id={id} items={unsentItems} />
           {isPartial && (

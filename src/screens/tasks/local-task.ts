@@ -1,5 +1,4 @@
 import type {
-  Profile,
   Task,
   TaskAction,
   TaskCreation,
@@ -8,11 +7,10 @@ import type {
 import { getDefaultDueDate } from '../../features/tasks/priority';
 import { getExpectedStatus, type TaskOutboxItem } from '../../features/tasks/unsent-changes';
 import { isTaskUnfinished } from '../../features/tasks/use-due-label';
+import type { References } from '../../features/unsent-records/unsent-record';
 
 /** The fields of a task that the phone can know without the server's detail response. */
 export type LocalTask = Omit<Task, 'group' | 'overdue' | 'createdAt' | 'updatedAt' | 'completedAt'>;
-
-type GetUserName = (userId: string) => string;
 
 /** The actions that go through the outbox, behind the task's earlier items. */
 const OFFLINE_ACTIONS: TaskAction[] = ['start', 'complete', 'comment', 'addPhotos'];
@@ -36,7 +34,8 @@ export function createTaskFromRow(row: TaskListItem): LocalTask {
 export function createUnsentTask(
   id: string,
   creation: TaskCreation,
-  { user, today, getUserName }: { user: Profile; today: string; getUserName: GetUserName },
+  { user, getUser, getSite }: References,
+  today: string,
 ): LocalTask {
   const { siteId = '', assigneeId = user.id, priority = 'medium' } = creation;
   const dueDate = creation.dueDate ?? getDefaultDueDate(today, priority);
@@ -52,9 +51,9 @@ export function createUnsentTask(
     source: 'manual',
     sourceId: null,
     sourceNumber: null,
-    site: { id: siteId, name: user.sites.find((site) => site.id === siteId)?.name ?? '' },
-    assignee: { id: assigneeId, displayName: getUserName(assigneeId) },
-    creator: { id: user.id, displayName: user.displayName },
+    site: getSite(siteId),
+    assignee: getUser(assigneeId),
+    creator: getUser(user.id),
     dueDate,
     originalDueDate: dueDate,
     needsReassignment: false,
@@ -67,7 +66,7 @@ export function createUnsentTask(
 export function applyUnsentItems(
   task: LocalTask,
   items: TaskOutboxItem[],
-  getUserName: GetUserName,
+  { getUser }: References,
 ): LocalTask {
   if (items.length === 0) return task;
   const waitingItems = items.filter((item) => item.status !== 'failed');
@@ -90,9 +89,7 @@ export function applyUnsentItems(
     description: edit?.description ?? task.description,
     priority: edit?.priority ?? task.priority,
     dueDate: edit?.dueDate ?? task.dueDate,
-    assignee: newAssigneeId
-      ? { id: newAssigneeId, displayName: getUserName(newAssigneeId) }
-      : task.assignee,
+    assignee: newAssigneeId ? getUser(newAssigneeId) : task.assignee,
     photos: [...new Set([...task.photos, ...waitingItems.flatMap((item) => item.photoIds ?? [])])],
     allowedActions: task.allowedActions.filter(canFollowItems),
   };

@@ -2,10 +2,9 @@ import { UnreachableError } from '../../api/errors';
 import { findCachedTaskRow, getTaskQueryKey, useTaskQuery } from '../../api/tasks';
 import type { QueryState } from '../../features/queries/QueryStatus';
 import { useTaskOutboxItems } from '../../features/tasks/unsent-changes';
+import { createUnsentQuery, useReferences } from '../../features/unsent-records/unsent-record';
 import { useFormatters } from '../../features/use-formatters';
-import { useGetUserName } from '../../features/users/use-user-options';
 import { useIsOnline } from '../../store/connection-store';
-import { useUser } from '../../store/session-store';
 import {
   applyUnsentItems,
   createTaskFromRow,
@@ -23,33 +22,26 @@ export function getTaskRequestOptions(id: string) {
  * else from the unsent creation, else, while offline, from a cached list row.
  */
 export function useTask(id: string) {
-  const user = useUser();
+  const references = useReferences();
   const isOnline = useIsOnline();
-  const getUserName = useGetUserName();
   const today = useFormatters().getToday();
   const unsentItems = useTaskOutboxItems(id);
-  const creation = unsentItems.find((item) => item.operation === 'createTask')?.args[0];
+  const creation = unsentItems.find((item) => item.operation === 'createTask');
   const storedQuery = useTaskQuery(id, { enabled: !creation });
 
-  function getBaseTask(): LocalTask | undefined {
-    if (storedQuery.data) return storedQuery.data;
-    if (creation) return createUnsentTask(id, creation, { user, today, getUserName });
+  function getBaseQuery(): QueryState<LocalTask> {
+    if (creation)
+      return createUnsentQuery(createUnsentTask(id, creation.args[0], references, today));
     const isUnreachable = !isOnline || storedQuery.error instanceof UnreachableError;
-    const row = isUnreachable ? findCachedTaskRow(id) : undefined;
-    return row && createTaskFromRow(row);
+    const row = !storedQuery.data && isUnreachable ? findCachedTaskRow(id) : undefined;
+    return row ? { ...storedQuery, data: createTaskFromRow(row) } : storedQuery;
   }
 
-  const baseTask = getBaseTask();
-  const query: QueryState<LocalTask> = {
-    data: baseTask && applyUnsentItems(baseTask, unsentItems, getUserName),
-    // The server answers 404 for a task that it has not received yet.
-    error: creation ? null : storedQuery.error,
-    isFetching: storedQuery.isFetching,
-    dataUpdatedAt: storedQuery.dataUpdatedAt,
-    refetch: storedQuery.refetch,
-  };
+  const baseQuery = getBaseQuery();
+  const data = baseQuery.data && applyUnsentItems(baseQuery.data, unsentItems, references);
   return {
-    query,
+    query: { ...baseQuery, data },
+    creation,
     unsentItems,
     storedTask: storedQuery.data,
     isPartial: !storedQuery.data && !creation,

@@ -45,8 +45,7 @@ export function InspectionFormScreen({ route, navigation }: ScreenProps<'Inspect
       resultQueryKey: getInspectionQueryKey(id),
     }),
     successMessage: t('inspections.submitted'),
-    onSubmitted: (_values, inspection) =>
-      inspection ? navigation.replace('InspectionDetail', { id }) : navigation.goBack(),
+    onSubmitted: () => navigation.replace('InspectionDetail', { id }),
   });
   return (
     <AnswerList
