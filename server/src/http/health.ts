@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import sql from 'sql-template-tag';
+import { createJsonResponse } from './compression.ts';
 import type { Operation } from './operation.ts';
 
 export const healthOperation: Operation = {
@@ -11,6 +12,6 @@ export const healthOperation: Operation = {
   access: null,
   async handleRequest(c) {
     await c.var.dependencies.pool.execute(sql`SELECT 1`);
-    return c.json({ status: 'ok' });
+    return createJsonResponse(c, { status: 'ok' });
   },
 };

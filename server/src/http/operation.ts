@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import type { RequestContext } from '../context.ts';
 import { authenticateRequest, type AccessRules } from './authentication.ts';
+import { createJsonResponse } from './compression.ts';
 import type { HonoContext } from './hono-environment.ts';
 import { runIdempotently } from './idempotency.ts';
 import { parseInput, readBody } from './input.ts';
@@ -20,6 +21,11 @@ export interface Operation {
   maxMultipartBytes?: number;
   /** The schema of a JSON response, or the media type of a file. */
   response: z.ZodType | string;
+  /**
+   * The response holds a token or a password. It is never compressed, because its compressed size
+   * would reveal how much of the secret matches other text in it (BREACH).
+   */
+  hasSecretResponse?: boolean;
   /** Null for an operation that needs no session. */
   access: AccessRules | null;
   handleRequest: (c: HonoContext) => Promise<Response>;
@@ -28,7 +34,8 @@ export interface Operation {
 interface Definition<Params, Query, Body>
   extends
     AccessRules,
-    Pick<Operation, 'operationId' | 'method' | 'path' | 'summary' | 'maxMultipartBytes'> {
+    Pick<Operation, 'operationId' | 'method' | 'path' | 'summary'>,
+    Pick<Operation, 'maxMultipartBytes' | 'hasSecretResponse'> {
   params?: z.ZodObject & z.ZodType<Params>;
   query?: z.ZodObject & z.ZodType<Query>;
   body?: z.ZodType<Body>;
@@ -99,7 +106,7 @@ export function defineOperation<Params, Query, Body, Result>(
   return {
     ...definition,
     access: definition,
-    handleRequest: async (c) => c.json(await runHandler(c)),
+    handleRequest: async (c) => createJsonResponse(c, await runHandler(c)),
   };
 }
 

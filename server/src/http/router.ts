@@ -1,6 +1,7 @@
 import { OpenAPIHono, z, type RouteConfig } from '@hono/zod-openapi';
 import { bodyLimit } from 'hono/body-limit';
 import { ApiError } from '../errors/api-error.ts';
+import { compressResponse } from './compression.ts';
 import { ErrorResponseSchema } from './error-handler.ts';
 import type { HonoEnvironment } from './hono-environment.ts';
 import type { Operation } from './operation.ts';
@@ -68,6 +69,7 @@ export function createRouter(operationsByTag: Record<string, Operation[]>) {
         const maxBytes = operation.maxMultipartBytes ?? MAX_JSON_BYTES;
         router.on(operation.method, honoPath, limitBodySize(maxBytes));
       }
+      if (!operation.hasSecretResponse) router.on(operation.method, honoPath, compressResponse);
       router.on(operation.method, honoPath, operation.handleRequest);
     }
   }

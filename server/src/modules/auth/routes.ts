@@ -22,6 +22,7 @@ export const authOperations: Operation[] = [
     summary: 'Exchange a username and password for a session token',
     body: CredentialsSchema,
     response: SignInResponseSchema,
+    hasSecretResponse: true,
     access: null,
     async handleRequest(c) {
       const credentials = parseInput(CredentialsSchema, await readBody(c, false));
