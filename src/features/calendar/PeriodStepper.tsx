@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -9,15 +10,18 @@ interface PeriodStepperProps {
   unit: 'day' | 'week' | 'month';
   onStep: (step: -1 | 1) => void;
   isLastPeriod?: boolean;
+  /** A control between the title and the arrows. */
+  action?: ReactNode;
 }
 
-export function PeriodStepper({ title, unit, onStep, isLastPeriod }: PeriodStepperProps) {
+export function PeriodStepper({ title, unit, onStep, isLastPeriod, action }: PeriodStepperProps) {
   const { t } = useTranslation();
   return (
     <Row gap="none">
       <Text role="heading" variant="cardTitle" style={styles.title}>
         {title}
       </Text>
+      {action}
       <IconButton
         icon="chevron-back"
         label={t(`attendance.previous.${unit}`)}

@@ -19,6 +19,19 @@ export function ScopeControl({ scope = 'team', onChange }: ScopeControlProps) {
   return <SegmentedControl options={options} value={scope} onChange={onChange} />;
 }
 
+/** The same choice as `ScopeControl`, for a screen with room for only one row of filters. */
+export function ScopePills({ scope = 'team', onChange }: ScopeControlProps) {
+  const { t } = useTranslation();
+  return Object.values(TeamScope).map((value) => (
+    <Pill
+      key={value}
+      label={t(`attendance.scopes.${value}`)}
+      isSelected={value === scope}
+      onPress={() => onChange(value)}
+    />
+  ));
+}
+
 /** Chooses exactly one site. It renders nothing for a user who has only one. */
 export function SitePill({ site, onChange }: { site: Site; onChange: (site: Site) => void }) {
   const { t } = useTranslation();

@@ -23,6 +23,8 @@ export const attendance = {
   regularizeDay: 'Regularize this day',
   openDay: 'See the whole day',
   wholeMonth: 'See the whole month',
+  showList: 'Show as a list',
+  showCalendar: 'Show as a calendar',
   searchPeople: 'Search people',
   previous: {
     day: 'Previous day',
@@ -103,6 +105,8 @@ export const attendance = {
     title: 'Team day',
     summary: 'Late, absent, crew clocking and timesheets',
     exportTimesheet: 'Export timesheet',
+    timesheetFileName: 'timesheet',
+    timesheetFilters: 'Only: {{filters}}',
     emptyTitle: 'Nobody here',
     emptyMessage: 'Try the whole site, or ask an administrator to add your people.',
     filters: {
@@ -140,7 +144,16 @@ export const attendance = {
       out: 'Nobody here is clocked in.',
     },
     resultTitle: '{{clockedCount}} of {{totalCount}} clocked',
-    resultMessage: 'Nothing changed for these people.',
+    skippedTitle: 'Left as they were',
+    skipped: {
+      in_one: 'Crew clock-in skipped {{count}} person',
+      in_other: 'Crew clock-in skipped {{count}} people',
+      out_one: 'Crew clock-out skipped {{count}} person',
+      out_other: 'Crew clock-out skipped {{count}} people',
+    },
+    skippedHint: '{{time}} · See who and why',
+    skippedAlert_one: '{{count}} person was skipped. See who and why.',
+    skippedAlert_other: '{{count}} people were skipped. See who and why.',
     skipReasons: {
       ALREADY_CLOCKED_IN: 'Was already clocked in',
       NOT_CLOCKED_IN: 'Was not clocked in',

@@ -25,6 +25,8 @@ export const attendance: typeof english = {
   regularizeDay: 'Regularizar este día',
   openDay: 'Ver el día completo',
   wholeMonth: 'Ver el mes completo',
+  showList: 'Ver como lista',
+  showCalendar: 'Ver como calendario',
   searchPeople: 'Buscar personas',
   previous: {
     day: 'Día anterior',
@@ -106,6 +108,8 @@ export const attendance: typeof english = {
     title: 'Día del equipo',
     summary: 'Retrasos, faltas, fichar cuadrilla y partes de horas',
     exportTimesheet: 'Exportar parte de horas',
+    timesheetFileName: 'parte-de-horas',
+    timesheetFilters: 'Solo: {{filters}}',
     emptyTitle: 'Aquí no hay nadie',
     emptyMessage: 'Prueba con todo el centro o pide a un administrador que añada a tu gente.',
     filters: {
@@ -143,7 +147,16 @@ export const attendance: typeof english = {
       out: 'Nadie tiene la entrada fichada.',
     },
     resultTitle: 'Fichados: {{clockedCount}} de {{totalCount}}',
-    resultMessage: 'Para estas personas no ha cambiado nada.',
+    skippedTitle: 'Sin cambios',
+    skipped: {
+      in_one: 'Se omitió la entrada de {{count}} persona',
+      in_other: 'Se omitió la entrada de {{count}} personas',
+      out_one: 'Se omitió la salida de {{count}} persona',
+      out_other: 'Se omitió la salida de {{count}} personas',
+    },
+    skippedHint: '{{time}} · Mira quién y por qué',
+    skippedAlert_one: 'Se omitió a {{count}} persona. Mira quién y por qué.',
+    skippedAlert_other: 'Se omitió a {{count}} personas. Mira quiénes y por qué.',
     skipReasons: {
       ALREADY_CLOCKED_IN: 'Ya había fichado la entrada',
       NOT_CLOCKED_IN: 'No había fichado la entrada',

@@ -6,6 +6,7 @@ import { AttendanceHistoryScreen } from '../../screens/attendance/AttendanceHist
 import { AttendanceRecordScreen } from '../../screens/attendance/AttendanceRecordScreen';
 import { AttendanceScreen } from '../../screens/attendance/AttendanceScreen';
 import { CrewClockScreen } from '../../screens/attendance/CrewClockScreen';
+import { CrewResultScreen } from '../../screens/attendance/CrewResultScreen';
 import { RegularizationDetailScreen } from '../../screens/attendance/RegularizationDetailScreen';
 import { RegularizationFormScreen } from '../../screens/attendance/RegularizationFormScreen';
 import { RegularizationListScreen } from '../../screens/attendance/RegularizationListScreen';
@@ -47,6 +48,11 @@ export const attendanceScreens: ScreenMap<AttendanceRoutes> = {
     component: CrewClockScreen,
     titleKey: 'attendance.crew.title',
     access: supervisorAccess,
+  },
+  CrewResult: {
+    component: CrewResultScreen,
+    titleKey: 'attendance.crew.title',
+    access: detailAccess,
   },
   RegularizationDetail: {
     component: RegularizationDetailScreen,

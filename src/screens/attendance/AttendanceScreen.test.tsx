@@ -103,6 +103,17 @@ describe('regularizing a day', () => {
   });
 });
 
+describe('the month as a list', () => {
+  it('opens a day from its row', async () => {
+    await showMissedDay();
+    await pressButton('Show as a list');
+
+    await pressButton(/Fri 26 Feb.*06:02, no clock-out/);
+
+    expect(await screen.findByText('Recorded hours')).toBeOnTheScreen();
+  });
+});
+
 describe('a night shift whose clock events were refused', () => {
   async function regularizeClockOut() {
     const { user } = await renderAttendance({ path: 'unsent' });

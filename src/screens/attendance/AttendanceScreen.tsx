@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { hasAccess, useHasPermission } from '../../features/access';
 import { MissedClockOutNotice } from '../../features/clock/MissedClockOutNotice';
+import { SkippedCrewNotices } from '../../features/clock/SkippedCrewNotices';
 import { useClockState } from '../../features/clock/use-clock-state';
 import { SyncBanner } from '../../features/outbox/SyncBanner';
 import { SiteGate } from '../../features/sites/SiteGate';
@@ -25,6 +26,7 @@ export function AttendanceScreen({ navigation }: ScreenProps<'Attendance'>) {
       {(site) => (
         <Screen onRefresh={refreshQueries}>
           {state.missedClockOutDate && <MissedClockOutNotice date={state.missedClockOutDate} />}
+          <SkippedCrewNotices />
           <ClockCard activeSite={site} state={state} />
           <SyncBanner />
           {canSupervise && (

@@ -5,16 +5,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ClockDirection, type CrewClockResult } from '../../api/generated/lanyard.schemas';
+import { ClockDirection } from '../../api/generated/lanyard.schemas';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
 import { FieldError } from '../../components/Field';
 import { Column, Divider } from '../../components/Layout';
-import { CheckRow, ListRow } from '../../components/ListRow';
+import { CheckRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import type { Option } from '../../components/OptionPicker';
-import { Screen, ScreenFooter } from '../../components/Screen';
+import { ScreenFooter } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton, StateMessage } from '../../components/StateMessage';
@@ -22,6 +20,7 @@ import { SearchField } from '../../components/TextField';
 import { RestoredDraftNotice, SubmitButton } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import { createEnumOptions } from '../../features/options';
+import { useUser } from '../../store/session-store';
 import { spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import type { ScreenProps } from '../../types/routes';
@@ -31,41 +30,13 @@ import { useCrewOptions } from './use-crew-options';
 
 const CREW_ORDER_KEY = 'crewClock';
 
-function SkippedUsers({ result, onDone }: { result: CrewClockResult; onDone: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Screen footer={<Button label={t('common.done')} onPress={onDone} />}>
-      <StateMessage
-        icon="people"
-        tone="warning"
-        title={t('attendance.crew.resultTitle', {
-          clockedCount: result.records.length,
-          totalCount: result.records.length + result.skipped.length,
-        })}
-        message={t('attendance.crew.resultMessage')}
-      />
-      <RowGroup>
-        {result.skipped.map(({ user, code }) => (
-          <ListRow
-            key={user.id}
-            leading={<Avatar name={user.displayName} />}
-            title={user.displayName}
-            subtitle={t(`attendance.crew.skipReasons.${code}`)}
-            subtitleColor="warning"
-          />
-        ))}
-      </RowGroup>
-    </Screen>
-  );
-}
-
 export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { siteId } = route.params;
   const [scope, setScope] = useState(route.params.scope);
   const [search, setSearch] = useState('');
-  const [partialResult, setPartialResult] = useState<CrewClockResult>();
+  const { id: userId } = useUser();
   const controller = useDraftForm({
     draftKey: `crewClock.${siteId}`,
     title: t('attendance.crew.title'),
@@ -83,8 +54,19 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
       title: t(`attendance.crew.submit.${values.direction}`, { count: values.userIds.length }),
     }),
     successMessage: t('common.saved'),
-    onSubmitted: (_values, result) =>
-      result?.skipped.length ? setPartialResult(result) : navigation.goBack(),
+    onSubmitted(values, result) {
+      if (!result?.skipped.length) return navigation.goBack();
+      navigation.replace('CrewResult', {
+        result: {
+          id: randomUUID(),
+          userId,
+          direction: values.direction,
+          capturedAt: new Date().toISOString(),
+          clockedCount: result.records.length,
+          skipped: result.skipped,
+        },
+      });
+    },
   });
   const { control } = controller.form;
   const { field: direction } = useController({ control, name: 'direction' });
@@ -122,8 +104,6 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
       />
     );
   }
-
-  if (partialResult) return <SkippedUsers result={partialResult} onDone={navigation.goBack} />;
 
   const header = (
     <Column style={styles.header}>

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useAttendanceHistoryQuery } from '../../api/attendance';
 import type { AttendanceDay, AttendanceTotals } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { getMonth } from '../../features/calendar/calendar-dates';
-import { MonthCard, type DayMark } from '../../features/calendar/MonthCard';
+import { MonthCard } from '../../features/calendar/MonthCard';
+import { MonthGrid, type DayMark } from '../../features/calendar/MonthGrid';
 import { useUnsentRegularizationDates } from '../../features/clock/use-unsent-regularization-dates';
 import { OutboxBadge } from '../../features/outbox/UnsentRows';
 import {
@@ -20,6 +22,7 @@ import {
 } from '../../features/queries/QueryStatus';
 import { useFormatters } from '../../features/use-formatters';
 import { DAY_STATUS_STYLES, getDisplayStatus, needsRegularization } from './day-status';
+import { DayList } from './DayList';
 import { RegularizationRow } from './RegularizationLinks';
 
 const COUNTED_STATUSES = ['present', 'leave', 'absent', 'regularized', 'off'] as const;
@@ -105,6 +108,7 @@ export function MonthHistory({ userId, initialMonth }: { userId?: string; initia
   const navigation = useNavigation();
   const currentMonth = getMonth(useFormatters().getToday());
   const [month, setMonth] = useState(initialMonth ?? currentMonth);
+  const [isListShown, setIsListShown] = useState(false);
   const query = useAttendanceHistoryQuery(month, userId);
   const ownUnsentDates = useUnsentRegularizationDates();
   const unsentDates = userId ? [] : ownUnsentDates;
@@ -113,11 +117,15 @@ export function MonthHistory({ userId, initialMonth }: { userId?: string; initia
   function getDayMark(date: string): DayMark | undefined {
     const day = history?.days.find((candidate) => candidate.date === date);
     if (!day) return undefined;
-    const status = unsentDates.includes(date) ? 'requested' : getDisplayStatus(day);
+    const status = getDisplayStatus(day, unsentDates);
     const label = t(`attendance.statuses.${status}`);
     if (status === 'unscheduled') return { label };
     if (status === 'scheduled') return { label, letter: day.rosteredShift ?? undefined };
     return { label, ...DAY_STATUS_STYLES[status] };
+  }
+
+  function openDay(date: string) {
+    navigation.dispatch(StackActions.push('AttendanceDay', { date, userId }));
   }
 
   return (
@@ -126,12 +134,20 @@ export function MonthHistory({ userId, initialMonth }: { userId?: string; initia
         month={month}
         onChangeMonth={setMonth}
         isLastMonth={month >= currentMonth}
-        getDayMark={getDayMark}
-        onPressDay={(date) =>
-          navigation.dispatch(StackActions.push('AttendanceDay', { date, userId }))
+        action={
+          <IconButton
+            icon={isListShown ? 'calendar-outline' : 'list'}
+            label={t(isListShown ? 'attendance.showCalendar' : 'attendance.showList')}
+            onPress={() => setIsListShown(!isListShown)}
+          />
         }
+        footer={history && <MonthTotals totals={history.totals} />}
       >
-        {history && <MonthTotals totals={history.totals} />}
+        {isListShown ? (
+          <DayList days={history?.days ?? []} unsentDates={unsentDates} onPressDay={openDay} />
+        ) : (
+          <MonthGrid month={month} getDayMark={getDayMark} onPressDay={openDay} />
+        )}
       </MonthCard>
       <CachedDataNotice query={query} />
       {history ? (

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTeamDayQuery } from '../../api/attendance';
-import { exportTimesheet } from '../../api/generated';
 import {
   TeamDayFilter,
   type Shift,
@@ -12,18 +11,16 @@ import {
   type TeamMemberDay,
   type TeamScope,
 } from '../../api/generated/lanyard.schemas';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { FilterPill } from '../../components/FilterPill';
 import { HeaderActions } from '../../components/HeaderActions';
-import { useOptionPicker } from '../../components/OptionPicker';
 import { PillRow } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
-import { addMonths, getMonth } from '../../features/calendar/calendar-dates';
 import { PeriodStepper } from '../../features/calendar/PeriodStepper';
-import { useExport } from '../../features/export/use-export';
+import { SkippedCrewNotices } from '../../features/clock/SkippedCrewNotices';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList, useSearchText } from '../../features/queries/RecordList';
 import { SiteGate } from '../../features/sites/SiteGate';
@@ -36,9 +33,8 @@ import { spacing } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
 import { addDaysToDate } from '../../utils/dates';
 import { DayBadges } from './DayBadges';
+import { TimesheetButton } from './TimesheetButton';
 import { useFormatTimeRange } from './use-time-range';
-
-const EXPORTABLE_MONTH_COUNT = 6;
 
 const FIGURE_COLORS = [
   ['present', 'success'],
@@ -76,30 +72,6 @@ function MemberCard({ day }: { day: TeamMemberDay }) {
         </Text>
       )}
     </PersonCard>
-  );
-}
-
-function TimesheetButton(params: { siteId: string; scope?: TeamScope; search?: string }) {
-  const { t } = useTranslation();
-  const { formatDateWithPattern, getToday } = useFormatters();
-  const { pickOption } = useOptionPicker();
-  const { exportCsv, isExporting } = useExport();
-  const label = t('attendance.team.exportTimesheet');
-
-  async function exportMonth() {
-    const options = Array.from({ length: EXPORTABLE_MONTH_COUNT }, (_, index) => {
-      const value = addMonths(getMonth(getToday()), -index);
-      return { value, label: formatDateWithPattern(`${value}-01`, 'LLLL yyyy') };
-    });
-    const month = await pickOption(label, options);
-    if (!month) return;
-    await exportCsv(`timesheet-${month}`, (requestOptions) =>
-      exportTimesheet({ ...params, month }, requestOptions),
-    );
-  }
-
-  return (
-    <IconButton icon="share-outline" label={label} isLoading={isExporting} onPress={exportMonth} />
   );
 }
 
@@ -177,8 +149,9 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
       header={
         <>
           <HeaderActions>
-            <TimesheetButton siteId={siteId} scope={scope} search={search} />
+            <TimesheetButton params={{ siteId, scope, shift, filter, search }} />
           </HeaderActions>
+          <SkippedCrewNotices />
           <ScopeControl scope={scope} onChange={setChosenScope} />
           <Card style={styles.summary}>
             <PeriodStepper

@@ -33,8 +33,9 @@ export const REGULARIZATION_STATUS_STYLES: Record<RegularizationStatus, StatusSt
 };
 
 /** The server's status, unless the day awaits a decision or has a missed clock-out. */
-export function getDisplayStatus(day: AttendanceDay): DisplayStatus {
-  if (day.regularization?.status === 'pending') return 'requested';
+export function getDisplayStatus(day: AttendanceDay, unsentDates: string[] = []): DisplayStatus {
+  if (day.regularization?.status === 'pending' || unsentDates.includes(day.date))
+    return 'requested';
   return day.hasMissedClockOut ? 'missed_clock_out' : day.status;
 }
 

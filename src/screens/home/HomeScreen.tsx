@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { hasAccess } from '../../features/access';
+import { SkippedCrewNotices } from '../../features/clock/SkippedCrewNotices';
 import { NotificationRow } from '../../features/notifications/NotificationRow';
 import { SyncBanner } from '../../features/outbox/SyncBanner';
 import { CachedDataNotice, QueryPlaceholder } from '../../features/queries/QueryStatus';
@@ -69,6 +70,7 @@ export function HomeScreen() {
         ))}
         {home && <HomeFigures home={home} />}
         <SyncBanner />
+        <SkippedCrewNotices />
         {showsAttendance && <AttendanceCard />}
         <CachedDataNotice query={query} />
         {home?.setup && home.setup.remainingStepCount > 0 && <SetupCard setup={home.setup} />}

@@ -10,7 +10,8 @@ import { Section } from '../../components/Section';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import { DAYS_IN_WEEK, getMonth } from '../../features/calendar/calendar-dates';
-import { MonthCard, type DayMark } from '../../features/calendar/MonthCard';
+import { MonthCard } from '../../features/calendar/MonthCard';
+import { MonthGrid, type DayMark } from '../../features/calendar/MonthGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { QueryPlaceholder } from '../../features/queries/QueryStatus';
 import { SHIFT_TONES, ShiftTile, useGetShiftName } from '../../features/team/ShiftTile';
@@ -61,9 +62,26 @@ function NextShiftCard({ shifts }: { shifts: OwnShift[] }) {
   );
 }
 
-function ShiftCalendar({ currentMonth }: { currentMonth: string }) {
+function ShiftLegend() {
   const { t } = useTranslation();
   const { shiftTimes } = useUser().organization;
+  return (
+    <Row gap="xs" wrap>
+      {Object.values(Shift).map((shift) => (
+        <Badge
+          key={shift}
+          tone={SHIFT_TONES[shift]}
+          label={`${shift} · ${shiftTimes[shift].start}–${shiftTimes[shift].end}`}
+        />
+      ))}
+      <Badge tone="neutral" icon="bed-outline" label={t('roster.dayOff')} />
+      <Badge tone="warning" icon="sunny" label={t('roster.onLeave')} />
+    </Row>
+  );
+}
+
+function ShiftCalendar({ currentMonth }: { currentMonth: string }) {
+  const { t } = useTranslation();
   const getShiftName = useGetShiftName();
   const [month, setMonth] = useState(currentMonth);
   const query = useOwnRosterQuery(month);
@@ -80,18 +98,8 @@ function ShiftCalendar({ currentMonth }: { currentMonth: string }) {
 
   return (
     <>
-      <MonthCard month={month} onChangeMonth={setMonth} getDayMark={getDayMark}>
-        <Row gap="xs" wrap>
-          {Object.values(Shift).map((shift) => (
-            <Badge
-              key={shift}
-              tone={SHIFT_TONES[shift]}
-              label={`${shift} · ${shiftTimes[shift].start}–${shiftTimes[shift].end}`}
-            />
-          ))}
-          <Badge tone="neutral" icon="bed-outline" label={t('roster.dayOff')} />
-          <Badge tone="warning" icon="sunny" label={t('roster.onLeave')} />
-        </Row>
+      <MonthCard month={month} onChangeMonth={setMonth} footer={<ShiftLegend />}>
+        <MonthGrid month={month} getDayMark={getDayMark} />
       </MonthCard>
       {(!query.data || query.isPlaceholderData) && <QueryPlaceholder query={query} />}
     </>

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { DAY_INSET, useScreenWeekPadding } from '../../features/calendar/week-layout';
 import { describeEmployment } from '../../features/team/PersonCard';
 import { SHIFT_TONES, ShiftSymbol, useGetShiftName } from '../../features/team/ShiftTile';
 import { radii, sizes, spacing } from '../../theme/theme';
@@ -36,6 +37,7 @@ export const RosterGridRow = memo(function RosterGridRow({
   const styles = useStyles();
   const { tints } = useTheme();
   const getShiftName = useGetShiftName();
+  const paddingHorizontal = useScreenWeekPadding();
 
   function renderCell({ date, label }: GridColumn, dateIndex: number) {
     const savedValue = getSavedValue(row, dateIndex);
@@ -60,16 +62,20 @@ export const RosterGridRow = memo(function RosterGridRow({
         aria-label={descriptions.filter(Boolean).join(', ')}
         disabled={isOtherSite}
         onPress={() => onPressCell(row.userId, date, savedValue)}
-        style={[
-          styles.cell,
-          value ? { backgroundColor: tints[SHIFT_TONES[value]] } : styles.emptyCell,
-          isEdited && styles.editedCell,
-        ]}
+        style={styles.column}
       >
-        {value && <ShiftSymbol shift={value} />}
-        {isOtherSite && <Icon name="lock-closed" size={12} />}
-        {isOnLeave && <Icon name="sunny" size={14} color="warning" />}
-        {isOnHalfDayLeave && <Icon name="partly-sunny" size={14} color="warning" />}
+        <View
+          style={[
+            styles.cell,
+            value ? { backgroundColor: tints[SHIFT_TONES[value]] } : styles.emptyCell,
+            isEdited && styles.editedCell,
+          ]}
+        >
+          {value && <ShiftSymbol shift={value} />}
+          {isOtherSite && <Icon name="lock-closed" size={12} />}
+          {isOnLeave && <Icon name="sunny" size={14} color="warning" />}
+          {isOnHalfDayLeave && <Icon name="partly-sunny" size={14} color="warning" />}
+        </View>
       </Touchable>
     );
   }
@@ -84,25 +90,22 @@ export const RosterGridRow = memo(function RosterGridRow({
           {describeEmployment(row)}
         </Text>
       </Row>
-      <Row gap="xs">{columns.map(renderCell)}</Row>
+      <Row gap="none" align="stretch" style={{ paddingHorizontal }}>
+        {columns.map(renderCell)}
+      </Row>
     </View>
   );
 });
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.surface,
-  },
-  name: { paddingHorizontal: spacing.xs },
+  row: { paddingVertical: spacing.xs, backgroundColor: colors.surface },
+  name: { paddingHorizontal: spacing.lg },
   employment: { flex: 1 },
+  column: { flex: 1, minHeight: sizes.touchTarget, padding: DAY_INSET },
   cell: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
     borderRadius: radii.input,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -47,6 +47,15 @@ describe('the roster grid', () => {
     expect(screen.getByLabelText(/^Monday 1 March: 1 on A/)).toBeOnTheScreen();
   });
 
+  it("shows the chosen shift's total under each date", async () => {
+    await renderRoster();
+    await pressButton('Shift B', 'radio');
+
+    await pressButton(MONDAY_CELL);
+
+    expect(screen.getByLabelText(/^Monday 1 March: /)).toHaveTextContent('B 1');
+  });
+
   it('keeps the edits when saving fails offline', async () => {
     const { server } = await renderRoster();
     await pressButton(MONDAY_CELL);

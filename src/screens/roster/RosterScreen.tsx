@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Site, TeamScope } from '../../api/generated/lanyard.schemas';
+import type { RosterTotals, Site, TeamScope } from '../../api/generated/lanyard.schemas';
 import { useRosterQuery } from '../../api/roster';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
@@ -22,19 +22,19 @@ import {
 import { useSearchText } from '../../features/queries/RecordList';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { describeEmployment } from '../../features/team/PersonCard';
-import { ScopeControl, SitePill } from '../../features/team/TeamPills';
+import { ScopePills, SitePill } from '../../features/team/TeamPills';
 import { useFormatters } from '../../features/use-formatters';
-import { useUser } from '../../store/session-store';
 import { sizes, spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import { addDaysToDate } from '../../utils/dates';
 import { matchesSearch } from '../../utils/search';
 import { calculateTotals } from './roster-edits';
-import { ShiftTotals, WeekHeader } from './RosterGridHeader';
 import { RosterGridRow } from './RosterGridRow';
 import { RosterMenu } from './RosterMenu';
 import { ShiftPalette } from './ShiftPalette';
+import { ShiftTotals } from './ShiftTotals';
 import { useRosterEdits } from './use-roster-edits';
+import { WeekHeader } from './WeekHeader';
 
 function EditFooter({ editor }: { editor: ReturnType<typeof useRosterEdits> }) {
   const { t } = useTranslation();
@@ -75,16 +75,20 @@ function EditFooter({ editor }: { editor: ReturnType<typeof useRosterEdits> }) {
   );
 }
 
-function Legend() {
+function GridFooter({ totals }: { totals: RosterTotals[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row gap="xs" wrap style={styles.padded}>
-      <Badge tone="neutral" icon="bed-outline" label={t('roster.dayOff')} />
-      <Badge tone="warning" icon="sunny" label={t('roster.onLeave')} />
-      <Badge tone="warning" icon="partly-sunny" label={t('roster.halfDayLeave')} />
-      <Badge tone="neutral" icon="lock-closed" label={t('roster.otherSite')} />
-    </Row>
+    <>
+      <Divider />
+      <ShiftTotals totals={totals} />
+      <Row gap="xs" wrap style={styles.padded}>
+        <Badge tone="neutral" icon="bed-outline" label={t('roster.dayOff')} />
+        <Badge tone="warning" icon="sunny" label={t('roster.onLeave')} />
+        <Badge tone="warning" icon="partly-sunny" label={t('roster.halfDayLeave')} />
+        <Badge tone="neutral" icon="lock-closed" label={t('roster.otherSite')} />
+      </Row>
+    </>
   );
 }
 
@@ -92,7 +96,6 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatLongDate, getToday } = useFormatters();
-  const hasSeveralSites = useUser().sites.length > 1;
   const { search, searchFieldProps } = useSearchText();
   const [isSearching, setIsSearching] = useState(false);
   const [site, setSite] = useState(initialSite);
@@ -109,6 +112,7 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
   const refreshControl = useRefreshControl(query.refetch);
   const editor = useRosterEdits(site.id);
   const hasRows = roster !== undefined && roster.rows.length > 0;
+  const totals = hasRows ? calculateTotals(roster, editor.edits) : undefined;
 
   const columns = useMemo(
     () => listWeekDates(weekStart).map((date) => ({ date, label: formatLongDate(date) })),
@@ -163,7 +167,12 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
           <SearchField {...searchFieldProps} autoFocus placeholder={t('attendance.searchPeople')} />
         </View>
       )}
-      <WeekHeader weekStart={weekStart} onChange={setWeekStart} />
+      <WeekHeader
+        weekStart={weekStart}
+        onChange={setWeekStart}
+        totals={totals}
+        selectedValue={editor.selectedValue}
+      />
       <FlashList
         data={rows}
         keyExtractor={(row) => row.userId}
@@ -177,21 +186,16 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
-          <>
-            {hasRows && <ShiftTotals totals={calculateTotals(roster, editor.edits)} />}
-            <Column gap="sm" style={styles.padded}>
-              <ScopeControl scope={scope ?? roster?.scope} onChange={setScope} />
-              {hasSeveralSites && (
-                <PillRow>
-                  <SitePill site={site} onChange={changeSite} />
-                </PillRow>
-              )}
-              <CachedDataNotice query={query} />
-            </Column>
-          </>
+          <Column gap="sm" style={styles.filters}>
+            <PillRow>
+              <ScopePills scope={scope ?? roster?.scope} onChange={setScope} />
+              <SitePill site={site} onChange={changeSite} />
+            </PillRow>
+            <CachedDataNotice query={query} />
+          </Column>
         }
         ListEmptyComponent={<View style={styles.padded}>{renderEmptyList()}</View>}
-        ListFooterComponent={hasRows ? Legend : undefined}
+        ListFooterComponent={totals && <GridFooter totals={totals} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
@@ -210,5 +214,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   footerActions: { minHeight: sizes.touchTarget },
   search: { paddingHorizontal: spacing.lg },
+  filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -1,4 +1,5 @@
 import type { TeamScope, UserReference } from '../../api/generated/lanyard.schemas';
+import type { PartialCrewResult } from '../crew-result';
 
 export type AttendanceRoutes = {
   Attendance: undefined;
@@ -7,6 +8,7 @@ export type AttendanceRoutes = {
   AttendanceHistory: { user: UserReference; month: string };
   AttendanceRecord: { id: string };
   CrewClock: { siteId: string; scope: TeamScope };
+  CrewResult: { result: PartialCrewResult };
   RegularizationDetail: { id: string };
   RegularizationForm: { date: string };
   RegularizationList: undefined;

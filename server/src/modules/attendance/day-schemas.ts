@@ -185,6 +185,8 @@ export const TimesheetQuerySchema = z.object({
   month: MonthSchema,
   siteId: IdSchema.optional(),
   scope: TeamScopeSchema.optional(),
+  shift: ShiftSchema.optional(),
+  filter: TeamDayFilterSchema.optional(),
   search: SearchSchema.optional(),
 });
 export type TimesheetQuery = z.infer<typeof TimesheetQuerySchema>;

@@ -1,7 +1,13 @@
 import type { RequestContext } from '../../context.ts';
 import { createCsvResponse, formatCsvTime, type CsvColumn } from '../../http/csv.ts';
 import type { Language } from '../../http/schemas.ts';
-import type { AttendanceDayStatus, TeamMemberDay, TimesheetQuery } from './day-schemas.ts';
+import type {
+  AttendanceDay,
+  AttendanceDayStatus,
+  TeamDayFilter,
+  TeamMemberDay,
+  TimesheetQuery,
+} from './day-schemas.ts';
 import { getMonthRange, listAttendanceDays } from './history-service.ts';
 import { selectTeamMemberPage } from './team-queries.ts';
 import { resolveTeam } from './team-service.ts';
@@ -100,7 +106,31 @@ const COLUMNS: Column[] = [
   },
 ];
 
-/** One row for each user and day of the month, without positions. */
+/** The filters of the team day, for days that are already loaded. */
+const FILTER_PREDICATES: Record<TeamDayFilter, (day: AttendanceDay) => boolean> = {
+  all: () => true,
+  present: (day) => day.status === 'present' || day.status === 'regularized',
+  clockedIn: (day) => day.isClockedIn,
+  notClockedIn: (day) => !day.isClockedIn,
+  late: (day) => day.lateMinutes > 0,
+  absent: (day) => day.status === 'absent',
+  leave: (day) => day.status === 'leave',
+  offsite: (day) => day.hasFlaggedPosition,
+  recordedOffline: (day) => day.recordedOffline,
+  missedClockOut: (day) => day.hasMissedClockOut,
+  leaveClash: (day) => day.hasLeaveClash,
+};
+
+function isDayExported(day: AttendanceDay, { shift, filter = 'all' }: TimesheetQuery): boolean {
+  const dayShifts = [day.rosteredShift, ...day.records.map((record) => record.shift)];
+  return (
+    day.status in STATUS_TEXT &&
+    (shift === undefined || dayShifts.includes(shift)) &&
+    FILTER_PREDICATES[filter](day)
+  );
+}
+
+/** One row for each user and matching day of the month, without positions. */
 export async function exportTimesheet(context: RequestContext, query: TimesheetQuery) {
   const range = getMonthRange(query.month);
   const selection = { ...(await resolveTeam(context, query)), ...range };
@@ -111,7 +141,7 @@ export async function exportTimesheet(context: RequestContext, query: TimesheetQ
     const days = await listAttendanceDays(context, { userIds, ...range });
     const items = page.items.flatMap(({ user }) =>
       days
-        .filter((day) => day.userId === user.id && day.status in STATUS_TEXT)
+        .filter((day) => day.userId === user.id && isDayExported(day, query))
         .map((day) => ({ ...day, user })),
     );
     return { items, nextCursor: page.nextCursor };
