@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { queryClient } from '../src/api/query-client';
 import { deviceServices } from '../src/services/device-services';
 import type { Services } from '../src/services/services';
 import { browserServices } from './browser/browser-services';
@@ -22,7 +23,8 @@ function getApiUrl(): string {
 
 const push = createFakePushService(console.debug);
 // In the debugger's console: emitPushMessage({ title: 'Test', body: '', data: {} })
-Object.assign(globalThis, { emitPushMessage: push.emitMessage });
+// The screenshot scripts count each screen's requests through queryClient.
+Object.assign(globalThis, { emitPushMessage: push.emitMessage, queryClient });
 
 const services: Services = {
   ...(isBrowser ? browserServices : deviceServices),

@@ -10,7 +10,7 @@ export default defineConfig({
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  reporter: 'line',
+  reporter: [['line'], ['../support/request-count-reporter.ts']],
   use: { ...browserOptions, screenshot: 'only-on-failure' },
   projects: [
     { name: 'light-430', use: { viewport: WIDE, colorScheme: 'light' } },

@@ -5,6 +5,7 @@ import { en } from '../../src/i18n/en';
 import { es } from '../../src/i18n/es';
 import { signInThroughApi } from './api';
 import { openApp, setPosition } from './app';
+import { recordScreenVisits, VISITS_ATTACHMENT_NAME } from './request-counts';
 import { expect, test as base } from './test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -21,6 +22,14 @@ function measureHiddenHeight() {
 
 /** Screenshot scripts share one seeded database across all variants, so they should not change it. */
 export const test = base.extend({
+  page: async ({ page }, provide, testInfo) => {
+    const listVisits = await recordScreenVisits(page);
+    await provide(page);
+    await testInfo.attach(VISITS_ATTACHMENT_NAME, {
+      body: JSON.stringify(listVisits()),
+      contentType: 'application/json',
+    });
+  },
   /** The app's wording in the variant's language, for locators. */
   t: async ({ locale }, provide) => {
     const resources = { en: { translation: en }, es: { translation: es } };

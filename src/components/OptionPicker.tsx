@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName, Tone } from '../theme/theme';
@@ -9,6 +8,7 @@ import { Button } from './Button';
 import { RowGroup } from './Card';
 import { Divider } from './Layout';
 import { CheckRow } from './ListRow';
+import { RecyclingList } from './RecyclingList';
 import { useSheet } from './Sheet';
 import { StateMessage } from './StateMessage';
 import { SearchField } from './TextField';
@@ -78,11 +78,8 @@ function OptionList<Value>({ options, initialValues, maxCount, onDone }: OptionL
       {options.length > MAX_UNSEARCHED_OPTIONS ? (
         <>
           <SearchField value={search} onChangeText={setSearch} placeholder={t('common.search')} />
-          <FlashList
+          <RecyclingList
             nestedScrollEnabled
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
             data={options.filter(({ label, description = '' }) =>
               matchesSearch(`${label} ${description}`, search),
             )}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useDebounce } from 'use-debounce';
 import type { Page } from '../../api/list-query';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
+import { RecyclingList } from '../../components/RecyclingList';
 import { ScreenFooter, useBottomInset, useRefreshControl } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
 import { Skeleton, StateMessage, type StateMessageProps } from '../../components/StateMessage';
@@ -89,7 +89,7 @@ export function RecordList<Item extends { id: string | number }>({
 
   return (
     <View style={styles.screen}>
-      <FlashList
+      <RecyclingList
         data={rows}
         keyExtractor={({ item }) => String(item.id)}
         renderItem={({ item: { item, heading } }) => (
@@ -113,11 +113,7 @@ export function RecordList<Item extends { id: string | number }>({
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
         }}
-        // The default keeps the scroll anchored to a row, which hides rows that appear above it.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
       {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}
     </View>

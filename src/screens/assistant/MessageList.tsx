@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Button } from '../../components/Button';
+import { RecyclingList } from '../../components/RecyclingList';
 import { spacing } from '../../theme/theme';
 import { AssistantMessage } from './AssistantMessage';
 import type { ChatEntry, useChat } from './use-chat';
@@ -44,7 +45,7 @@ export function MessageList({ chat }: { chat: ReturnType<typeof useChat> }) {
   return (
     // The keyboard and a growing composer both shorten the list, which would hide its last message.
     <View style={styles.list} onLayout={keepEndInView}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={entries}
         extraData={isBusy}
@@ -80,8 +81,6 @@ export function MessageList({ chat }: { chat: ReturnType<typeof useChat> }) {
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onContentSizeChange={keepEndInView}
         onScroll={({ nativeEvent }) => trackScrollPosition(nativeEvent)}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
     </View>
   );

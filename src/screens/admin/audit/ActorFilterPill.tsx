@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import type { UserReference } from '../../../api/generated/lanyard.schemas';
 import { useUserListQuery } from '../../../api/users';
@@ -6,6 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Divider } from '../../../components/Layout';
 import { CheckRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { useSheet } from '../../../components/Sheet';
 import { StateMessage } from '../../../components/StateMessage';
 import { SearchField } from '../../../components/TextField';
@@ -27,10 +27,8 @@ function ActorSearch({
   return (
     <>
       <SearchField {...searchFieldProps} placeholder={t('admin.users.search')} />
-      <FlashList
+      <RecyclingList
         nestedScrollEnabled
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         data={users}
         keyExtractor={(user) => user.id}
         renderItem={({ item: { id, displayName, username } }) => (
