@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryClient } from '../src/api/query-client';
 import { useToastStore } from '../src/components/Toast';
+import { chatStore } from '../src/store/chat-store';
 import { useConnectionStore } from '../src/store/connection-store';
 import { draftStore } from '../src/store/draft-store';
 import { notificationStore } from '../src/store/notification-store';
@@ -35,7 +36,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 const stores = [
-  ...[draftStore, notificationStore, outboxStore, sessionStore, settingsStore].map(
+  ...[chatStore, draftStore, notificationStore, outboxStore, sessionStore, settingsStore].map(
     (store) => store.useStore,
   ),
   useConnectionStore,

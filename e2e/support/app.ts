@@ -10,6 +10,8 @@ export async function openApp(page, account, path = '') {
     Object.assign(entries, {
       'lanyard.token': account.token,
       'lanyard.session': JSON.stringify({ state, version: 1 }),
+      // The browser's locale then selects the language, whatever the account has.
+      'lanyard.settings': JSON.stringify({ state: { language: 'device' }, version: 2 }),
     });
   }
   // Any document of the origin gives access to its localStorage, and this one runs no script.

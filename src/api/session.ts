@@ -2,6 +2,7 @@ import * as Device from 'expo-device';
 import { Image } from 'expo-image';
 import type { Services } from '../services/services';
 import { getCurrentUser, sessionStore, useTokenStore } from '../store/session-store';
+import { settingsStore } from '../store/settings-store';
 import { httpClient } from './client';
 import { ApiError, UnreachableError } from './errors';
 import { signIn, signOut } from './generated';
@@ -28,6 +29,10 @@ export async function startSession({ tokenStorage }: Services, credentials: Cred
     deviceName: Device.modelName ?? undefined,
   });
   await tokenStorage.writeToken(token);
+  // On a shared phone, one user's language must not replace the next one's.
+  await settingsStore.update(({ languageUserId }) =>
+    languageUserId === user.id ? {} : { language: null, languageUserId: null },
+  );
   // The token comes first: a user without a token counts as an expired session.
   useTokenStore.setState({ token });
   await sessionStore.update(() => ({ user, expiredUsername: null }));

@@ -1,9 +1,12 @@
 import { restoreSession } from '../api/session';
-import { getDeviceLanguage, i18next } from '../i18n';
+import { i18next } from '../i18n';
 import type { Services } from '../services/services';
+import { chatStore } from '../store/chat-store';
 import { draftStore } from '../store/draft-store';
 import { outboxStore } from '../store/outbox-store';
+import { getCurrentUser } from '../store/session-store';
 import { settingsStore } from '../store/settings-store';
+import { resolveLanguage } from './language';
 
 /** Reads everything that the app keeps on the phone. The app and its background task start with it. */
 export async function loadStoredState(services: Services): Promise<void> {
@@ -12,6 +15,8 @@ export async function loadStoredState(services: Services): Promise<void> {
     settingsStore.load(),
     draftStore.load(),
     outboxStore.load(),
+    chatStore.load(),
   ]);
-  await i18next.changeLanguage(settingsStore.useStore.getState().language ?? getDeviceLanguage());
+  const { language } = settingsStore.useStore.getState();
+  await i18next.changeLanguage(resolveLanguage(language, getCurrentUser()?.language));
 }

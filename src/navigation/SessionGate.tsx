@@ -4,6 +4,7 @@ import type { Profile } from '../api/generated/lanyard.schemas';
 import { queryClient } from '../api/query-client';
 import { createPersistOptions } from '../api/query-persistence';
 import { clearSession } from '../api/session';
+import { useApplyLanguage } from '../features/language';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useServices } from '../services/services';
 import { sessionStore, UserContext, useTokenStore } from '../store/session-store';
@@ -33,6 +34,7 @@ export function SessionGate() {
   const services = useServices();
   const { user, expiredUsername } = sessionStore.useStore();
   const hasToken = useTokenStore((state) => state.token !== null);
+  useApplyLanguage();
 
   useEffect(() => {
     if (user && !hasToken)

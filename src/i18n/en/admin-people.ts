@@ -33,7 +33,7 @@ export const adminPeople = {
       awaitingSignIn: 'Has one-time password',
       disabled: 'Disabled',
     },
-    languageHint: 'For their sign-in details. Once they sign in, their phone sets the language.',
+    languageHint: 'The app opens in this language. They can change it in Settings.',
     usernameHint: 'What they type to sign in.',
     invalidUsername: 'Use letters, digits and . _ @ + - without spaces.',
     invalidPhone: 'Enter a phone number, such as +44 20 7946 0958.',

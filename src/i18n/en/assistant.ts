@@ -19,6 +19,7 @@ export const assistant = {
   placeholder: 'Ask a question',
   disclaimer: 'Answers can be wrong and do not replace site procedures.',
   waiting: 'Working on it…',
+  notSent: 'Not sent',
   messageKept: 'Your message is kept here.',
   rateLimited: 'You have asked a lot in a short time. Try again in {{minutes}} min.',
   showEarlier: 'Show earlier messages',

@@ -35,7 +35,7 @@ export const adminPeople: typeof english = {
       awaitingSignIn: 'Contraseña provisional',
       disabled: 'Desactivada',
     },
-    languageHint: 'Para sus datos de acceso. Cuando entre, su teléfono fijará el idioma.',
+    languageHint: 'La app se abre en este idioma. Puede cambiarlo en Ajustes.',
     usernameHint: 'Lo que escribe para entrar.',
     invalidUsername: 'Usa letras, cifras y . _ @ + - sin espacios.',
     invalidPhone: 'Escribe un teléfono, como +34 912 345 678.',

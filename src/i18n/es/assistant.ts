@@ -21,6 +21,7 @@ export const assistant: typeof english = {
   placeholder: 'Haz una pregunta',
   disclaimer: 'Las respuestas pueden fallar y no sustituyen los procedimientos del centro.',
   waiting: 'Preparando la respuesta…',
+  notSent: 'No enviado',
   messageKept: 'Tu mensaje se queda aquí.',
   rateLimited: 'Has preguntado mucho en poco tiempo. Vuelve a intentarlo en {{minutes}} min.',
   showEarlier: 'Ver mensajes anteriores',

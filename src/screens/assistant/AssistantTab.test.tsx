@@ -4,7 +4,8 @@ import {
   createChatMessage,
 } from '../../../dev/in-memory-server/assistant';
 import { createRefusal } from '../../../dev/in-memory-server/server';
-import { pressButton, renderApp, typeText } from '../../../test/render-app';
+import { launchApp, pressButton, renderApp, typeText } from '../../../test/render-app';
+import { chatStore, saveUnsentChatMessage } from '../../store/chat-store';
 
 const QUESTION = 'Is the crane free?';
 const ANSWER = 'It is free after 14:00.';
@@ -77,6 +78,37 @@ describe('the assistant chat', () => {
 
     expect(await screen.findAllByText('Offline – try later')).not.toEqual([]);
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('keeps a message that never reached the server across a restart', async () => {
+    const { server, services } = await renderChat();
+    await screen.findByText('Try asking');
+    server.isReachable = false;
+    await sendMessage();
+    await screen.unmount();
+    server.isReachable = true;
+    await launchApp(services, 'assistant');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(ANSWER)).toBeOnTheScreen();
+  });
+
+  it("deletes the phone's copy of a message that the server has stored", async () => {
+    await renderChat();
+
+    await sendMessage();
+
+    await screen.findByText(ANSWER);
+    expect(chatStore.useStore.getState().messages).toEqual([]);
+  });
+
+  it("hides another user's unsent message", async () => {
+    await saveUnsentChatMessage({ userId: 'another-user', id: 'message-1', message: QUESTION });
+
+    await renderChat();
+
+    expect(await screen.findByText('Try asking')).toBeOnTheScreen();
   });
 
   it('does not send a message over the length limit', async () => {

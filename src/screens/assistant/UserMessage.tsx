@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { ApiError, hasErrorCode, UnreachableError } from '../../api/errors';
@@ -11,8 +12,6 @@ import { radii, spacing } from '../../theme/theme';
 import { createStyleHook, useTheme } from '../../theme/theme-context';
 import type { UserEntry } from './use-chat';
 
-const SECONDS_IN_MINUTE = 60;
-
 interface UserMessageProps {
   entry: UserEntry;
   /** True while another request runs. */
@@ -24,21 +23,28 @@ interface UserMessageProps {
 function FailureNotice({ entry: { error, at }, isBusy, onRetry, onDiscard }: UserMessageProps) {
   const { t } = useTranslation();
   const isOffline = error instanceof UnreachableError;
+  const isFromEarlierLaunch = error === undefined && at === undefined;
 
   function getExplanation(): string {
     if (hasErrorCode(error, 'RATE_LIMITED')) {
       const seconds = Number(error.body.details.retryAfterSeconds);
-      return t('assistant.rateLimited', { minutes: Math.ceil(seconds / SECONDS_IN_MINUTE) });
+      return t('assistant.rateLimited', { minutes: Math.ceil(seconds / secondsInMinute) });
     }
     const isRefusal = error instanceof ApiError && error.status < 500;
     return isRefusal ? getErrorMessage(error) : t('assistant.messageKept');
   }
 
+  function getTitle(): string {
+    if (isOffline) return t('common.offlineTryLater');
+    return t(isFromEarlierLaunch ? 'assistant.notSent' : 'incidents.errors.ASSISTANT_UNAVAILABLE');
+  }
+
+  const isUnsent = isOffline || isFromEarlierLaunch;
   return (
     <Notice
-      tone={isOffline ? 'warning' : 'danger'}
-      icon={isOffline ? 'cloud-offline-outline' : undefined}
-      title={t(isOffline ? 'common.offlineTryLater' : 'incidents.errors.ASSISTANT_UNAVAILABLE')}
+      tone={isUnsent ? 'warning' : 'danger'}
+      icon={isUnsent ? 'cloud-offline-outline' : undefined}
+      title={getTitle()}
       message={getExplanation()}
     >
       <Row gap="xl" wrap>

@@ -1,18 +1,20 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useClearConversationMutation,
   useConversationQuery,
   useSendChatMessageMutation,
 } from '../../api/assistant';
-import type { ChatMessage, ChatRequest } from '../../api/generated/lanyard.schemas';
+import type { ChatMessage } from '../../api/generated/lanyard.schemas';
 import { useReportError, useShowError } from '../../features/error-messages';
 import { getVisibleData } from '../../features/queries/QueryStatus';
-
-/** A message of this session that has no reply yet. */
-interface OutgoingMessage extends Required<ChatRequest> {
-  error?: unknown;
-}
+import {
+  chatStore,
+  deleteUnsentChatMessages,
+  saveUnsentChatMessage,
+  type UnsentChatMessage,
+} from '../../store/chat-store';
+import { useUser } from '../../store/session-store';
 
 export interface UserEntry {
   role: 'user';
@@ -29,7 +31,8 @@ export type ChatEntry = UserEntry | (ChatMessage & { role: 'assistant' });
 /** The stored messages, oldest first, and then those that the server has not stored. */
 function listEntries(
   history: ChatMessage[],
-  outgoingMessages: OutgoingMessage[],
+  unsentMessages: UnsentChatMessage[],
+  errorsById: Record<string, unknown>,
   pendingId: string | undefined,
 ): ChatEntry[] {
   const storedIds = new Set(history.map(({ id }) => id));
@@ -39,8 +42,7 @@ function listEntries(
     const entry = { role: 'user' as const, id, text, at };
     if (answeredIds.has(id)) return { ...entry, state: 'answered' };
     if (id === pendingId) return { ...entry, state: 'waiting' };
-    const error = outgoingMessages.find((outgoing) => outgoing.id === id)?.error;
-    return { ...entry, state: 'unanswered', error };
+    return { ...entry, state: 'unanswered', error: errorsById[id] };
   }
 
   const storedEntries = history.map((message): ChatEntry =>
@@ -48,7 +50,7 @@ function listEntries(
       ? createUserEntry(message.id, message.text, message.at)
       : { ...message, role: 'assistant' },
   );
-  const unstoredEntries = outgoingMessages
+  const unstoredEntries = unsentMessages
     .filter(({ id }) => !storedIds.has(id))
     .map(({ id, message }) => createUserEntry(id, message));
   return [...storedEntries.reverse(), ...unstoredEntries];
@@ -60,30 +62,28 @@ export function useChat() {
   const clearMutation = useClearConversationMutation();
   const reportError = useReportError();
   const showError = useShowError();
-  const [outgoingMessages, setOutgoingMessages] = useState<OutgoingMessage[]>([]);
+  const userId = useUser().id;
+  const unsentMessages = chatStore.useStore().messages.filter((unsent) => unsent.userId === userId);
+  const [errorsById, setErrorsById] = useState<Record<string, unknown>>({});
   const [pendingId, setPendingId] = useState<string>();
   const pages = getVisibleData(query)?.pages;
   const history = pages?.flatMap((page) => page.items) ?? [];
 
-  function discardMessage(id: string) {
-    setOutgoingMessages((messages) => messages.filter((outgoing) => outgoing.id !== id));
-  }
+  // The server can store a message whose reply or response then fails.
+  const storedId = unsentMessages.find(({ id }) => history.some((stored) => stored.id === id))?.id;
+  useEffect(() => {
+    if (storedId) deleteUnsentChatMessages([storedId]).catch(reportError);
+  }, [storedId, reportError]);
 
   /** A retry passes the message's `id`, so that the server stores and answers it once. */
   async function sendMessage(message: string, id: string = randomUUID()) {
-    const storeMessage = (error?: unknown) =>
-      setOutgoingMessages((messages) => [
-        ...messages.filter((outgoing) => outgoing.id !== id),
-        { id, message, error },
-      ]);
-    storeMessage();
     setPendingId(id);
     try {
+      await saveUnsentChatMessage({ userId, id, message });
       await sendMutation.mutateAsync({ id, message });
-      discardMessage(id);
     } catch (error) {
       reportError(error);
-      storeMessage(error);
+      setErrorsById((errors) => ({ ...errors, [id]: error }));
     } finally {
       setPendingId(undefined);
     }
@@ -91,20 +91,21 @@ export function useChat() {
 
   function clearConversation() {
     clearMutation.mutate(undefined, {
-      onSuccess: () => setOutgoingMessages([]),
+      onSuccess: () =>
+        deleteUnsentChatMessages(unsentMessages.map(({ id }) => id)).catch(showError),
       onError: showError,
     });
   }
 
   return {
     query,
-    entries: listEntries(history, outgoingMessages, pendingId),
+    entries: listEntries(history, unsentMessages, errorsById, pendingId),
     /** Undefined until the conversation has loaded. */
     starterQuestions: pages?.[0]?.starterQuestions,
     isBusy: pendingId !== undefined || clearMutation.isPending,
     isClearing: clearMutation.isPending,
     sendMessage,
-    discardMessage,
+    discardMessage: (id: string) => deleteUnsentChatMessages([id]).catch(showError),
     clearConversation,
   };
 }

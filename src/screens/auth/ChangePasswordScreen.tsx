@@ -3,11 +3,15 @@ import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useChangePasswordMutation } from '../../api/auth';
+import { Language } from '../../api/generated/lanyard.schemas';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { FormTextField } from '../../features/forms/FormFields';
 import { FormScreen } from '../../features/forms/FormScreen';
 import { useOnlineForm } from '../../features/forms/use-online-form';
+import { resolveLanguage, useLanguageChoice } from '../../features/language';
+import { createEnumOptions } from '../../features/options';
 import { useSignOut } from '../../features/use-sign-out';
 import { useUser } from '../../store/session-store';
 import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/limits';
@@ -22,6 +26,19 @@ const PasswordFormSchema = z
     path: ['repeatedPassword'],
     error: () => i18next.t('auth.passwordsDiffer'),
   });
+
+/** A new account has the language that its administrator set, which its user may not read. */
+function LanguageSwitch() {
+  const { t } = useTranslation();
+  const { selectedLanguage, chooseLanguage } = useLanguageChoice();
+  return (
+    <SegmentedControl
+      options={createEnumOptions(Language, (language) => t(`settings.languages.${language}`))}
+      value={resolveLanguage(selectedLanguage, undefined)}
+      onChange={chooseLanguage}
+    />
+  );
+}
 
 /** Opens from Profile, and stands alone while the user still has a one-time password. */
 export function ChangePasswordScreen() {
@@ -43,6 +60,7 @@ export function ChangePasswordScreen() {
 
   return (
     <FormScreen controller={controller} submitLabel={t('auth.savePassword')}>
+      {mustChangePassword && <LanguageSwitch />}
       <Notice
         tone="info"
         icon="lock-closed"

@@ -12,9 +12,9 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { useReportError, useShowError } from '../../features/error-messages';
+import { useLanguageChoice } from '../../features/language';
 import { NOTIFICATION_KIND_STYLES } from '../../features/notifications/NotificationRow';
 import { useSignOut } from '../../features/use-sign-out';
-import { getDeviceLanguage } from '../../i18n';
 import { useServices } from '../../services/services';
 import { settingsStore, type ThemePreference } from '../../store/settings-store';
 
@@ -36,19 +36,15 @@ function useAreAlertsBlocked(): boolean {
 }
 
 export function SettingsScreen() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const showError = useShowError();
   const signOut = useSignOut();
   const areAlertsBlocked = useAreAlertsBlocked();
-  const { language, themePreference, mutedNotificationKinds } = settingsStore.useStore();
+  const { selectedLanguage, chooseLanguage } = useLanguageChoice();
+  const { themePreference, mutedNotificationKinds } = settingsStore.useStore();
 
   const saveSettings: typeof settingsStore.update = (getChanges) =>
     settingsStore.update(getChanges).catch(showError);
-
-  async function changeLanguage(newLanguage: Language | null) {
-    await saveSettings(() => ({ language: newLanguage }));
-    await i18n.changeLanguage(newLanguage ?? getDeviceLanguage());
-  }
 
   function toggleAlerts(kind: NotificationKind, isOn: boolean) {
     const otherMutedKinds = mutedNotificationKinds.filter((mutedKind) => mutedKind !== kind);
@@ -74,8 +70,8 @@ export function SettingsScreen() {
           <CheckRow
             role="radio"
             title={t('settings.phoneLanguage')}
-            isChecked={language === null}
-            onPress={() => changeLanguage(null)}
+            isChecked={selectedLanguage === 'device'}
+            onPress={() => chooseLanguage('device')}
           />
           {Object.values(Language).map((value) => (
             <CheckRow
@@ -83,8 +79,8 @@ export function SettingsScreen() {
               role="radio"
               title={t(`settings.languages.${value}`)}
               subtitle={value === 'es' ? t('settings.machineTranslated') : undefined}
-              isChecked={language === value}
-              onPress={() => changeLanguage(value)}
+              isChecked={selectedLanguage === value}
+              onPress={() => chooseLanguage(value)}
             />
           ))}
         </RowGroup>

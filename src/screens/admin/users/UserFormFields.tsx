@@ -151,7 +151,7 @@ export function UserFormFields({ form, roles, user }: UserFormFieldsProps) {
         autoComplete="off"
         maxLength={MAX_PHONE_LENGTH}
       />
-      {/* From the first sign-in on, the user's phone sets the language. */}
+      {/* From the first sign-in on, the user chooses the language. */}
       {!user?.firstSignedInAt && (
         <FormChipField
           control={control}
