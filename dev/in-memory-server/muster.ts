@@ -1,4 +1,4 @@
-import type { Muster, MusterEntry } from '../../src/api/generated/lanyard.schemas';
+import type { MusterChanges, MusterEntry } from '../../src/api/generated/lanyard.schemas';
 import { COLLEAGUE, SITE } from './account';
 
 export function createMusterEntry(
@@ -18,12 +18,13 @@ export function createMusterEntry(
     checkInRecorder: null,
     checkInRecordedOffline: false,
     permits: [],
+    checksum: 1,
     ...fields,
   };
 }
 
 /** A running drill as a supervisor sees it. The counts do not follow `entries`. */
-export function createMuster(fields: Partial<Muster> = {}): Muster {
+export function createMuster(fields: Partial<MusterChanges> = {}): MusterChanges {
   return {
     id: 'muster-1',
     number: 'MUS-0001',
@@ -49,7 +50,8 @@ export function createMuster(fields: Partial<Muster> = {}): Muster {
     unsuspendedPermitCount: 0,
     ownEntry: null,
     entries: [],
-    auditEvents: [],
+    rollCallCursor: '1',
+    rollCallChecksum: fields.entries?.length ?? 0,
     allowedActions: ['checkIn', 'addVisitor', 'end'],
     ...fields,
   };

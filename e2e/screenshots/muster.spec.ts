@@ -39,7 +39,9 @@ async function replayAsRunning(page, account, fields) {
     allowedActions: ['checkIn', 'addVisitor', 'suspendPermits', 'end'],
     ...fields,
   };
-  await page.route(`${process.env.E2E_API_URL}/musters/${id}`, (route) => route.fulfill({ json }));
+  await page.route(`${process.env.E2E_API_URL}/musters/${id}/changes*`, (route) =>
+    route.fulfill({ json }),
+  );
   return `musters/${id}`;
 }
 

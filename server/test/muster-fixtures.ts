@@ -60,6 +60,8 @@ export async function createMusterFixtures() {
     return {
       path,
       get: () => requireSuccess(supervisor.get(path)),
+      getChanges: ({ rollCallCursor }, user = supervisor) =>
+        requireSuccess(user.get(`${path}/changes?since=${rollCallCursor}`)),
       reportSafe: (user, fields = {}) => user.post(`${path}/report-safe`, fields),
       checkIn: (person, status, fields, user = supervisor) =>
         user.post(`${path}/check-ins`, { personIds: [person.id], status, ...fields }),

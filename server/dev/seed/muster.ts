@@ -5,7 +5,8 @@ import {
   reportSafe,
 } from '../../src/modules/muster/check-in-service.ts';
 import { endMuster, startMuster } from '../../src/modules/muster/muster-service.ts';
-import type { MusterEntry, NewMuster } from '../../src/modules/muster/schemas.ts';
+import { getMuster } from '../../src/modules/muster/read-service.ts';
+import type { NewMuster } from '../../src/modules/muster/schemas.ts';
 import { addDaysToDate, getInstant } from '../../src/time/dates.ts';
 import { createActorContext, type SeedContext } from './seed-context.ts';
 
@@ -66,9 +67,9 @@ async function seedMuster(seed: SeedContext, musterCase: MusterCase): Promise<vo
     instructions,
     suspendPermits: false,
   });
-  const listPersonIds = (status: MusterEntry['status']) =>
-    (entries ?? []).filter((entry) => entry.status === status).map((entry) => entry.personId);
-  const onSiteIds = seed.faker.helpers.shuffle(listPersonIds('missing'));
+  const onSiteIds = seed.faker.helpers.shuffle(
+    (entries ?? []).filter((entry) => entry.status === 'missing').map((entry) => entry.personId),
+  );
 
   const reporters = seed.users.filter((user) => onSiteIds.includes(user.id));
   for (const [index, user] of reporters.slice(0, SELF_REPORT_COUNT).entries()) {
@@ -84,13 +85,15 @@ async function seedMuster(seed: SeedContext, musterCase: MusterCase): Promise<vo
     const context = createContext(4 + 2 * batchIndex, batchIndex % 2 ? safetyOfficer : supervisor);
     if (personIds.length > 0) await recordCheckIn(context, id, { personIds, status: 'safe' });
   }
-  const personIds = listPersonIds('unconfirmed');
-  if (personIds.length > 0) {
-    await recordCheckIn(createContext(11), id, { personIds, status: 'off_site' });
-  }
-  await endMuster(createContext(14, safetyOfficer), id, {
-    // Someone can clock in while the muster runs.
-    acknowledgedUnaccountedCount: seed.users.length,
+  // This includes late clock-ins. Nobody is marked off site, because the attendance of the
+  // following days is already seeded and would contradict it.
+  const endContext = createContext(14, safetyOfficer);
+  const personIds = ((await getMuster(endContext, id)).entries ?? [])
+    .filter((entry) => entry.status !== 'confirmed')
+    .map((entry) => entry.personId);
+  if (personIds.length > 0) await recordCheckIn(endContext, id, { personIds, status: 'safe' });
+  await endMuster(endContext, id, {
+    acknowledgedUnaccountedCount: 0,
     comment: musterCase.endComment,
   });
 }

@@ -221,6 +221,7 @@ function buildWorkControlRequests({ marker, siteId, annexSiteId, users, records 
       body: { siteId: annexSiteId, kind: 'drill', instructions: marker, suspendPermits: false },
     },
     getMuster: buildRecordRequest(muster),
+    getMusterChanges: buildRecordRequest(muster),
     reportMusterSafe: buildRecordRequest(muster, {}),
     recordMusterCheckIn: buildRecordRequest(muster, { personIds: crewIds, status: 'safe' }),
     addMusterVisitor: buildRecordRequest(muster, { name: marker, safe: true }),

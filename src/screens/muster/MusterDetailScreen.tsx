@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { UnreachableError } from '../../api/errors';
-import { useMusterQuery } from '../../api/muster';
+import { useRollCallQuery } from '../../api/muster';
 import { Card } from '../../components/Card';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Screen } from '../../components/Screen';
@@ -22,7 +22,7 @@ export function MusterDetailScreen({ route }: ScreenProps<'MusterDetail'>) {
   const { id } = route.params;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const query = useMusterQuery(id, { isPolling: useIsFocused() });
+  const query = useRollCallQuery(id, { isPolling: useIsFocused() });
   const muster = getVisibleData(query);
   if (muster?.entries) return <RollCallView muster={muster} query={query} />;
 

@@ -3,8 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { Muster } from '../../api/generated/lanyard.schemas';
-import { useEndMusterMutation, useMusterQuery } from '../../api/muster';
+import { useEndMusterMutation, useRollCallQuery, type RollCall } from '../../api/muster';
 import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
 import { FieldError } from '../../components/Field';
@@ -32,7 +31,7 @@ function createEndSchema(unaccountedCount: number) {
   });
 }
 
-function MusterEndForm({ muster, query }: { muster: Muster; query: UseQueryResult<Muster> }) {
+function MusterEndForm({ muster, query }: { muster: RollCall; query: UseQueryResult<RollCall> }) {
   const { unaccountedCount: count } = muster;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -115,7 +114,7 @@ function MusterEndForm({ muster, query }: { muster: Muster; query: UseQueryResul
 }
 
 export function MusterEndScreen({ route }: ScreenProps<'MusterEnd'>) {
-  const query = useMusterQuery(route.params.id, { isPolling: true });
+  const query = useRollCallQuery(route.params.id, { isPolling: true });
   return (
     <QueryGate query={query}>
       {(muster) => <MusterEndForm muster={muster} query={query} />}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { Muster } from '../../api/generated/lanyard.schemas';
+import type { RollCall } from '../../api/muster';
 import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useCurrentTime, useFormatters } from '../../features/use-formatters';
 import { MusterKindBadge } from './MusterParts';
 
-export function MusterHeading({ muster }: { muster: Muster }) {
+export function MusterHeading({ muster }: { muster: RollCall }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
   const { formatDateTime, formatDuration } = useFormatters();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMusterQuery } from '../../api/muster';
+import { useMusterTimelineQuery } from '../../api/muster';
 import { Button } from '../../components/Button';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryScreen } from '../../features/queries/QueryScreen';
@@ -14,7 +14,7 @@ export function MusterTimelineScreen({ route }: ScreenProps<'MusterTimeline'>) {
   const { t } = useTranslation();
   const [eventCount, setEventCount] = useState(PAGE_SIZE);
   return (
-    <QueryScreen query={useMusterQuery(route.params.id)}>
+    <QueryScreen query={useMusterTimelineQuery(route.params.id)}>
       {({ number, auditEvents }) => (
         <>
           <HeaderActions title={number} />

@@ -8,7 +8,7 @@ import { FormSwitchField, FormTextField } from '../../features/forms/FormFields'
 import { FormScreen } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import type { ScreenProps } from '../../types/routes';
-import { createEntryOptions } from './muster-outbox';
+import { createEntryFields, createEntryOptions } from './muster-outbox';
 
 const VisitorSchema = z.object({
   id: z.string(),
@@ -32,7 +32,7 @@ export function MusterVisitorFormScreen({ route }: ScreenProps<'MusterVisitorFor
       operation: 'addMusterVisitor',
       args: [
         musterId,
-        { ...visitor, capturedAt: new Date().toISOString() },
+        { ...visitor, ...createEntryFields() },
       ] satisfies OperationArguments<'addMusterVisitor'>,
       title: t('muster.visitor.summary', { name: visitor.name }),
       isUrgent: !visitor.safe,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Muster } from '../../api/generated/lanyard.schemas';
+import { useAcknowledgementQuery, type RollCall } from '../../api/muster';
 import { Icon } from '../../components/Icon';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
@@ -10,6 +10,7 @@ import { radii, spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import { useMusterReports, useUnsentMusterItems } from './muster-outbox';
 import { describeEntry } from './muster-wording';
+import { isNewerEntry } from './roll-call';
 
 function ReportSafeButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ function ReportSafeButton({ onPress }: { onPress: () => void }) {
 interface OwnStatusProps {
   musterId: string;
   /** Undefined when it could not be loaded. The user can still report, because that needs only the id. */
-  muster: Muster | undefined;
+  muster: RollCall | undefined;
 }
 
 /** The user's own part in a muster. It says nothing about anyone else, so it gives no all-clear. */
@@ -43,7 +44,11 @@ export function OwnStatus({ musterId, muster }: OwnStatusProps) {
   const unsentReports = useUnsentMusterItems(musterId).filter(
     (item) => item.operation === 'reportMusterSafe',
   );
-  const entry = muster?.ownEntry;
+  const acknowledgedEntry = useAcknowledgementQuery(musterId).data?.ownEntry;
+  const entry =
+    acknowledgedEntry && isNewerEntry(acknowledgedEntry, muster?.ownEntry)
+      ? acknowledgedEntry
+      : muster?.ownEntry;
 
   if (muster?.status === 'ended') {
     return (

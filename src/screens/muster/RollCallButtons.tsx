@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Muster, MusterEntry } from '../../api/generated/lanyard.schemas';
+import type { MusterEntry } from '../../api/generated/lanyard.schemas';
+import type { RollCall } from '../../api/muster';
 import { Button } from '../../components/Button';
 import { useActionMenu } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
@@ -9,7 +10,7 @@ import { useGetUserName, useUserOptions } from '../../features/users/use-user-op
 import { useMusterReports } from './muster-outbox';
 
 interface RollCallButtonsProps {
-  muster: Muster;
+  muster: RollCall;
   entries: MusterEntry[];
   isAllClear: boolean;
 }

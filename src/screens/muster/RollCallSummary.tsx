@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Muster, MusterEntry } from '../../api/generated/lanyard.schemas';
-import { useSuspendMusterPermitsMutation } from '../../api/muster';
+import type { MusterEntry } from '../../api/generated/lanyard.schemas';
+import { useSuspendMusterPermitsMutation, type RollCall } from '../../api/muster';
 import { Card, RowGroup } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { FactRow, ListRow } from '../../components/ListRow';
@@ -16,7 +16,7 @@ import { OutcomeNotice } from './MusterParts';
 import { countStatuses, type RollCallOutcome } from './roll-call';
 
 interface RollCallSummaryProps {
-  muster: Muster;
+  muster: RollCall;
   entries: MusterEntry[];
   outcome: RollCallOutcome;
 }
@@ -58,7 +58,7 @@ export function RollCallSummary({ muster, entries, outcome }: RollCallSummaryPro
   );
 }
 
-export function LivePermitsNotice({ muster }: { muster: Muster }) {
+export function LivePermitsNotice({ muster }: { muster: RollCall }) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const showError = useShowError();
@@ -91,7 +91,7 @@ export function LivePermitsNotice({ muster }: { muster: Muster }) {
 }
 
 /** How an ended muster finished. It renders nothing while the muster runs. */
-export function MusterReportFacts({ muster }: { muster: Muster }) {
+export function MusterReportFacts({ muster }: { muster: RollCall }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();

@@ -3,11 +3,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type {
-  Muster,
   MusterAction,
   MusterCheckInStatus,
   MusterEntryStatus,
 } from '../../api/generated/lanyard.schemas';
+import { useMusterTimelineQuery, type RollCall } from '../../api/muster';
 import { Button, IconButton } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { Pill, PillRow } from '../../components/Pill';
@@ -33,7 +33,13 @@ import { usePinnedRows } from './use-pinned-rows';
 import { useMatchingEntries, useRollCall } from './use-roll-call';
 
 /** The roll call of a running muster, or the report of an ended one. `muster` is the data of `query`. */
-export function RollCallView({ muster, query }: { muster: Muster; query: UseQueryResult<Muster> }) {
+export function RollCallView({
+  muster,
+  query,
+}: {
+  muster: RollCall;
+  query: UseQueryResult<RollCall>;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -41,15 +47,16 @@ export function RollCallView({ muster, query }: { muster: Muster; query: UseQuer
   const { exportPdf, isExporting } = useExport();
   const { search, searchFieldProps } = useSearchText();
   const [statusFilter, setStatusFilter] = useState<MusterEntryStatus>();
-  const { entries, unsentItems, outcome } = useRollCall(muster, query);
+  const { serverEntries, entries, unsentItems, outcome } = useRollCall(muster, query);
   const { recordCheckIn, reportSafe } = useMusterReports(muster.id);
   const { pinnedRows, pinRow } = usePinnedRows();
+  const timelineQuery = useMusterTimelineQuery(muster.id, { enabled: false });
   const isDisconnected = !useIsOnline() || query.isError;
 
   const isAllowed = (action: MusterAction) => muster.allowedActions.includes(action);
   const canCheckIn = isAllowed('checkIn');
   const counts = countStatuses(entries);
-  const matchingEntries = useMatchingEntries(muster, entries, search);
+  const matchingEntries = useMatchingEntries(serverEntries, entries, search);
   const groups = (statusFilter ? [statusFilter] : ENTRY_STATUSES).map((status) => ({
     title: t(`muster.statuses.${status}`),
     persons: matchingEntries.filter(
@@ -74,10 +81,12 @@ export function RollCallView({ muster, query }: { muster: Muster; query: UseQuer
     searchFieldProps.onChangeText('');
   }
 
-  const exportReport = () =>
-    exportPdf(
-      buildMusterPdf({ muster, entries, outcome, fetchedAt: query.dataUpdatedAt }, formatters),
-    );
+  async function exportReport() {
+    const { data: timeline } = isDisconnected ? timelineQuery : await timelineQuery.refetch();
+    const report = { muster, entries, outcome, fetchedAt: query.dataUpdatedAt };
+    await exportPdf(buildMusterPdf({ ...report, auditEvents: timeline?.auditEvents }, formatters));
+  }
+
   const canReportSafe =
     isAllowed('reportSafe') && !unsentItems.some((item) => item.operation === 'reportMusterSafe');
   return (
@@ -86,7 +95,7 @@ export function RollCallView({ muster, query }: { muster: Muster; query: UseQuer
         <IconButton
           icon="share-outline"
           label={t('common.exportPdf')}
-          isLoading={isExporting}
+          isLoading={isExporting || timelineQuery.isFetching}
           onPress={exportReport}
         />
         <MenuButton

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { MusterCheckInStatus } from '../../api/generated/lanyard.schemas';
-import { getMusterQueryKey } from '../../api/muster';
+import { getAcknowledgementQueryKey } from '../../api/muster';
 import { useShowError } from '../../features/error-messages';
 import { useOutboxAction } from '../../features/outbox/use-outbox-action';
 import { useOperationItems } from '../../outbox/use-outbox-items';
@@ -9,7 +9,16 @@ import type { MusterOutboxItem } from './roll-call';
 
 /** Each person is their own record, so that one refused check-in holds back nobody else's. */
 export function createEntryOptions(musterId: string, personId: string) {
-  return { recordId: personId, orderKey: musterId, resultQueryKey: getMusterQueryKey(musterId) };
+  return {
+    recordId: personId,
+    orderKey: musterId,
+    resultQueryKey: getAcknowledgementQueryKey(musterId),
+  };
+}
+
+/** The fields that every check-in, visitor and self-report sends. */
+export function createEntryFields() {
+  return { capturedAt: new Date().toISOString(), affectedOnly: true };
 }
 
 export function useUnsentMusterItems(musterId: string): MusterOutboxItem[] {
@@ -33,10 +42,7 @@ export function useMusterReports(musterId: string) {
       {
         ...createEntryOptions(musterId, person.personId),
         operation: 'recordMusterCheckIn',
-        args: [
-          musterId,
-          { personIds: [person.personId], status, capturedAt: new Date().toISOString() },
-        ],
+        args: [musterId, { personIds: [person.personId], status, ...createEntryFields() }],
         title,
         icon: 'megaphone',
         isUrgent: status === 'missing',
@@ -50,7 +56,7 @@ export function useMusterReports(musterId: string) {
       {
         ...createEntryOptions(musterId, userId),
         operation: 'reportMusterSafe',
-        args: [musterId, { capturedAt: new Date().toISOString() }],
+        args: [musterId, createEntryFields()],
         title: t('muster.own.reportSafe'),
         icon: 'megaphone',
         isUrgent: true,

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
-import type { Muster } from '../../api/generated/lanyard.schemas';
+import type { AuditEvent } from '../../api/generated/lanyard.schemas';
+import type { RollCall } from '../../api/muster';
 import type { PdfDocument } from '../../features/export/pdf-document';
 import { buildTimelineSection } from '../../features/export/timeline-section';
 import type { Formatters } from '../../i18n/formatters';
@@ -7,15 +8,17 @@ import { describeEntry, describeOutcome, formatAffiliation } from './muster-word
 import { ENTRY_STATUSES, type RollCallEntry, type RollCallOutcome } from './roll-call';
 
 interface MusterReport {
-  muster: Muster;
+  muster: RollCall;
   entries: RollCallEntry[];
   outcome: RollCallOutcome;
   /** When the server last answered, in milliseconds. */
   fetchedAt: number;
+  /** Undefined without a connection, when the roll call is exported alone. */
+  auditEvents: AuditEvent[] | undefined;
 }
 
 export function buildMusterPdf(
-  { muster, entries, outcome, fetchedAt }: MusterReport,
+  { muster, entries, outcome, fetchedAt, auditEvents }: MusterReport,
   formatters: Formatters,
 ): PdfDocument {
   const { formatFullDateTime, formatTime } = formatters;
@@ -69,7 +72,7 @@ export function buildMusterPdf(
         ],
       },
       ...entrySections,
-      buildTimelineSection('muster', muster.auditEvents, formatters),
+      auditEvents !== undefined && buildTimelineSection('muster', auditEvents, formatters),
     ],
   };
 }

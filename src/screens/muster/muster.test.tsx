@@ -11,7 +11,7 @@ async function renderMuster(fields) {
   const session = await renderApp({
     path: `musters/${muster.id}`,
     permissions: muster.entries ? ['muster.run'] : [],
-    handlers: { getMuster: () => muster, endMuster: () => muster },
+    handlers: { getMusterChanges: () => muster, endMuster: () => muster },
   });
   await screen.findByRole('heading', { name: muster.site.name });
   return session;
@@ -45,7 +45,7 @@ describe('the all-clear', () => {
 
   it('is withdrawn when the server stops answering', async () => {
     const { server } = await renderAllClear();
-    server.handlers.getMuster = () => new Promise(() => {});
+    server.handlers.getMusterChanges = () => new Promise(() => {});
 
     await advanceTime(21_000);
 
@@ -60,6 +60,19 @@ describe('the all-clear', () => {
 
     expect(await screen.findByText('Confirmed safe · not sent yet')).toBeOnTheScreen();
     expect(screen.getByText(UNVERIFIED)).toBeOnTheScreen();
+  });
+
+  it('is withdrawn as soon as the server has stored a person as missing', async () => {
+    const { server } = await renderAllClear();
+    const entries = [createMusterEntry('Ana', { checkedInAt: new Date().toISOString() })];
+    server.handlers.recordMusterCheckIn = () => createMuster({ entries });
+    server.handlers.getMusterChanges = () => new Promise(() => {});
+    await pressButton(/^Ana/);
+
+    await pressButton(/^Mark missing/);
+
+    await screen.findByText('Ana marked missing');
+    expect(screen.getByText('1 person not accounted for')).toBeOnTheScreen();
   });
 
   it('does not follow from a self-report', async () => {
@@ -94,6 +107,46 @@ describe('the roll call', () => {
 
     await screen.findByText('Confirmed safe · not sent yet');
     expect(listDisplayedNames()).toEqual(['Ana', 'Ben']);
+  });
+
+  it('merges a poll into the entries that it holds', async () => {
+    const { server } = await renderMuster({
+      entries: [createMusterEntry('Ana'), createMusterEntry('Zoe')],
+    });
+    const entries = [createMusterEntry('Ana', { status: 'confirmed' })];
+    server.handlers.getMusterChanges = () => createMuster({ entries, rollCallChecksum: 2 });
+
+    await advanceTime(6000);
+
+    expect(screen.getByLabelText('1 of 2 confirmed')).toBeOnTheScreen();
+  });
+
+  it('is loaded whole when the merged entries do not match the checksum', async () => {
+    const { server } = await renderMuster({ entries: [createMusterEntry('Ana')] });
+    const entries = [createMusterEntry('Ana'), createMusterEntry('Ben')];
+    server.handlers.getMusterChanges = (_id, params) =>
+      createMuster({ entries: params?.since ? [] : entries, rollCallChecksum: 2 });
+
+    await advanceTime(6000);
+
+    expect(listDisplayedNames()).toEqual(['Ana', 'Ben']);
+  });
+
+  it('keeps every stored check-in while the poll does not answer', async () => {
+    const { server } = await renderMuster({
+      entries: ['Ana', 'Ben', 'Zoe'].map((name) => createMusterEntry(name)),
+    });
+    const confirmation = { status: 'confirmed', checkedInAt: new Date().toISOString() };
+    server.handlers.getMusterChanges = () => new Promise(() => {});
+
+    for (const name of ['Ana', 'Ben']) {
+      server.handlers.recordMusterCheckIn = () =>
+        createMuster({ entries: [createMusterEntry(name, confirmation)] });
+      await pressButton(`Confirm ${name} safe`);
+      await screen.findByText(`${name} confirmed safe`);
+    }
+
+    expect(screen.getByText('1 person not accounted for')).toBeOnTheScreen();
   });
 
   it('dials a missing person', async () => {

@@ -29,6 +29,7 @@ export function isAccountedFor(status: MusterEntryStatus): boolean {
 
 function createEntry(personId: string, displayName: string): MusterEntry {
   return {
+    checksum: 0,
     personId,
     displayName,
     company: null,
@@ -53,6 +54,28 @@ function createVisitorEntry(personId: string, visitor: NewMusterVisitor): RollCa
     status: visitor.safe ? 'confirmed' : 'missing',
     isUnsent: true,
   };
+}
+
+/** The server only ever moves these two times forward, so they order two copies of an entry. */
+export function isNewerEntry(entry: MusterEntry, other: MusterEntry | null | undefined): boolean {
+  return (
+    !other ||
+    (entry.checkedInAt ?? '') > (other.checkedInAt ?? '') ||
+    (entry.selfReportedAt ?? '') > (other.selfReportedAt ?? '')
+  );
+}
+
+/** The polled `entries`, with the `acknowledgedEntries` that the poll has not caught up with. */
+export function applyAcknowledgedEntries(
+  entries: MusterEntry[],
+  acknowledgedEntries: MusterEntry[],
+): MusterEntry[] {
+  const entriesById = new Map(entries.map((entry) => [entry.personId, entry]));
+  for (const entry of acknowledgedEntries) {
+    if (isNewerEntry(entry, entriesById.get(entry.personId)))
+      entriesById.set(entry.personId, entry);
+  }
+  return [...entriesById.values()];
 }
 
 /** The server's `entries` with this phone's unsent visitors and check-ins. Refused ones do not count. */

@@ -15,9 +15,10 @@ import {
 } from './entry-queries.ts';
 import { processLateClockIns } from './late-clock-in-service.ts';
 import { createReportChangedText } from './messages.ts';
-import { getMuster, requireRunning } from './muster-service.ts';
+import { requireRunning } from './muster-service.ts';
 import { notifyRunners } from './notifications.ts';
 import { lockMuster, type LockedMuster } from './queries.ts';
+import { getMusterAfterWrite } from './read-service.ts';
 import type { MusterSelfReport, NewMusterCheckIn, NewMusterVisitor } from './schemas.ts';
 
 const AUDIT_ACTIONS = {
@@ -33,7 +34,10 @@ export async function reportSafe(context: RequestContext, id: string, input: Mus
   await insertAuditEvents(context, [
     { recordType: 'muster', recordId: id, action: 'reportedSafe' },
   ]);
-  return getMuster(context, id);
+  return getMusterAfterWrite(context, id, {
+    personIds: [context.actor.id],
+    affectedOnly: input.affectedOnly,
+  });
 }
 
 /** Locks the muster for a supervisor's entry captured at `time`, and stores late clock-ins. */
@@ -81,7 +85,7 @@ export async function recordCheckIn(context: RequestContext, id: string, input: 
     await insertUserEntries(context, id, userIds);
   }
   await applyCheckIn(context, muster, { personIds, status: input.status, ...captureTime });
-  return getMuster(context, id);
+  return getMusterAfterWrite(context, id, { personIds, affectedOnly: input.affectedOnly });
 }
 
 export async function addVisitor(context: RequestContext, id: string, input: NewMusterVisitor) {
@@ -103,5 +107,8 @@ export async function addVisitor(context: RequestContext, id: string, input: New
   ]);
   const status = input.safe ? 'safe' : 'missing';
   await applyCheckIn(context, muster, { personIds: [personId], status, ...captureTime });
-  return getMuster(context, id);
+  return getMusterAfterWrite(context, id, {
+    personIds: [personId],
+    affectedOnly: input.affectedOnly,
+  });
 }

@@ -75,11 +75,12 @@ export async function insertInitialEntries(context: RequestContext, musterId: st
 /** Stores the clock-ins that reads derive. Returns the ids of the users whom that adds or changes. */
 export async function upsertLateClockIns(context: ServiceContext, musterId: string) {
   const rows = await context.database.queryRows<{ personId: string }>(sql`
-    INSERT INTO muster_entries AS e (org_id, muster_id, person_id, source)
-    SELECT m.org_id, m.id, clocked_in.user_id, 'late_clock_in'
+    INSERT INTO muster_entries AS e (org_id, muster_id, person_id, source, change_transaction_id)
+    SELECT m.org_id, m.id, clocked_in.user_id, 'late_clock_in', pg_current_xact_id()
     FROM musters m, LATERAL (${buildClockedInQuery(context)}) clocked_in
     WHERE m.org_id = ${context.organization.id} AND m.id = ${musterId}
-    ON CONFLICT (muster_id, person_id) DO UPDATE SET source = excluded.source
+    ON CONFLICT (muster_id, person_id)
+      DO UPDATE SET source = excluded.source, change_transaction_id = pg_current_xact_id()
     WHERE e.source NOT IN ('clocked_in', 'late_clock_in')
     RETURNING person_id
   `);
@@ -89,10 +90,13 @@ export async function upsertLateClockIns(context: ServiceContext, musterId: stri
 export async function upsertSelfReport(context: RequestContext, musterId: string, time: Date) {
   const { database, actor } = context;
   await database.execute(sql`
-    INSERT INTO muster_entries AS e (org_id, muster_id, person_id, source, self_reported_at)
-    VALUES (${actor.orgId}, ${musterId}, ${actor.id}, 'check_in', ${time})
-    ON CONFLICT (muster_id, person_id)
-      DO UPDATE SET self_reported_at = greatest(e.self_reported_at, excluded.self_reported_at)
+    INSERT INTO muster_entries AS e (
+      org_id, muster_id, person_id, source, self_reported_at, change_transaction_id
+    )
+    VALUES (${actor.orgId}, ${musterId}, ${actor.id}, 'check_in', ${time}, pg_current_xact_id())
+    ON CONFLICT (muster_id, person_id) DO UPDATE
+    SET self_reported_at = greatest(e.self_reported_at, excluded.self_reported_at),
+      change_transaction_id = pg_current_xact_id()
   `);
 }
 
@@ -140,7 +144,7 @@ export async function updateCheckIns(
   await database.execute(sql`
     UPDATE muster_entries
     SET check_in_status = ${status}, checked_in_at = ${time}, check_in_recorder_id = ${actor.id},
-      check_in_recorded_offline = ${recordedOffline}
+      check_in_recorded_offline = ${recordedOffline}, change_transaction_id = pg_current_xact_id()
     WHERE org_id = ${actor.orgId} AND muster_id = ${musterId} AND person_id = ANY (${personIds}) AND (
       checked_in_at IS NULL OR checked_in_at < ${time}
       OR (checked_in_at = ${time} AND ${status === 'missing'})

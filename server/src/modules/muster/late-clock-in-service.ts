@@ -1,9 +1,9 @@
 import type { ServiceContext } from '../../context.ts';
+import { selectEntries } from './entry-list-queries.ts';
 import { upsertLateClockIns } from './entry-queries.ts';
 import { createLateClockInText } from './messages.ts';
 import { notifyOfStart, notifyRunners } from './notifications.ts';
 import type { LockedMuster } from './queries.ts';
-import { selectEntries } from './roll-call-queries.ts';
 
 /**
  * Stores the late clock-ins of the locked `muster`. While it runs, those users are called to it.
@@ -17,8 +17,8 @@ export async function processLateClockIns(
   if (userIds.length === 0) return;
   if (muster.endedAt === null) return notifyOfStart(context, muster, userIds);
 
-  const entries = await selectEntries(context, muster.id, null);
-  if (entries.some(({ personId, status }) => status === 'missing' && userIds.includes(personId))) {
+  const entries = await selectEntries(context, muster.id, userIds);
+  if (entries.some(({ status }) => status === 'missing')) {
     await notifyRunners(context, muster, createLateClockInText(muster));
   }
 }

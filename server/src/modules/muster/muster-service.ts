@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hasSitePermission, requireSitePermission } from '../../access/actor.ts';
+import { requireSitePermission } from '../../access/actor.ts';
 import { selectPermissionHolderIds } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import { allocateRecordNumber } from '../../database/record-numbers.ts';
@@ -18,36 +18,8 @@ import {
   updateSuspendedPermitCount,
   type LockedMuster,
 } from './queries.ts';
-import { selectEntries } from './roll-call-queries.ts';
+import { getMuster } from './read-service.ts';
 import type { Muster, MusterEnd, NewMuster } from './schemas.ts';
-import { listRollCallSiteIds } from './visibility.ts';
-
-function listAllowedActions(
-  { actor }: RequestContext,
-  muster: Omit<Muster, 'entries' | 'allowedActions'>,
-): Muster['allowedActions'] {
-  if (muster.status === 'ended') return [];
-  const actions: Muster['allowedActions'] = [];
-  const ownStatus = muster.ownEntry?.status;
-  if (ownStatus !== 'self_reported' && ownStatus !== 'confirmed') actions.push('reportSafe');
-  if (!hasSitePermission(actor, 'muster.run', muster.siteId)) return actions;
-  if (muster.unsuspendedPermitCount > 0) actions.push('suspendPermits');
-  return [...actions, 'checkIn', 'addVisitor', 'end'];
-}
-
-export async function getMuster(context: RequestContext, id: string): Promise<Muster> {
-  const { actor } = context;
-  const muster = await selectMuster(context, id);
-  const canReadRollCall = listRollCallSiteIds(actor).includes(muster.siteId);
-  const entries = await selectEntries(context, id, canReadRollCall ? null : actor.id);
-  const ownEntry = entries.find((entry) => entry.personId === actor.id) ?? null;
-  return {
-    ...muster,
-    ownEntry,
-    entries: canReadRollCall ? entries : null,
-    allowedActions: listAllowedActions(context, { ...muster, ownEntry }),
-  };
-}
 
 /** Throws 409 unless `muster` is running, or was still running at the capture time `time`. */
 export function requireRunning(muster: LockedMuster, time?: Date): void {

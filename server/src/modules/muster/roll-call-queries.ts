@@ -1,8 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { ServiceContext } from '../../context.ts';
-import { buildUserReference } from '../../database/fragments.ts';
-import { PERMIT_WORKER_IDS } from '../permits/visibility.ts';
-import { MusterEntryStatusSchema, type MusterEntry } from './schemas.ts';
 
 /** When the server received the clock-in of the `attendance_records` row aliased `a`. */
 const CLOCK_IN_RECEIVED_AT = sql`(a.in_evidence ->> 'receivedAt')::timestamptz`;
@@ -77,33 +74,4 @@ export function buildPermitInUseCondition(now: Date): Sql {
     p.org_id = m.org_id AND p.site_id = m.site_id AND p.activated_at <= coalesce(m.ended_at, ${now})
     AND (p.closure_confirmed_at IS NULL OR p.closure_confirmed_at > m.started_at)
   )`;
-}
-
-/** The roll call with the missing first, or only the entry of `personId`. */
-export function selectEntries(context: ServiceContext, musterId: string, personId: string | null) {
-  return context.database.queryRows<MusterEntry>(sql`
-    WITH m AS (SELECT * FROM musters WHERE org_id = ${context.organization.id} AND id = ${musterId}),
-    worker_permits AS (
-      SELECT worker.id, json_agg(json_build_object(
-        'id', p.id, 'number', p.number, 'title', p.title, 'location', p.location,
-        'lat', p.lat, 'lng', p.lng
-      ) ORDER BY p.ends_at DESC, p.id) AS permits
-      FROM m JOIN permits p ON ${buildPermitInUseCondition(context.now)},
-        unnest(${PERMIT_WORKER_IDS}) AS worker (id)
-      GROUP BY worker.id
-    )
-    SELECT entry.person_id, coalesce(entry.visitor_name, u.display_name) AS display_name,
-      coalesce(entry.visitor_company, u.contractor_company) AS company, u.trade,
-      coalesce(entry.visitor_phone, u.phone) AS phone, entry.source, entry.status,
-      entry.self_reported_at, entry.checked_in_at,
-      ${buildUserReference('entry.check_in_recorder_id')} AS check_in_recorder,
-      entry.check_in_recorded_offline IS TRUE AS check_in_recorded_offline,
-      coalesce(worker_permits.permits, '[]') AS permits
-    FROM m CROSS JOIN LATERAL (${buildRollCallQuery(context)}) entry
-    LEFT JOIN users u ON u.org_id = m.org_id AND u.id = entry.person_id
-    LEFT JOIN worker_permits ON worker_permits.id = entry.person_id
-    WHERE ${personId}::uuid IS NULL OR entry.person_id = ${personId}
-    ORDER BY array_position(${MusterEntryStatusSchema.options}::text[], entry.status),
-      display_name, entry.person_id
-  `);
 }

@@ -3,9 +3,12 @@ import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
 import { addVisitor, recordCheckIn, reportSafe } from './check-in-service.ts';
 import { exportMusters } from './csv.ts';
-import { endMuster, getMuster, startMuster, suspendMusterPermits } from './muster-service.ts';
+import { endMuster, startMuster, suspendMusterPermits } from './muster-service.ts';
 import { selectMusterPage } from './queries.ts';
+import { getMuster, getMusterChanges } from './read-service.ts';
 import {
+  MusterChangesQuerySchema,
+  MusterChangesSchema,
   MusterEndSchema,
   MusterFiltersSchema,
   MusterSchema,
@@ -60,6 +63,18 @@ export const musterOperations = [
     params: IdParamsSchema,
     response: MusterSchema,
     handler: (context, { params }) => getMuster(context, params.id),
+  }),
+  defineOperation({
+    operationId: 'getMusterChanges',
+    method: 'get',
+    path: '/musters/{id}/changes',
+    summary: 'Get a muster with the entries that changed since a cursor',
+    module: 'muster',
+    permissions: [],
+    params: IdParamsSchema,
+    query: MusterChangesQuerySchema,
+    response: MusterChangesSchema,
+    handler: (context, { params, query }) => getMusterChanges(context, params.id, query.since),
   }),
   defineOperation({
     operationId: 'reportMusterSafe',

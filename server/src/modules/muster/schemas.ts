@@ -39,9 +39,15 @@ export const NewMusterSchema = z
   .openapi('NewMuster');
 export type NewMuster = z.infer<typeof NewMusterSchema>;
 
-export const MusterSelfReportSchema = z
-  .object({ capturedAt: TimestampSchema.optional() })
-  .openapi('MusterSelfReport');
+const ENTRY_WRITE_FIELDS = {
+  capturedAt: TimestampSchema.optional(),
+  affectedOnly: z.boolean().optional().openapi({
+    description:
+      'Keeps the response small: `entries` holds only the people of this request and the caller, and `auditEvents` is empty',
+  }),
+};
+
+export const MusterSelfReportSchema = z.object(ENTRY_WRITE_FIELDS).openapi('MusterSelfReport');
 export type MusterSelfReport = z.infer<typeof MusterSelfReportSchema>;
 
 export const NewMusterCheckInSchema = z
@@ -50,7 +56,7 @@ export const NewMusterCheckInSchema = z
       description: 'Listed people, or users of the site, who then join the list',
     }),
     status: CheckInStatusSchema,
-    capturedAt: TimestampSchema.optional(),
+    ...ENTRY_WRITE_FIELDS,
   })
   .openapi('NewMusterCheckIn');
 export type NewMusterCheckIn = z.infer<typeof NewMusterCheckInSchema>;
@@ -62,7 +68,7 @@ export const NewMusterVisitorSchema = z
     company: createTextSchema(MAX_NAME_LENGTH).optional(),
     phone: createTextSchema(MAX_NAME_LENGTH).optional(),
     safe: z.boolean().openapi({ description: 'The visitor is at the muster point' }),
-    capturedAt: TimestampSchema.optional(),
+    ...ENTRY_WRITE_FIELDS,
   })
   .openapi('NewMusterVisitor');
 export type NewMusterVisitor = z.infer<typeof NewMusterVisitorSchema>;
@@ -148,6 +154,7 @@ const MusterEntrySchema = z
         })
         .openapi('MusterPermit'),
     ),
+    checksum: z.int().openapi({ description: 'Changes with any other field of the entry' }),
   })
   .openapi('MusterEntry');
 export type MusterEntry = z.infer<typeof MusterEntrySchema>;
@@ -167,8 +174,32 @@ export const MusterSchema = z
     entries: z.array(MusterEntrySchema).nullable().openapi({
       description: 'The missing first. Null for a user who may not read the roll call.',
     }),
+    rollCallCursor: z.string().nullable().openapi({
+      description: 'Send it as `since` to get later changes. Null without the whole roll call.',
+    }),
     auditEvents: z.array(AuditEventSchema),
     allowedActions: z.array(MusterActionSchema),
   })
   .openapi('Muster');
 export type Muster = z.infer<typeof MusterSchema>;
+
+export const MusterChangesQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^[1-9]\d{0,17}$/)
+    .optional()
+    .openapi({
+      description: 'The last `rollCallCursor`. Without it, `entries` is the whole roll call.',
+    }),
+});
+
+export const MusterChangesSchema = z
+  .object({
+    ...MusterSchema.omit({ auditEvents: true }).shape,
+    rollCallChecksum: z.int().openapi({
+      description:
+        'The sum of `checksum` over the whole roll call. If the merged entries give another sum, read again without `since`.',
+    }),
+  })
+  .openapi('MusterChanges');
+export type MusterChanges = z.infer<typeof MusterChangesSchema>;
