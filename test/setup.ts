@@ -3,6 +3,7 @@ import { queryClient } from '../src/api/query-client';
 import { useToastStore } from '../src/components/Toast';
 import { chatStore } from '../src/store/chat-store';
 import { useConnectionStore } from '../src/store/connection-store';
+import { crewResultStore } from '../src/store/crew-result-store';
 import { draftStore } from '../src/store/draft-store';
 import { notificationStore } from '../src/store/notification-store';
 import { outboxStore } from '../src/store/outbox-store';
@@ -36,9 +37,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 const stores = [
-  ...[chatStore, draftStore, notificationStore, outboxStore, sessionStore, settingsStore].map(
-    (store) => store.useStore,
-  ),
+  ...[
+    chatStore,
+    crewResultStore,
+    draftStore,
+    notificationStore,
+    outboxStore,
+    sessionStore,
+    settingsStore,
+  ].map((store) => store.useStore),
   useConnectionStore,
   useToastStore,
   useTokenStore,

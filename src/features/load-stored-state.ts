@@ -2,6 +2,7 @@ import { restoreSession } from '../api/session';
 import { i18next } from '../i18n';
 import type { Services } from '../services/services';
 import { chatStore } from '../store/chat-store';
+import { crewResultStore } from '../store/crew-result-store';
 import { draftStore } from '../store/draft-store';
 import { outboxStore } from '../store/outbox-store';
 import { getCurrentUser } from '../store/session-store';
@@ -16,6 +17,7 @@ export async function loadStoredState(services: Services): Promise<void> {
     draftStore.load(),
     outboxStore.load(),
     chatStore.load(),
+    crewResultStore.load(),
   ]);
   const { language } = settingsStore.useStore.getState();
   await i18next.changeLanguage(resolveLanguage(language, getCurrentUser()?.language));

@@ -22,11 +22,15 @@ export function useExport() {
       .finally(() => setIsExporting(false));
   }
 
-  /** `download` passes `options` to a generated export function. */
-  function exportCsv(baseName: string, download: (options: RequestOptions) => Promise<unknown>) {
+  /** `download` passes `options` to a generated export function. The file name ends with `period`. */
+  function exportCsv(
+    baseName: string,
+    download: (options: RequestOptions) => Promise<unknown>,
+    period = getToday(),
+  ) {
     return runExport(async () => {
       const content = (await download({ responseType: 'arraybuffer' })) as ArrayBuffer;
-      await sharing.shareCsv(`${baseName}-${getToday()}.csv`, new Uint8Array(content));
+      await sharing.shareCsv(`${baseName}-${period}.csv`, new Uint8Array(content));
     });
   }
 

@@ -8,6 +8,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import type { z } from 'zod';
 import type { OperationName, OperationResult } from '../../api/operations';
 import { showToast } from '../../components/Toast';
+import { announceOutcome } from '../../outbox/announce-outcome';
 import { enqueueRequest, sendEnqueuedItem, type OutboxRequest } from '../../outbox/outbox';
 import { useServices } from '../../services/services';
 import { deleteDraft, findDraft, saveDraft } from '../../store/draft-store';
@@ -121,8 +122,7 @@ export function useDraftForm<Input extends FieldValues, Output, Name extends Ope
     await deleteDraft(userId, key);
 
     const outcome = await sendEnqueuedItem<Name>(services, item);
-    // After the user has left, the sync banner reports the outcome.
-    if (!navigation.isFocused()) return;
+    if (!navigation.isFocused()) return announceOutcome(services, item, outcome);
     if (outcome.status === 'failed') {
       isInOutboxRef.current = false;
       await writeDraft();
