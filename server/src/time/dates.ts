@@ -1,6 +1,12 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+/** The inclusive YYYY-MM-DD dates `from` and `to`. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
 /** True when the Unix time `timeMs` is in the years 1970 to 2199, UTC. */
 export function isSupportedTime(timeMs: number): boolean {
   return timeMs >= 0 && timeMs < Date.UTC(2200, 0);

@@ -47,7 +47,7 @@ export async function markMissedClockOut(context: ServiceContext, recordId: stri
 async function clockIn(context: RequestContext, action: ClockAction): Promise<AttendanceRecord> {
   const { organization } = context;
   const { userId, time, evidence } = action;
-  const { site, rosteredShifts, previousRecord, nextRecord } = action.state;
+  const { site, rosteredShifts, previousRecord, earlierOpenRecordId, nextRecord } = action.state;
   if (site.disabled) throw new ValidationError('SITE_DISABLED', `siteId (${site.id}) is disabled`);
 
   // A later record takes an unclosed one out of the index, although it was still open at `time`.
@@ -56,8 +56,8 @@ async function clockIn(context: RequestContext, action: ClockAction): Promise<At
   if (isPreviousRecordOpen && previousRecord.isWithinOpenPeriod) {
     throw createAlreadyClockedInError(userId);
   }
-  if (previousRecord?.isInOpenIndex) {
-    await markMissedClockOut({ ...context, actor: null }, previousRecord.id);
+  if (earlierOpenRecordId) {
+    await markMissedClockOut({ ...context, actor: null }, earlierOpenRecordId);
   }
   // Two clock-ins within the hour describe the same arrival, whichever reaches the server first.
   if (nextRecord?.isClosed === false && differenceInHours(nextRecord.clockIn, time) < 1) {

@@ -4,16 +4,15 @@ import type { RequestContext, ServiceContext } from '../../context.ts';
 import type { UserReference } from '../../http/schemas.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import type { AuditEvent } from '../audit/schemas.ts';
+import type { DateRange } from '../../time/dates.ts';
 import { APPROVED_LEAVE_JSON, buildShiftPeriodQuery } from '../roster/fragments.ts';
 import type { DaySummary } from './day-schemas.ts';
 import { buildCurrentRecordCondition, buildMissedClockOutCondition } from './visibility.ts';
 
 const LATE_GRACE_MINUTES = 10;
 
-export interface UserDateRange {
+export interface UserDateRange extends DateRange {
   userIds: string[];
-  from: string;
-  to: string;
 }
 
 /** The `RegularizationReference` for the `user_id` and `work_date` of the row `alias`, or NULL. */
@@ -62,7 +61,7 @@ function buildDayTotalsQuery({ organization, now }: ServiceContext, userDays: Sq
 export function buildDaySummaryQuery(
   context: ServiceContext,
   userDays: Sql,
-  { from, to }: { from: string; to: string },
+  { from, to }: DateRange,
 ): Sql {
   const { organization, now } = context;
   const delayMinutes = sql`floor(extract(epoch FROM r.arrived_at - period.starts_at) / 60)`;
@@ -111,8 +110,15 @@ export function selectDaySummaries(context: ServiceContext, { userIds, from, to 
   `);
 }
 
-/** The user `userId`, who is visible to those who supervise or decide at one of their sites. */
-export function selectSupervisedUser({ database, actor }: RequestContext, userId: string) {
+/**
+ * The user `userId`, who is visible to those who supervise or decide at one of their sites, or at a
+ * site where they worked between `from` and `to`.
+ */
+export function selectSupervisedUser(
+  { database, actor }: RequestContext,
+  userId: string,
+  { from, to }: DateRange,
+) {
   const siteIds = [
     ...listPermittedSiteIds(actor, 'attendance.supervise'),
     ...listPermittedSiteIds(actor, 'regularizations.decide'),
@@ -120,6 +126,9 @@ export function selectSupervisedUser({ database, actor }: RequestContext, userId
   return database.queryOptionalRow<UserReference & { isVisible: boolean }>(sql`
     SELECT u.id, u.display_name, EXISTS (
       SELECT FROM user_sites us WHERE us.user_id = u.id AND us.site_id = ANY (${siteIds})
+    ) OR EXISTS (
+      SELECT FROM attendance_records a
+      WHERE a.user_id = u.id AND a.site_id = ANY (${siteIds}) AND a.work_date BETWEEN ${from} AND ${to}
     ) AS is_visible
     FROM users u WHERE u.org_id = ${actor.orgId} AND u.id = ${userId}
   `);

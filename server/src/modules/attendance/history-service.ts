@@ -1,7 +1,7 @@
 import { hasPermission, requireVisibleRow } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
 import type { UserReference } from '../../http/schemas.ts';
-import { addDaysToDate } from '../../time/dates.ts';
+import { addDaysToDate, type DateRange } from '../../time/dates.ts';
 import {
   selectDayAuditEvents,
   selectDaySummaries,
@@ -23,7 +23,7 @@ import { getOldestRegularizationDate, isDayOver } from './regularization-window.
 import type { AttendanceRecord } from './schemas.ts';
 import { redactAttendanceRecord } from './visibility.ts';
 
-export function getMonthRange(month: string): { from: string; to: string } {
+export function getMonthRange(month: string): DateRange {
   const from = `${month}-01`;
   const nextMonth = addDaysToDate(from, 31).slice(0, 7);
   return { from, to: addDaysToDate(`${nextMonth}-01`, -1) };
@@ -68,19 +68,21 @@ export async function listAttendanceDays(
 
 async function resolveUser(
   context: RequestContext,
+  range: DateRange,
   userId = context.actor.id,
 ): Promise<UserReference> {
   const { id, displayName } = context.actor;
   if (userId === id) return { id, displayName };
-  return requireVisibleRow(await selectSupervisedUser(context, userId), 'user', userId);
+  return requireVisibleRow(await selectSupervisedUser(context, userId, range), 'user', userId);
 }
 
 export async function getAttendanceHistory(
   context: RequestContext,
   { userId, month = context.today.slice(0, 7) }: AttendanceHistoryQuery,
 ): Promise<AttendanceHistory> {
-  const user = await resolveUser(context, userId);
-  const days = await listAttendanceDays(context, { userIds: [user.id], ...getMonthRange(month) });
+  const range = getMonthRange(month);
+  const user = await resolveUser(context, range, userId);
+  const days = await listAttendanceDays(context, { userIds: [user.id], ...range });
   const countDays = (status: AttendanceDayStatus) =>
     days.filter((day) => day.status === status).length;
   return {
@@ -104,8 +106,9 @@ export async function getAttendanceDay(
   date: string,
   userId: string | undefined,
 ): Promise<AttendanceDayDetail> {
-  const user = await resolveUser(context, userId);
-  const [day] = await listAttendanceDays(context, { userIds: [user.id], from: date, to: date });
+  const range = { from: date, to: date };
+  const user = await resolveUser(context, range, userId);
+  const [day] = await listAttendanceDays(context, { userIds: [user.id], ...range });
   if (!day) throw new Error(`No summary was selected for userId (${user.id}) and date (${date})`);
   return { ...day, user, auditEvents: await selectDayAuditEvents(context, user.id, date) };
 }

@@ -1,5 +1,7 @@
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { createAttendanceOrganization, getTimestamp } from '../../../test/test-attendance.ts';
+import { pool } from '../../../test/test-server.ts';
 
 const OFFSITE_FIELDS = { lat: 10.009, offsiteReason: 'Jetty' };
 
@@ -139,6 +141,19 @@ describe('GET /attendance/days/{date}', () => {
       expect((await getDay(worker, '03-01')).allowedActions).toEqual(expectedActions);
     },
   );
+
+  it.each([
+    ['03-01', 200],
+    ['03-02', 403],
+  ])('answers for %s of a user who has since left the site with %i', async (day, status) => {
+    const { supervisor, worker, recordShift } = await createAttendanceOrganization();
+    await recordShift(worker, '03-01T06:00', '03-01T14:00');
+    await pool.execute(sql`DELETE FROM user_sites WHERE user_id = ${worker.id}`);
+
+    const response = await supervisor.get(`/attendance/days/2027-${day}?userId=${worker.id}`);
+
+    expect(response.status).toBe(status);
+  });
 
   it("lists the audit events of the day's records", async () => {
     const { worker, recordShift } = await createAttendanceOrganization();

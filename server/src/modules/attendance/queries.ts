@@ -41,6 +41,11 @@ export interface ClockState {
     isWithinOpenPeriod: boolean;
     startsAtEventTime: boolean;
   } | null;
+  /**
+   * The record in the open-record index, unless it starts after the event. It differs from
+   * `previousRecord` when a later day has been regularized.
+   */
+  earlierOpenRecordId: string | null;
   /** The first record that starts after the event, which a delayed event can have. */
   nextRecord: { isClosed: boolean; isInOpenIndex: boolean; clockIn: string } | null;
 }
@@ -70,6 +75,10 @@ export function lockClockState(
         FROM attendance_records a WHERE a.user_id = u.id AND a.clock_in <= ${time}
         ORDER BY a.clock_in DESC LIMIT 1
       ) AS previous_record,
+      (
+        SELECT a.id FROM attendance_records a
+        WHERE a.user_id = u.id AND ${isInOpenIndex} AND a.clock_in <= ${time}
+      ) AS earlier_open_record_id,
       (
         SELECT json_build_object(
           'isClosed', a.clock_out IS NOT NULL, 'isInOpenIndex', ${isInOpenIndex},

@@ -158,6 +158,18 @@ describe('a forgotten clock-out', () => {
       { clockOut: null, missedClockOut: false },
     ]);
   });
+
+  it('does not block the next clock-in after a later day is regularized', async () => {
+    const { worker, clockAt, setLocalTime, requestCorrection, decideRequest } =
+      await createRequester();
+    await clockAt('02-25T06:00', worker, 'in');
+    setLocalTime('02-27T05:00');
+    await decideRequest(await requestCorrection('02-26T06:00', '02-26T14:00'));
+
+    const { status } = await clockAt('02-27T06:00', worker, 'in');
+
+    expect(status).toBe(200);
+  });
 });
 
 describe('deciding a request', () => {
