@@ -112,6 +112,18 @@ describe('the request to the model', () => {
     expect(recordIds).toEqual([task.id, permit.id]);
   });
 
+  it('does not call a permit suspended once it has closed', async () => {
+    const { fixtures, captureRequest } = await setUpCapture();
+    const { number } = await fixtures.insertPermit({
+      status: 'closed',
+      suspended_at: '2027-03-01T08:30:00+05:30',
+    });
+
+    const { data } = await captureRequest(fixtures.owner, `What about ${number}?`);
+
+    expect(JSON.stringify(data.records)).not.toMatch(/suspended/i);
+  });
+
   it("holds the user's leave balances and upcoming shifts", async () => {
     const { organization, captureRequest } = await setUpCapture();
     const worker = await organization.createUser();

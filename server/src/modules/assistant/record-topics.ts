@@ -62,7 +62,6 @@ export function getRecordTopics(context: RequestContext): Record<SearchRecordTyp
         'types', p.type || p.additional_types, 'location', p.location,
         'start', ${buildLocalTime('p.starts_at')}, 'end', ${buildLocalTime('p.ends_at')},
         'hazards', ${buildExcerpt("array_to_string(p.hazards, '; ')")},
-        'isSuspended', p.suspended_at IS NOT NULL,
         'requester', ${buildDisplayName('p.requester_id')}
       )`,
       currentCondition: sql`${buildPermitStatus(now)} IN ('requested', 'approved', 'active')`,
