@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createTestOrganization } from './test-organization.ts';
 
 /** A new organization with a signed-in administrator. */
-export async function createAdministeredOrganization() {
-  const organization = await createTestOrganization();
+export async function createAdministeredOrganization(options) {
+  const organization = await createTestOrganization(options);
   const admin = await organization.createUser({ roles: ['admin'], displayName: 'Ada Admin' });
 
   /** Usernames are unique across organizations, so each test appends its own suffix. */

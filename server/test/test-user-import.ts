@@ -1,8 +1,8 @@
 import { createAdministeredOrganization } from './test-administrator.ts';
 
 /** An organization with import helpers. In a CSV text, `{zoe}` stands for a unique username. */
-export async function createImportFixture() {
-  const organization = await createAdministeredOrganization();
+export async function createImportFixture(options) {
+  const organization = await createAdministeredOrganization(options);
   const { admin, createUsername } = organization;
 
   function uploadFile(content, fileName = 'people.csv') {

@@ -5,6 +5,8 @@ import { createDatabase, type Database } from './database.ts';
 export interface DatabasePool extends Database {
   /** Commits when `operation` resolves and rolls back when it rejects. */
   runTransaction<Result>(operation: (database: Database) => Promise<Result>): Promise<Result>;
+  /** Holds one connection, in autocommit mode, until `operation` settles. */
+  reserveConnection<Result>(operation: (database: Database) => Promise<Result>): Promise<Result>;
   /** For libraries that take a pg pool. */
   pgPool: pg.Pool;
   close(): Promise<void>;
@@ -54,6 +56,14 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize = 10): 
           (rollbackError: Error) => client.release(rollbackError),
         );
         throw error;
+      }
+    },
+    async reserveConnection(operation) {
+      const client = await pgPool.connect();
+      try {
+        return await operation(createDatabase(client));
+      } finally {
+        client.release();
       }
     },
     pgPool,

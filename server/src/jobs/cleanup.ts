@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { deleteExpiredSessions } from '../modules/auth/queries.ts';
+import { deleteExpiredImports } from '../modules/user-imports/queries.ts';
 import { addDaysToDate } from '../time/dates.ts';
 import type { Job } from './job.ts';
 
@@ -12,6 +13,7 @@ export const cleanupJob: Job = {
   async run(context) {
     const { database, organization, today } = context;
     await deleteExpiredSessions(context);
+    await deleteExpiredImports(context);
     await database.execute(sql`
       DELETE FROM idempotency_records WHERE org_id = ${organization.id}
         AND created_on < ${addDaysToDate(today, -IDEMPOTENCY_RETENTION_DAYS)}

@@ -17,6 +17,7 @@ function createSavepointPool(client) {
   return {
     ...database,
     pgPool: connection,
+    reserveConnection: (operation) => operation(database),
     async runTransaction(operation) {
       await connection.query('SAVEPOINT handler');
       try {

@@ -1,5 +1,5 @@
 import type { RequestContext } from '../../context.ts';
-import { mapConstraintErrors } from '../../database/database.ts';
+import { mapConstraintErrors, type Database } from '../../database/database.ts';
 import { lockUsers } from '../../database/user-locks.ts';
 import { ConflictError, ValidationError } from '../../errors/api-error.ts';
 import type { Language } from '../../http/schemas.ts';
@@ -58,11 +58,14 @@ async function applyBatch(context: RequestContext, rows: PlannedRow[]): Promise<
 }
 
 /** Plans the import again under locks and applies it. Throws unless the plan is the previewed one. */
-async function applyRows(context: RequestContext, { id, planHash }: StoredImport): Promise<void> {
-  // Written through the pool, so that progress is visible before the transaction commits.
-  const poolContext = { ...context, database: context.dependencies.pool };
+async function applyRows(
+  context: RequestContext,
+  { id, planHash }: StoredImport,
+  progressDatabase: Database,
+): Promise<void> {
+  const progressContext = { ...context, database: progressDatabase };
   let processedRowCount = 0;
-  await updateProcessedRowCount(poolContext, id, processedRowCount);
+  await updateProcessedRowCount(progressContext, id, processedRowCount);
 
   await lockOrganization(context);
   await lockUsers(context, await selectUpdatedUserIds(context, id));
@@ -71,14 +74,15 @@ async function applyRows(context: RequestContext, { id, planHash }: StoredImport
     await discardCachedPlans(context);
     await applyBatch(context, rows);
     processedRowCount += rows.length;
-    await updateProcessedRowCount(poolContext, id, processedRowCount);
+    await updateProcessedRowCount(progressContext, id, processedRowCount);
   });
   if (plan.planHash !== planHash) throw createStalePreviewError();
 }
 
 /** Applies every row in one transaction. A repeat returns the first result. */
 export function applyUserImport(context: RequestContext, id: string) {
-  return context.dependencies.pool.runTransaction(async (database) => {
+  const { pool } = context.dependencies;
+  return pool.runTransaction(async (database) => {
     const transaction = { ...context, database };
     const isLocked = await tryLockImports(transaction);
     const storedImport = await getStoredImport(transaction, id);
@@ -95,7 +99,11 @@ export function applyUserImport(context: RequestContext, id: string) {
       );
     }
 
-    await applyRows(transaction, storedImport);
+    // A second connection makes progress visible before the commit. It is reserved before the
+    // locks, because the requests that wait for them can occupy the rest of the pool.
+    await pool.reserveConnection((progressDatabase) =>
+      applyRows(transaction, storedImport, progressDatabase),
+    );
     await markImportApplied(transaction, id);
     return getUserImport(transaction, id);
   });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, inject, it, onTestFinished, vi } from 'vitest';
 import { pool } from '../../../test/test-server.ts';
 import { createImportFixture } from '../../../test/test-user-import.ts';
+import { createPool } from '../../database/pool.ts';
+import { createLogger } from '../../logger.ts';
 
 const PEOPLE = `Username,Name,Roles,Company,Phone,Supervisor,Annual leave
 {zoe},Zoë,,Apex,+44 7700 900001,{sam},12.5
@@ -20,6 +22,14 @@ async function listRemainingDays(user) {
     sql`SELECT remaining_days FROM leave_balances WHERE user_id = ${user.id}`,
   );
   return rows.map((row) => row.remainingDays);
+}
+
+/** Resolves once another connection waits for a lock that the transaction `database` holds. */
+function waitUntilBlockingAnother(database) {
+  const blockedLockQuery = sql`
+    SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
+  `;
+  return vi.waitUntil(() => database.queryOptionalRow(blockedLockQuery), { timeout: 30_000 });
 }
 
 describe('POST /user-imports/{id}/apply', () => {
@@ -122,6 +132,25 @@ describe('POST /user-imports/{id}/apply', () => {
     await Promise.all([1, 2, 3].map(() => applyImport(preview)));
 
     expect((await findUser('sam')).auditEvents).toMatchObject([{ action: 'created' }]);
+  });
+
+  it('finishes while requests that wait for its locks occupy the pool', async () => {
+    const databasePool = createPool(inject('databaseUrl'), createLogger('silent'), 2);
+    onTestFinished(() => databasePool.close());
+    const { orgId, uploadFile, applyImport } = await createImportFixture({ databasePool });
+    const { body: preview } = await uploadFile(PEOPLE);
+    const lockOrganization = (database) =>
+      database.execute(sql`SELECT FROM organizations WHERE id = ${orgId} FOR NO KEY UPDATE`);
+
+    const requests = await pool.runTransaction(async (database) => {
+      await lockOrganization(database);
+      const importRequest = applyImport(preview);
+      await waitUntilBlockingAnother(database);
+      return [importRequest, databasePool.runTransaction(lockOrganization)];
+    });
+
+    const [{ status }] = await Promise.all(requests);
+    expect(status).toBe(200);
   });
 
   it('returns the first result for a repeat', async () => {

@@ -45,7 +45,12 @@ export function omitPlaceholder(text: string | undefined): string | undefined {
 }
 
 /** Joins separate first and last names. A full name that already holds the last name is kept. */
-export function getDisplayName({ displayName, firstName, lastName }: SourceRow['cells']) {
+export function getDisplayName(cells: SourceRow['cells']) {
+  const [displayName, firstName, lastName] = [
+    cells.displayName,
+    cells.firstName,
+    cells.lastName,
+  ].map(omitPlaceholder);
   const parts = displayName?.includes(lastName ?? '')
     ? [displayName]
     : [displayName ?? firstName, lastName];
@@ -92,11 +97,18 @@ export function parseScalarFields({ cells }: SourceRow, errors: RowError[]): Par
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }
 
-/** Whole or half days, with a decimal point or comma. "1,000" and "1.500" are ambiguous. */
+/**
+ * Whole or half days, with a decimal point or comma. "1,000" and "1.500" are ambiguous, and so is
+ * scientific notation that stops short of tenths: "1.01E+02" may be a rounded 100.5.
+ */
 export function parseDays(text: string): number | undefined {
-  if (!/^(\d+([.,][05]0?)?|[.,]50?)$/.test(text)) return undefined;
+  const match = /^(?:\d+|\d*[.,](\d+)(?:E([+-]\d+))?)$/i.exec(text);
+  if (!match) return undefined;
+  const [, fraction = '', exponent] = match;
+  const isAmbiguous = exponent ? fraction.length <= Number(exponent) : fraction.length === 3;
   const days = Number(text.replace(',', '.'));
-  return days <= MAX_BALANCE_DAYS ? days : undefined;
+  const isValid = Number.isInteger(days * 2) && days <= MAX_BALANCE_DAYS;
+  return isValid && !isAmbiguous ? days : undefined;
 }
 
 /** Splits a cell that lists several names. A known name that contains a comma stays whole. */

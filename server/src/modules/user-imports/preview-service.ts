@@ -8,7 +8,6 @@ import { TEMPLATE_HEADINGS } from './columns.ts';
 import { truncateValue } from './parse-cells.ts';
 import { planImport } from './plan.ts';
 import {
-  deleteExpiredImports,
   insertImport,
   insertImportRows,
   selectEnabledLeaveTypes,
@@ -59,7 +58,6 @@ export async function previewUserImport(context: RequestContext, file: File) {
   const { sourceRows, ...headings } = extractSourceRows(await readTable(file), leaveTypes);
   const fileName = truncateValue(file.name.replaceAll('\0', '')) ?? '';
 
-  await deleteExpiredImports(context);
   return context.dependencies.pool.runTransaction(async (database) => {
     const transaction = { ...context, database };
     const id = randomUUID();

@@ -16,6 +16,10 @@ describe('reading a file', () => {
     ['extra columns', 'Badge,Username,Name,Annual leave\n7,{zoe},Zoë M,12.5'],
     ['a total row', 'Username,Name,Annual leave\n{zoe},Zoë M,12.5\nTotal,,12.5'],
     ['full-width digits', 'Username,Name,Annual leave\n{zoe},Zoë M,１２.５'],
+    ['scientific notation', 'Username,Name,Annual leave\n{zoe},Zoë M,1.25E+01'],
+    ['trailing zeros', 'Username,Name,Annual leave\n{zoe},Zoë M,12.5000'],
+    ['terminal colour codes', 'Username;Name;Annual leave\n{zoe};\x1b[1;32mZoë M\x1b[0m;12,5'],
+    ['a placeholder last name', 'Username,Name,Last name,Annual leave\n{zoe},Zoë M,N/A,12.5'],
     ['a NUL character', 'Username,Name,Annual leave\n{zoe},Zoë\0 M,12.5'],
   ])('accepts %s', async (_description, content) => {
     const { previewRows } = await createImportFixture();
@@ -117,6 +121,8 @@ describe('previewing rows', () => {
     ['Supervisor', 'nobody', 'UNKNOWN_SUPERVISOR', 'supervisor'],
     ['Supervisor', '{zoe}', 'OWN_SUPERVISOR', 'supervisor'],
     ['Annual leave', '1.500', 'INVALID_VALUE', 'openingBalance'],
+    ['Annual leave', '1.01E+02', 'INVALID_VALUE', 'openingBalance'],
+    ['Annual leave', '12.25', 'INVALID_VALUE', 'openingBalance'],
     ['Annual leave', '-2', 'INVALID_VALUE', 'openingBalance'],
     ['Annual leave', '12,5', 'TOO_MANY_CELLS', null],
   ])('refuses case %# of column %s with its row number', async (heading, cell, code, field) => {

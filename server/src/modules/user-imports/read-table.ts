@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
+import { stripVTControlCharacters } from 'node:util';
 import { CsvError, parse, type Info } from 'csv-parse';
 import { ValidationError } from '../../errors/api-error.ts';
 import { iterateBatches } from './batches.ts';
@@ -102,7 +103,8 @@ function findDelimiter(text: string): string | undefined {
 }
 
 async function readCsvTable(bytes: Uint8Array): Promise<Table | undefined> {
-  const text = decodeUtf8(bytes);
+  // Before splitting, because a terminal colour code can hold a semicolon.
+  const text = stripVTControlCharacters(decodeUtf8(bytes));
   const delimiter = findDelimiter(text);
   if (!delimiter) return undefined;
   const parser = parse({
