@@ -30,18 +30,17 @@ import { queryClient } from './query-client';
 /** A scaffold, a JHA or another phone can suspend a permit while it is on screen. */
 const POLL_INTERVAL_MS = 30_000;
 const MAX_PAGE_SIZE = 100;
-const MAX_PREFETCH_COUNT = 15;
 
 export const getPermitQueryKey = (id: string) => ['permits', 'detail', id];
 
 /** The outbox stores the response to a request under this key, because only it has `hasApprover`. */
 export const getCreatedPermitQueryKey = (id: string) => ['permits', 'created', id];
 
-function createPermitQueryOptions(id: string) {
+export function createPermitQueryOptions(id: string) {
   return queryOptions({ queryKey: getPermitQueryKey(id), queryFn: () => getPermit(id) });
 }
 
-function createPermitListQueryOptions(filters: ListPermitsParams) {
+export function createPermitListQueryOptions(filters: ListPermitsParams) {
   return createListQueryOptions('permits', listPermits, filters);
 }
 
@@ -52,9 +51,10 @@ function createLinkableJhaQueryOptions(siteId: string) {
   });
 }
 
-export function usePermitQuery(id: string, { isPolling = false } = {}) {
+export function usePermitQuery(id: string, { isPolling = false, enabled = true } = {}) {
   return useQuery({
     ...createPermitQueryOptions(id),
+    enabled,
     refetchInterval: isPolling && POLL_INTERVAL_MS,
   });
 }
@@ -82,18 +82,6 @@ export async function prefetchLinkableJhas(user: Profile): Promise<void> {
   if (user.organization.disabledModules.includes('jhas')) return;
   for (const site of user.sites)
     await queryClient.prefetchQuery(createLinkableJhaQueryOptions(site.id));
-}
-
-/** Caches the live and approved permits, so that stopping work and recording checks work offline. */
-export async function prefetchOpenPermits(): Promise<void> {
-  for (const filters of [{ state: 'live' }, { status: 'approved' }] as const) {
-    const listOptions = createPermitListQueryOptions(filters);
-    await queryClient.prefetchInfiniteQuery(listOptions);
-    const permits = queryClient.getQueryData(listOptions.queryKey)?.pages[0]?.items ?? [];
-    for (const { id } of permits.slice(0, MAX_PREFETCH_COUNT)) {
-      await queryClient.prefetchQuery(createPermitQueryOptions(id));
-    }
-  }
 }
 
 /** A refusal means that the cached permit is out of date, so it is fetched again. */

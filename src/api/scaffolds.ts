@@ -43,8 +43,8 @@ export function getScaffoldQueryKey(id: string) {
   return ['scaffolds', 'detail', id];
 }
 
-export function useScaffoldQuery(id: string) {
-  return useQuery({ queryKey: getScaffoldQueryKey(id), queryFn: () => getScaffold(id) });
+export function useScaffoldQuery(id: string, { enabled = true } = {}) {
+  return useQuery({ queryKey: getScaffoldQueryKey(id), queryFn: () => getScaffold(id), enabled });
 }
 
 export function useEditScaffoldMutation(id: string) {

@@ -5,7 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { spacing } from '../../theme/theme';
+import { sizes, spacing } from '../../theme/theme';
 import { createStyleHook, useTheme } from '../../theme/theme-context';
 import { useFormatters } from '../use-formatters';
 import { COLUMN_COLOR, HIGHLIGHT_COLOR, type ChartColumn, type ChartDatum } from './chart-types';
@@ -15,8 +15,6 @@ import { LegendRow } from './LegendRow';
 const PLOT_HEIGHT = 112;
 const BAR_WIDTH = 28;
 const BAR_RADIUS = 5;
-/** Six columns fit a 320-point screen. More of them scroll, so that each stays easy to press. */
-const MIN_COLUMN_WIDTH = 42;
 /** The page gutter and the card padding, on both sides. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 
@@ -48,8 +46,11 @@ export function ColumnChart({ columns, data }: { columns: ChartColumn[]; data: C
   const { width, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const getHeight = createLengthScale(columns, PLOT_HEIGHT);
-  const minWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
-  const isScrollable = columns.length * minWidth > width - HORIZONTAL_INSET;
+  const minWidth = sizes.touchTarget * Math.max(1, fontScale);
+  const overflowWidth = columns.length * minWidth - (width - HORIZONTAL_INSET);
+  // Six columns fit a 320-point screen only by using the card's padding. More of them scroll.
+  const bleedWidth = Math.min(Math.max(0, overflowWidth / 2), spacing.lg);
+  const isScrollable = overflowWidth > 2 * spacing.lg;
 
   return (
     <Column gap="sm">
@@ -59,6 +60,7 @@ export function ColumnChart({ columns, data }: { columns: ChartColumn[]; data: C
         scrollEnabled={isScrollable}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        style={{ marginHorizontal: -bleedWidth }}
         contentContainerStyle={styles.columns}
       >
         {columns.map((column) => (

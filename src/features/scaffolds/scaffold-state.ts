@@ -20,7 +20,7 @@ export function resolveScaffoldState(
   unsentItems: OperationItem<'inspectScaffold' | 'dismantleScaffold'>[],
   currentTime: number,
 ): ScaffoldOption {
-  const ownItems = unsentItems.filter((item) => item.recordId === scaffold.id);
+  const ownItems = unsentItems.filter(({ args: [id] }) => id === scaffold.id);
   const isBeingDismantled = ownItems.some(
     (item) => item.operation === 'dismantleScaffold' && item.status !== 'failed',
   );

@@ -192,6 +192,7 @@ export const permits = {
     unsentStopHint: 'It is only on this phone',
   },
   notices: {
+    unsent: 'No approver has seen this request. Do not start the work yet.',
     awaitingApproval: 'Waiting for approval. Do not start the work yet.',
     noApprover:
       'Your request is saved, but nobody else at this site can approve it. Tell your administrator.',
@@ -219,6 +220,7 @@ export const permits = {
     reason: 'What is wrong?',
     submit: 'Stop work now',
     success: 'Work stopped',
+    mayBeActive: 'If the work has started since this phone lost its connection',
     resumeHint: 'Wait for a supervisor or safety officer to resume it.',
     causes: {
       manual: '{{reason}}',

@@ -194,6 +194,7 @@ export const permits: typeof english = {
     unsentStopHint: 'Solo está en este teléfono',
   },
   notices: {
+    unsent: 'Nadie ha visto esta solicitud. No empieces el trabajo todavía.',
     awaitingApproval: 'Pendiente de aprobación. No empieces todavía.',
     noApprover:
       'Tu solicitud está guardada, pero nadie más en este centro puede aprobarla. Avisa a tu administrador.',
@@ -221,6 +222,7 @@ export const permits: typeof english = {
     reason: '¿Qué ocurre?',
     submit: 'Parar el trabajo ahora',
     success: 'Trabajo parado',
+    mayBeActive: 'Si el trabajo ha empezado desde que este teléfono perdió la conexión',
     resumeHint: 'Espera a que lo reanude un supervisor o un técnico de seguridad.',
     causes: {
       manual: '{{reason}}',

@@ -1,4 +1,5 @@
-import { prefetchLinkableJhas, prefetchOpenPermits } from '../../api/permits';
+import { prefetchCurrentPermits } from '../../api/permit-prefetch';
+import { prefetchLinkableJhas } from '../../api/permits';
 import { HeightPermitListScreen } from '../../screens/permits/board/HeightPermitListScreen';
 import { PermitListScreen } from '../../screens/permits/board/PermitListScreen';
 import { GasTestFormScreen } from '../../screens/permits/checks/GasTestFormScreen';
@@ -16,7 +17,7 @@ export const permitScreens: ScreenMap<PermitRoutes> = {
   PermitList: {
     component: PermitListScreen,
     titleKey: 'modules.permits',
-    prefetch: prefetchOpenPermits,
+    prefetch: prefetchCurrentPermits,
   },
   PermitDetail: { component: PermitDetailScreen, titleKey: 'permits.permit', access },
   PermitForm: {

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column } from '../../components/Layout';
+import { RecyclingList } from '../../components/RecyclingList';
 import { ScreenFooter, useBottomInset, useRefreshControl } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
 import { spacing } from '../../theme/theme';
@@ -47,7 +47,7 @@ export function PersonList<Person>({
 
   return (
     <View style={styles.screen}>
-      <FlashList
+      <RecyclingList
         data={items}
         getItemType={(item) => item.type}
         keyExtractor={(item) => (item.type === 'heading' ? item.group.title : getId(item.person))}
@@ -63,11 +63,7 @@ export function PersonList<Person>({
         ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
         ListEmptyComponent={<View style={styles.item}>{emptyMessage}</View>}
         contentContainerStyle={{ paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) }}
-        // The default follows the top row, which would scroll along when that person is confirmed.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
       {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}
     </View>

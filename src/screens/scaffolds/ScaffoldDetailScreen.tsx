@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import type { ScaffoldOption } from '../../api/generated/lanyard.schemas';
-import {
-  getScaffoldQueryKey,
-  useScaffoldOptionsQuery,
-  useScaffoldQuery,
-} from '../../api/scaffolds';
+import { useScaffoldOptionsQuery } from '../../api/scaffolds';
 import { Button } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { Divider } from '../../components/Layout';
@@ -22,15 +18,17 @@ import {
   QueryPlaceholder,
 } from '../../features/queries/QueryStatus';
 import { useCurrentScaffolds } from '../../features/scaffolds/use-scaffold-options';
+import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
-import { useOutboxItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { getPermitWarning } from './permit-warning';
+import { createReportOptions, useUnsentReports } from './scaffold-outbox';
 import { buildScaffoldPdf } from './scaffold-pdf';
 import { ScaffoldHistory } from './ScaffoldHistory';
 import { ScaffoldTag } from './ScaffoldTag';
+import { useScaffold } from './use-scaffold';
 
-function useDismantlePrompt() {
+function useDismantlePrompt({ isUnsent }: { isUnsent: boolean }) {
   const { t } = useTranslation();
   const promptForText = useTextPrompt();
   const { submitAction } = useOutboxAction();
@@ -46,14 +44,13 @@ function useDismantlePrompt() {
       onSubmit: (comment) =>
         submitAction(
           {
+            ...createReportOptions(id, { isUnsent }),
             operation: 'dismantleScaffold',
             args: [id, { comment }],
-            recordId: id,
             title: t('scaffolds.dismantling', { tag }),
             text: comment,
             icon: 'layers',
             isUrgent: activePermitCount !== 0,
-            resultQueryKey: getScaffoldQueryKey(id),
           },
           t('scaffolds.dismantled'),
         ),
@@ -64,12 +61,12 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
   const { id } = route.params;
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const query = useScaffoldQuery(id);
+  const { query, creation } = useScaffold(id);
   const optionsQuery = useScaffoldOptionsQuery();
   const { scaffolds, resolveScaffold } = useCurrentScaffolds();
-  const unsentItems = useOutboxItems(id);
+  const unsentReports = useUnsentReports(id);
   const hasInspectPermission = useHasPermission('scaffolds.inspect');
-  const promptToDismantle = useDismantlePrompt();
+  const promptToDismantle = useDismantlePrompt({ isUnsent: creation !== undefined });
   const { exportPdf, isExporting } = useExport();
 
   // A label scanned offline has no cached detail, so its tag comes from the prefetched options.
@@ -111,11 +108,12 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
               icon: 'qr-code-outline',
               onPress: () => navigation.navigate('ScaffoldLabel', { id, tag, location }),
             },
-            detail !== undefined && {
-              label: t('common.exportPdf'),
-              icon: 'share-outline',
-              onPress: () => exportPdf(buildScaffoldPdf(detail, scaffold, formatters)),
-            },
+            detail !== undefined &&
+              !creation && {
+                label: t('common.exportPdf'),
+                icon: 'share-outline',
+                onPress: () => exportPdf(buildScaffoldPdf(detail, scaffold, formatters)),
+              },
             allowedActions.includes('edit') && {
               label: t('common.edit'),
               icon: 'create-outline',
@@ -130,6 +128,7 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
           ]}
         />
       </HeaderActions>
+      <UnsentRecordNotice creation={creation} />
       <CachedDataNotice query={detail ? query : optionsQuery} />
       <ScaffoldTag scaffold={scaffold}>
         {lastInspectedAt !== null && (
@@ -146,7 +145,7 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
           </>
         )}
       </ScaffoldTag>
-      <UnsentRows items={unsentItems} />
+      <UnsentRows items={unsentReports} />
       {detail ? <ScaffoldHistory scaffold={detail} /> : <QueryPlaceholder query={query} />}
     </Screen>
   );

@@ -41,8 +41,7 @@ function ScaffoldForm({ siteId, navigation }: ScaffoldFormProps & { siteId: stri
     }),
     successMessage: t('scaffolds.registered'),
     inlineRefusalFields: ['tag', 'reason'],
-    onSubmitted: ({ id }, savedScaffold) =>
-      savedScaffold ? navigation.replace('ScaffoldDetail', { id }) : navigation.goBack(),
+    onSubmitted: ({ id }) => navigation.replace('ScaffoldDetail', { id }),
   });
   const { control } = controller.form;
   const isInspected = useWatch({ control, name: 'isInspected' });

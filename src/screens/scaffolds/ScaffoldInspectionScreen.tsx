@@ -1,7 +1,6 @@
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { OperationArguments } from '../../api/operations';
-import { getScaffoldQueryKey, useScaffoldQuery } from '../../api/scaffolds';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toast';
 import { useShowError } from '../../features/error-messages';
@@ -11,17 +10,23 @@ import { useCurrentScaffolds } from '../../features/scaffolds/use-scaffold-optio
 import { useServices } from '../../services/services';
 import type { ScreenProps } from '../../types/routes';
 import { getPermitWarning } from './permit-warning';
+import { createReportOptions } from './scaffold-outbox';
 import { EMPTY_INSPECTION, ScaffoldInspectionSchema } from './scaffold-schemas';
 import { InspectionFields } from './ScaffoldFields';
 import { ScaffoldTagRow } from './ScaffoldTag';
+import { useScaffold } from './use-scaffold';
 
 export function ScaffoldInspectionScreen({ route, navigation }: ScreenProps<'ScaffoldInspection'>) {
   const { id, tag } = route.params;
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const showError = useShowError();
-  const scaffold = useCurrentScaffolds().scaffolds.find((each) => each.id === id);
-  const activePermitCount = useScaffoldQuery(id).data?.activePermitCount;
+  const { query, creation } = useScaffold(id);
+  const { scaffolds, resolveScaffold } = useCurrentScaffolds();
+  const scaffold = query.data
+    ? resolveScaffold(query.data, query.dataUpdatedAt)
+    : scaffolds.find((each) => each.id === id);
+  const activePermitCount = query.data?.activePermitCount;
   const controller = useDraftForm({
     draftKey: `scaffold.inspect.${id}`,
     title: t('scaffolds.inspectionOf', { tag }),
@@ -29,13 +34,12 @@ export function ScaffoldInspectionScreen({ route, navigation }: ScreenProps<'Sca
     schema: ScaffoldInspectionSchema,
     defaultValues: EMPTY_INSPECTION,
     buildRequest: (inspection) => ({
+      ...createReportOptions(id, { isUnsent: creation !== undefined }),
       operation: 'inspectScaffold',
       args: [id, inspection] satisfies OperationArguments<'inspectScaffold'>,
-      recordId: id,
       text: inspection.reason,
       photoIds: inspection.photos,
       isUrgent: inspection.result === 'red',
-      resultQueryKey: getScaffoldQueryKey(id),
     }),
     successMessage: t('scaffolds.inspectionSaved'),
     inlineRefusalFields: ['reason'],

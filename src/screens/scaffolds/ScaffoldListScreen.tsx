@@ -73,7 +73,13 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
           onChange={(newSiteId) => changeFilters({ siteId: newSiteId })}
         />
       </PillRow>
-      <UnsentRows items={unsentItems} drafts={drafts} />
+      <UnsentRows
+        items={unsentItems}
+        drafts={drafts}
+        onOpenItem={({ orderKey, recordId }) =>
+          navigation.navigate('ScaffoldDetail', { id: orderKey ?? recordId })
+        }
+      />
     </>
   );
 

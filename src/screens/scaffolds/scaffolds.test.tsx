@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
 import { createScaffold, createScaffoldHandlers } from '../../../dev/in-memory-server/scaffolds';
+import { createRefusal } from '../../../dev/in-memory-server/server';
 import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
 
 const { id } = createScaffold();
@@ -95,6 +96,54 @@ describe('a scaffold tag', () => {
 
     await screen.findByText('Pending');
     expect(screen.getByText('Do not use')).toBeOnTheScreen();
+  });
+
+  it('is sent as red although an earlier inspection was refused', async () => {
+    const { server } = await renderScaffold();
+    server.isReachable = false;
+    await saveInspection('Green tag');
+    server.handlers.inspectScaffold = (_id, { result }) => {
+      if (result === 'green') throw createRefusal(422, 'UPLOAD_MISSING');
+      return createScaffold({ tagStatus: 'red' });
+    };
+    server.isReachable = true;
+    await advanceTime(6000);
+
+    await saveInspection('Red tag', 'Tie removed');
+
+    expect(await screen.findByText('Inspection saved')).toBeOnTheScreen();
+  });
+});
+
+describe('a scaffold that is registered offline', () => {
+  async function registerOffline() {
+    const { server } = await renderRegister();
+    server.isReachable = false;
+    await pressButton('Register');
+    await typeText('Tag number', 'SC-100');
+    await typeText('Location', 'Tank 3');
+    await pressButton('Register scaffold');
+    return server;
+  }
+
+  it('opens as not to be used', async () => {
+    await registerOffline();
+
+    expect(await screen.findByRole('heading', { name: 'Do not use' })).toBeOnTheScreen();
+  });
+
+  it('holds its inspection back while its registration is refused', async () => {
+    const server = await registerOffline();
+    await saveInspection('Green tag');
+    server.handlers.registerScaffold = () => {
+      throw createRefusal(409, 'SCAFFOLD_TAG_TAKEN', { tag: 'SC-100' });
+    };
+
+    server.isReachable = true;
+    await advanceTime(6000);
+
+    expect(screen.getByText('SC-100 is already used at this site.')).toBeOnTheScreen();
+    expect(server.listRequests('inspectScaffold')).toEqual([]);
   });
 });
 

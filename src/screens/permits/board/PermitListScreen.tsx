@@ -10,6 +10,7 @@ import { CsvExportHeader } from '../../../features/export/CsvExportHeader';
 import { useListFilters } from '../../../features/filters/use-list-filters';
 import { UnsentRows } from '../../../features/outbox/UnsentRows';
 import { RecordList } from '../../../features/queries/RecordList';
+import { useOpenRecord } from '../../../features/record-links';
 import { useCurrentTime } from '../../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../../types/routes';
@@ -22,6 +23,7 @@ import { RequestPermitButton } from './RequestPermitButton';
 export function PermitListScreen({ route }: ScreenProps<'PermitList'>) {
   const { t } = useTranslation();
   const now = useCurrentTime();
+  const openRecord = useOpenRecord();
   const isFocused = useIsFocused();
   const canRequest = useHasPermission('permits.request');
   const canReadSite = useHasPermission('safetyRecords.read');
@@ -35,7 +37,8 @@ export function PermitListScreen({ route }: ScreenProps<'PermitList'>) {
   );
   const isLive = isLiveFilter(filters);
   const query = usePermitListQuery(filters, { isPolling: isLive && isFocused });
-  const unsentItems = [...useUnsentReports(), ...useOperationItems(['createPermit'])];
+  const unsentReports = useUnsentReports();
+  const unsentRequests = useOperationItems(['createPermit']);
   const drafts = useDrafts('permit.');
 
   // The map and the figures need every live permit, not only the first page.
@@ -58,7 +61,11 @@ export function PermitListScreen({ route }: ScreenProps<'PermitList'>) {
           <>
             <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
             <PermitFilterRow filters={filters} onChange={changeFilters} />
-            <UnsentRows items={unsentItems} drafts={drafts} />
+            <UnsentRows
+              items={[...unsentReports, ...unsentRequests]}
+              drafts={drafts}
+              onOpenItem={({ orderKey, recordId }) => openRecord('permit', orderKey ?? recordId)}
+            />
             {isLive && (
               <ClosureBacklogNotice
                 siteId={filters.siteId}

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Permit } from '../../../api/generated/lanyard.schemas';
-import { usePermitQuery } from '../../../api/permits';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { DecisionButtons } from '../../../features/approvals/DecisionButtons';
@@ -12,7 +12,9 @@ import { UnsentRows } from '../../../features/outbox/UnsentRows';
 import { QueryGate } from '../../../features/queries/QueryScreen';
 import { CachedDataNotice, type QueryState } from '../../../features/queries/QueryStatus';
 import { Timeline } from '../../../features/timeline/Timeline';
+import { UnsentRecordNotice } from '../../../features/unsent-records/UnsentRecordNotice';
 import { useCurrentTime, useFormatters } from '../../../features/use-formatters';
+import type { OutboxItem } from '../../../store/outbox-store';
 import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
 import { applyUnsentClosure, useUnsentReports } from '../permit-outbox';
@@ -27,6 +29,7 @@ import { NearbyPermitNotices, PhaseNotice } from './PermitNotices';
 import { PermitSummaryCard } from './PermitSummaryCard';
 import { listReadinessLines, type ReadinessLine } from './readiness';
 import { ReadinessRows } from './ReadinessRows';
+import { usePermit } from './use-permit';
 import { usePermitActions } from './use-permit-actions';
 
 function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Permit> }) {
@@ -82,7 +85,7 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
       <PermitHeaderActions permit={permit} phase={phase} actions={actions} />
       <CachedDataNotice query={query} />
       <UnsentRows items={unsentReports} />
-      <PermitSummaryCard permit={permit} phase={phase} now={now} />
+      <PermitSummaryCard permit={permit} phase={phase} />
       <PhaseNotice permit={permit} phase={phase} />
       {phase === 'requested' && <HazardSection hazards={permit.hazards} />}
       {isOpen && (
@@ -108,14 +111,33 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
   );
 }
 
+/** A request that is still in the outbox. It has no number, status or readiness yet. */
+function UnsentPermitDetail({ permit, creation }: { permit: Permit; creation: OutboxItem }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <UnsentRecordNotice creation={creation} />
+      <PermitSummaryCard permit={permit} />
+      <Notice tone="info" icon="hourglass" message={t('permits.notices.unsent')} />
+      <HazardSection hazards={permit.hazards} />
+      <CrewCard permit={permit} showsAttendance={false} />
+      <PermitFacts permit={permit} showsLinks />
+    </Screen>
+  );
+}
+
 export function PermitDetailScreen({ route }: ScreenProps<'PermitDetail'>) {
-  const query = usePermitQuery(route.params.id, { isPolling: useIsFocused() });
+  const { query, creation } = usePermit(route.params.id, { isPolling: useIsFocused() });
   const unsentReports = useUnsentReports(route.params.id);
   return (
     <QueryGate query={query}>
-      {(permit) => (
-        <PermitDetail permit={applyUnsentClosure(permit, unsentReports)} query={query} />
-      )}
+      {(permit) =>
+        creation ? (
+          <UnsentPermitDetail permit={permit} creation={creation} />
+        ) : (
+          <PermitDetail permit={applyUnsentClosure(permit, unsentReports)} query={query} />
+        )
+      }
     </QueryGate>
   );
 }

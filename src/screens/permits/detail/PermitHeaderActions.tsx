@@ -5,7 +5,8 @@ import { IconButton } from '../../../components/Button';
 import { HeaderActions, MenuButton } from '../../../components/HeaderActions';
 import { useHasPermission } from '../../../features/access';
 import { useExport } from '../../../features/export/use-export';
-import { useFormatters } from '../../../features/use-formatters';
+import { useCurrentTime, useFormatters } from '../../../features/use-formatters';
+import { useIsOnline } from '../../../store/connection-store';
 import type { PermitPhase } from '../permit-state';
 import { buildPermitPdf } from './permit-pdf';
 import type { PermitActions } from './use-permit-actions';
@@ -24,6 +25,10 @@ export function PermitHeaderActions({ permit, phase, actions }: PermitHeaderActi
   const canRequest = useHasPermission('permits.request');
   const { exportPdf, isExporting } = useExport();
   const isAllowed = (action: PermitAction) => permit.allowedActions.includes(action);
+  const isOnline = useIsOnline();
+  const hasStarted = Date.parse(permit.start) <= useCurrentTime();
+  // Another phone may have activated it since it was cached. Whoever may activate it may stop it.
+  const mayBeActive = !isOnline && phase === 'approved' && hasStarted && isAllowed('activate');
 
   return (
     <HeaderActions title={permit.number}>
@@ -35,6 +40,13 @@ export function PermitHeaderActions({ permit, phase, actions }: PermitHeaderActi
       />
       <MenuButton
         actions={[
+          mayBeActive && {
+            icon: 'hand-left',
+            label: t('permits.actions.suspend'),
+            description: t('permits.suspension.mayBeActive'),
+            isDestructive: true,
+            onPress: actions.suspendPermit,
+          },
           isAllowed('recordGasTest') && {
             icon: 'speedometer',
             label: t('permits.actions.recordGasTest'),

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { StatusStepper } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
-import { useFormatters } from '../../../features/use-formatters';
+import { useCurrentTime, useFormatters } from '../../../features/use-formatters';
 import {
   getRemainingMs,
   isEndingSoon,
@@ -27,14 +27,15 @@ function getStepIndex(permit: Permit, phase: PermitPhase): number | null {
 
 interface PermitSummaryCardProps {
   permit: Permit;
-  phase: PermitPhase;
-  now: number;
+  /** Absent for a request that the server has not received. */
+  phase?: PermitPhase;
 }
 
-export function PermitSummaryCard({ permit, phase, now }: PermitSummaryCardProps) {
+export function PermitSummaryCard({ permit, phase }: PermitSummaryCardProps) {
+  const now = useCurrentTime();
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const stepIndex = getStepIndex(permit, phase);
+  const stepIndex = phase ? getStepIndex(permit, phase) : null;
   const timeColor = isEndingSoon(permit, now) ? 'danger' : 'text';
 
   function getStepLabel(step: (typeof STEPS)[number]): string {
@@ -50,7 +51,7 @@ export function PermitSummaryCard({ permit, phase, now }: PermitSummaryCardProps
         {listPermitTypes(permit).map((type) => (
           <PermitTypeBadge key={type} type={type} />
         ))}
-        <PermitPhaseBadge phase={phase} />
+        {phase && <PermitPhaseBadge phase={phase} />}
       </Row>
       <Column gap="xs">
         <Text role="heading" variant="screenTitle">
@@ -62,7 +63,7 @@ export function PermitSummaryCard({ permit, phase, now }: PermitSummaryCardProps
         >{`${permit.location} · ${formatPermitPeriod(permit, formatters)}`}</Text>
       </Column>
       {permit.description !== '' && <Text selectable>{permit.description}</Text>}
-      {isLivePhase(phase) && (
+      {phase && isLivePhase(phase) && (
         <Row>
           <Icon name="hourglass-outline" color={timeColor} />
           <Text variant="cardTitle" color={timeColor}>

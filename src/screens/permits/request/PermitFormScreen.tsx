@@ -57,10 +57,7 @@ function PermitForm({ defaultValues, source }: PermitFormProps) {
     }),
     successMessage: t('permits.request.success'),
     inlineRefusalFields: ['end', 'crewIds', 'attendantId', 'fireWatchId', 'jhaId', 'scaffoldIds'],
-    onSubmitted: ({ id }, permit) =>
-      permit
-        ? navigation.dispatch(StackActions.replace('PermitDetail', { id }))
-        : navigation.goBack(),
+    onSubmitted: ({ id }) => navigation.dispatch(StackActions.replace('PermitDetail', { id })),
   });
   const { form } = controller;
   const { control } = form;
