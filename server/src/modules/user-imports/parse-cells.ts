@@ -97,18 +97,14 @@ export function parseScalarFields({ cells }: SourceRow, errors: RowError[]): Par
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }
 
-/**
- * Whole or half days, with a decimal point or comma. "1,000" and "1.500" are ambiguous, and so is
- * scientific notation that stops short of tenths: "1.01E+02" may be a rounded 100.5.
- */
+/** Whole or half days, with a decimal point or comma, and optionally an exponent: "1.85E+01". */
 export function parseDays(text: string): number | undefined {
-  const match = /^(?:\d+|\d*[.,](\d+)(?:E([+-]\d+))?)$/i.exec(text);
-  if (!match) return undefined;
-  const [, fraction = '', exponent] = match;
-  const isAmbiguous = exponent ? fraction.length <= Number(exponent) : fraction.length === 3;
+  const isNumber = /^(\d+|\d*[.,]\d+)(E[+-]?\d+)?$/i.test(text);
+  // The separator in "1,000" or "1.500" can mark thousands as well as decimals.
+  const isAmbiguous = /[.,]\d{3}$/.test(text);
+  if (!isNumber || isAmbiguous) return undefined;
   const days = Number(text.replace(',', '.'));
-  const isValid = Number.isInteger(days * 2) && days <= MAX_BALANCE_DAYS;
-  return isValid && !isAmbiguous ? days : undefined;
+  return Number.isInteger(days * 2) && days <= MAX_BALANCE_DAYS ? days : undefined;
 }
 
 /** Splits a cell that lists several names. A known name that contains a comma stays whole. */
