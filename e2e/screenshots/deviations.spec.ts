@@ -1,7 +1,14 @@
-import { test } from '../support/screenshot-test';
+import { getVisibleText, pressButton, setOffline } from '../support/app';
+import { findRecordPath } from '../support/records';
+import { expect, test } from '../support/screenshot-test';
 
-const createPathGetter = (query) => async (account) =>
-  `deviations/${(await account.get(`/deviations?${query}`)).items[0].id}`;
+const DETAILS = [
+  ['deviation-pending', 'safetyOfficer', 'status=pending'],
+  ['deviation-waiting', 'supervisor', 'status=pending'],
+  ['deviation-rejected', 'safetyOfficer', 'status=rejected'],
+  ['deviation-expired', 'safetyOfficer', 'status=expired'],
+  ['deviation-expiring', 'supervisor', 'expiringSoon=true'],
+];
 
 test('deviation list and form', async ({ page, t, openAs, capture }) => {
   await openAs('safetyOfficer', 'deviations');
@@ -10,11 +17,15 @@ test('deviation list and form', async ({ page, t, openAs, capture }) => {
   await capture('deviation-form');
 });
 
-test('deviation details', async ({ openAs, capture }) => {
-  await openAs('manager', createPathGetter('status=pending'));
-  await capture('deviation-pending');
-  await openAs('safetyOfficer', createPathGetter('expiringSoon=true'));
-  await capture('deviation-expiring');
-  await openAs('safetyOfficer', createPathGetter('status=rejected'));
-  await capture('deviation-rejected');
+test('deviation details and renewal', async ({ page, t, openAs, capture }) => {
+  for (const [name, loginName, query] of DETAILS) {
+    await openAs(loginName, findRecordPath('deviations', `/deviations?${query}`));
+    await capture(name);
+  }
+  await pressButton(page, t('deviations.renew'));
+  await capture('deviation-renewal');
+  await setOffline(page, true);
+  await pressButton(page, t('deviations.submit'));
+  await expect(getVisibleText(page, t('safetyRecords.onlyOnThisPhone'))).toBeVisible();
+  await capture('deviation-unsent');
 });

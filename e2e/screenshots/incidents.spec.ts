@@ -1,12 +1,9 @@
-import { getVisibleText, setOffline } from '../support/app';
+import { getVisibleText, goBack, pressButton, setOffline } from '../support/app';
+import { chooseMenuAction, findRecordPath } from '../support/records';
 import { expect, test } from '../support/screenshot-test';
 
-function findIncidentPath(query, predicate = () => true) {
-  return async (account) => {
-    const { items } = await account.get(`/incidents?limit=100&${query}`);
-    return `incidents/${items.find(predicate).id}`;
-  };
-}
+const findIncidentPath = (query, isMatch) =>
+  findRecordPath('incidents', `/incidents?${query}`, isMatch);
 
 test('incident list', async ({ page, t, openAs, capture }) => {
   await openAs('safetyOfficer', 'incidents');
@@ -45,16 +42,18 @@ test('incident report', async ({ page, t, openAs, capture }) => {
   await setOffline(page, true);
   await page.getByRole('button', { name: t('incidents.form.submit') }).click();
   await expect(getVisibleText(page, t('outbox.pending'), { exact: true })).toBeVisible();
+  await capture('incident-unsent');
+  await goBack(page);
   await capture('incident-pending', { maxHeight: 932 });
 });
 
 test('incident investigation', async ({ page, t, openAs, capture }) => {
-  const openMenuAction = async (name) => {
-    await page.getByRole('button', { name: t('common.moreActions') }).click();
-    await page.getByRole('button', { name }).click();
-  };
   await openAs('safetyOfficer', findIncidentPath('status=submitted'));
   await capture('incident-submitted');
+  await pressButton(page, t('common.moreActions'));
+  await capture('incident-menu');
+  await pressButton(page, t('incidents.detail.assign'));
+  await capture('incident-assign-sheet');
 
   const investigatedPath = findIncidentPath(
     'status=investigating',
@@ -62,15 +61,18 @@ test('incident investigation', async ({ page, t, openAs, capture }) => {
   );
   await openAs('safetyOfficer', investigatedPath);
   await capture('incident-investigating');
-  await openMenuAction(t('incidents.detail.reviewClosure'));
+  await chooseMenuAction(page, t, t('incidents.detail.reviewClosure'));
   await capture('incident-closure');
   await openAs('safetyOfficer', investigatedPath);
-  await openMenuAction(t('incidents.detail.recordFindings'));
+  await chooseMenuAction(page, t, t('incidents.detail.recordFindings'));
   await capture('incident-findings');
   await openAs('safetyOfficer', investigatedPath);
-  await openMenuAction(t('safetyRecords.correctiveActions.add'));
+  await chooseMenuAction(page, t, t('safetyRecords.correctiveActions.add'));
   await capture('incident-action');
 
   await openAs('manager', findIncidentPath('status=closed&type=injury'));
   await capture('incident-closed');
+  await openAs('safetyOfficer', findIncidentPath('status=closed'));
+  await chooseMenuAction(page, t, t('incidents.detail.reopenTitle'));
+  await capture('incident-reopen-sheet');
 });

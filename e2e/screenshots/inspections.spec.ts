@@ -1,7 +1,12 @@
-import { getVisibleText, goBack, setOffline } from '../support/app';
+import {
+  getVisibleText,
+  goBack,
+  pressButton,
+  pressFirstMatchingButton,
+  setOffline,
+} from '../support/app';
+import { findRecordPath } from '../support/records';
 import { expect, test } from '../support/screenshot-test';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('inspection list and detail', async ({ page, t, openAs, capture }) => {
   await openAs('safetyOfficer', 'inspections');
@@ -11,8 +16,10 @@ test('inspection list and detail', async ({ page, t, openAs, capture }) => {
     return `inspections/${(items.find(({ failCount }) => failCount > 0) ?? items[0]).id}`;
   });
   await capture('inspection-review');
-  await getButton(page, t('inspections.review.return.button')).click();
+  await pressButton(page, t('inspections.review.return.button'));
   await capture('inspection-return');
+  await openAs('manager', findRecordPath('inspections', '/inspections?status=accepted'));
+  await capture('inspection-accepted', { maxHeight: 1200 });
 });
 
 test('inspection resubmission', async ({ page, t, openAs, capture }) => {
@@ -21,7 +28,7 @@ test('inspection resubmission', async ({ page, t, openAs, capture }) => {
     return `inspections/${items[0].id}`;
   });
   await capture('inspection-returned');
-  await getButton(page, t('inspections.correct')).click();
+  await pressButton(page, t('inspections.correct'));
   await capture('inspection-resubmit', { maxHeight: 1200 });
 });
 
@@ -32,46 +39,75 @@ test('answering an inspection', async ({ page, t, openAs, capture }) => {
       .nth(index)
       .getByRole('radio', { name: t(`inspections.result.${result}`) });
   await openAs('safetyOfficer', 'inspections');
-  await getButton(page, t('inspections.new')).click();
+  await pressButton(page, t('inspections.new'));
   await page.getByRole('radio', { name: /Scaffold/ }).click();
   await capture('inspection-start');
-  await getButton(page, t('inspections.start')).click();
+  await pressButton(page, t('inspections.start'));
   await getResult(0, 'pass').click();
   await getResult(1, 'fail').click();
   await page
     .getByRole('textbox', { name: t('inspections.commentOn', { number: 2 }) })
     .fill('Missing on level 3, north side.');
-  await getButton(page, t('inspections.photoOf', { number: 2 })).click();
-  await getButton(page, t('photos.camera')).click();
-  await getButton(page, t('photos.shutter')).click();
+  await pressButton(page, t('inspections.photoOf', { number: 2 }));
+  await pressButton(page, t('photos.camera'));
+  await pressButton(page, t('photos.shutter'));
   await getResult(2, 'na').click();
   await capture('inspection-answers', { maxHeight: 1200 });
   await page.getByRole('button', { name: /Daniel Okoye/ }).click();
   await capture('inspection-action');
-  await getButton(page, t('common.done')).click();
+  await pressButton(page, t('common.done'));
   await setOffline(page, true);
   await goBack(page);
   await expect(getVisibleText(page, t('outbox.draft'))).toBeVisible();
   await capture('inspection-list-draft', { maxHeight: 932 });
+
+  await pressButton(page, t('inspections.new'));
+  await capture('inspection-start-with-draft');
+  await page.getByRole('radio', { name: t('inspections.itemCount', { count: 5 }) }).click();
+  await pressButton(page, t('inspections.start'));
+  for (const [index, result] of ['pass', 'pass', 'fail', 'pass', 'na'].entries()) {
+    await page
+      .getByRole('radiogroup', { name: new RegExp(`^${index + 1}\\. `) })
+      .getByRole('radio', { name: t(`inspections.result.${result}`) })
+      .click();
+  }
+  await pressButton(page, t('inspections.submit'));
+  await expect(getVisibleText(page, t('safetyRecords.onlyOnThisPhone'))).toBeVisible();
+  await capture('inspection-unsent');
 });
 
 test('checklists', async ({ page, t, openAs, capture }) => {
   await openAs('safetyOfficer', 'inspections');
-  await getButton(page, t('inspections.checklists.title')).click();
+  await pressButton(page, t('inspections.checklists.title'));
   await capture('checklist-list');
+  await page.getByRole('radio', { name: t('inspections.checklists.archivedFilter') }).click();
+  await capture('checklist-list-archived');
+  await page.getByRole('radio', { name: t('inspections.checklists.current') }).click();
+  await pressButton(page, t('inspections.checklists.new'));
+  await pressButton(page, t('inspections.checklists.save'));
+  await capture('checklist-form-errors');
+  await goBack(page);
   await page.getByRole('button', { name: /Scaffold/ }).click();
   await capture('checklist-detail');
-  await getButton(page, t('common.moreActions')).click();
-  await getButton(page, t('inspections.checklists.edit')).click();
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('inspections.checklists.edit'));
   await capture('checklist-form');
   await page.getByRole('button', { name: /^1\. / }).click();
   await capture('checklist-item');
+  await pressButton(page, t('common.close'));
+  await pressFirstMatchingButton(page, t('inspections.checklists.sectionActions', { section: '' }));
+  await capture('checklist-section-menu');
 });
 
 test('inspection schedules', async ({ page, t, openAs, capture }) => {
   await openAs('safetyOfficer', 'inspections');
-  await getButton(page, t('inspections.schedules.title')).click();
+  await pressButton(page, t('inspections.schedules.title'));
   await capture('schedule-list');
-  await getButton(page, t('inspections.schedules.new')).click();
+  await pressButton(page, t('inspections.schedules.new'));
   await capture('schedule-form');
+  await goBack(page);
+  await pressFirstMatchingButton(page, /Daniel Okoye/);
+  await capture('schedule-menu');
+  await pressButton(page, t('inspections.schedules.edit'));
+  await capture('schedule-edit');
 });

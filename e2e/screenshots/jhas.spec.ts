@@ -1,20 +1,15 @@
+import { getVisibleText, pressButton, setOffline } from '../support/app';
+import { chooseMenuAction, findRecordPath } from '../support/records';
 import { expect, test } from '../support/screenshot-test';
 
 test('JHA list and detail', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', 'jhas');
   await capture('jha-list', { maxHeight: 932 });
-  await openAs('worker', async (account) => {
-    const { items } = await account.get('/jhas?awaitingMySignature=true');
-    return `jhas/${items[0].id}`;
-  });
+  await openAs('worker', findRecordPath('jhas', '/jhas?awaitingMySignature=true'));
   await capture('jha-to-sign');
-  await openAs('supervisor', async (account) => {
-    const { items } = await account.get('/jhas?status=signed');
-    return `jhas/${items[0].id}`;
-  });
+  await openAs('supervisor', findRecordPath('jhas', '/jhas?status=signed'));
   await capture('jha-signed');
-  await page.getByRole('button', { name: t('common.moreActions') }).click();
-  await page.getByRole('button', { name: t('jhas.edit') }).click();
+  await chooseMenuAction(page, t, t('jhas.edit'));
   await capture('jha-edit');
 });
 
@@ -41,4 +36,24 @@ test('JHA form', async ({ page, t, openAs, capture }) => {
   await capture('jha-risk-matrix');
   await page.getByRole('radio', { name: '16' }).click();
   await capture('jha-form');
+
+  await setOffline(page, true);
+  await pressButton(page, t('jhas.form.submit'));
+  await pressButton(page, t('jhas.detail.sign'));
+  await expect(getVisibleText(page, t('jhas.detail.signaturePending'))).toBeVisible();
+  await capture('jha-unsent');
+});
+
+test('JHA without steps', async ({ page, t, openAs, capture }) => {
+  await openAs('worker', 'jhas');
+  await pressButton(page, t('jhas.create'));
+  await page.getByRole('textbox', { name: t('jhas.form.job') }).fill('Paint tank 12');
+  await setOffline(page, true);
+  await pressButton(page, t('jhas.form.submit'));
+  await expect(getVisibleText(page, t('jhas.detail.noSteps'))).toBeVisible();
+  await capture('jha-without-steps');
+  await pressButton(page, t('jhas.detail.addSteps'));
+  await pressButton(page, t('jhas.form.addStep'));
+  await pressButton(page, t('jhas.form.submit'));
+  await capture('jha-form-errors');
 });

@@ -1,3 +1,5 @@
+import { pressButton, pressFirstMatchingButton, setOffline } from '../support/app';
+import { findRecordPath } from '../support/records';
 import { test } from '../support/screenshot-test';
 
 test('observation list and map', async ({ page, t, openAs, capture }) => {
@@ -18,21 +20,26 @@ test('observation form', async ({ page, t, openAs, capture }) => {
   await page.getByRole('radio', { name: t('observations.categories.housekeeping') }).click();
   await page.getByRole('switch', { name: t('observations.form.anonymous') }).click();
   await capture('observation-form');
+  await page.getByRole('switch', { name: t('observations.form.anonymous') }).click();
+  await setOffline(page, true);
+  await pressButton(page, t('observations.form.submit'));
+  await pressFirstMatchingButton(page, t('outbox.pending'));
+  await capture('observation-unsent');
 });
 
-test('observation detail', async ({ openAs, capture }) => {
-  const findPath = (predicate) => async (account) => {
-    const { items } = await account.get('/observations?kind=unsafe&limit=100');
-    return `observations/${items.find(predicate).id}`;
-  };
+test('observation detail', async ({ page, t, openAs, capture }) => {
+  const findPath = (query, isMatch) =>
+    findRecordPath('observations', `/observations?kind=unsafe&${query}`, isMatch);
   await openAs(
     'supervisor',
-    findPath(({ anonymous, taskCount }) => !anonymous && taskCount > 0),
+    findPath('hasAction=true', ({ anonymous }) => !anonymous),
   );
   await capture('observation-detail');
   await openAs(
     'supervisor',
-    findPath(({ anonymous }) => anonymous),
+    findPath('hasAction=false', ({ anonymous }) => anonymous),
   );
   await capture('observation-anonymous');
+  await pressButton(page, t('safetyRecords.correctiveActions.add'));
+  await capture('observation-action');
 });

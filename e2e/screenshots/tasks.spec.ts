@@ -1,19 +1,11 @@
-import { getVisibleText, pressButton, setOffline } from '../support/app';
+import { getVisibleText, pressButton, pressFirstMatchingButton, setOffline } from '../support/app';
+import { chooseMenuAction, findRecordPath } from '../support/records';
 import { expect, test } from '../support/screenshot-test';
 
 const LIST_HEIGHT = { maxHeight: 1100 };
 
-/** Returns a `getPath` for `openAs`: the first task of `listPath` that `isMatch` accepts. */
-function findTaskPath(listPath, isMatch = (task) => Boolean(task)) {
-  return async (account) => `tasks/${(await account.get(listPath)).items.find(isMatch).id}`;
-}
-
+const findTaskPath = (listPath, isMatch) => findRecordPath('tasks', listPath, isMatch);
 const findOwnAction = findTaskPath('/tasks?scope=mine&state=unfinished', (task) => task.corrective);
-
-async function chooseMenuAction(page, t, name) {
-  await pressButton(page, t('common.moreActions'));
-  await page.getByRole('button', { name }).click();
-}
 
 test('task lists', async ({ page, t, openAs, capture }) => {
   await openAs('worker');
@@ -37,6 +29,9 @@ test('action tracker', async ({ page, t, openAs, capture }) => {
   await chooseMenuAction(page, t, t('tasks.selection.start'));
   await page.getByRole('button', { name: /TSK-/ }).nth(1).click();
   await capture('tracker-selection', LIST_HEIGHT);
+  await pressButton(page, t('tasks.actions.reassign'));
+  await capture('tracker-reassign-sheet', { maxHeight: 932 });
+  await pressButton(page, t('common.close'));
   await pressButton(page, t('tasks.selection.stop'));
   await pressButton(page, t('tasks.insights.title'));
   await capture('tracker-insights');
@@ -65,10 +60,30 @@ test('a supervisor reviews actions', async ({ page, t, openAs, capture }) => {
   await capture('task-to-verify');
   await pressButton(page, t('tasks.actions.verify'));
   await capture('task-verify-sheet');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('tasks.actions.reopen'));
+  await capture('task-send-back-sheet');
   await openAs('supervisor', findTaskPath('/tasks?state=needs_reassignment'));
   await capture('task-needs-reassignment');
   await pressButton(page, t('common.moreActions'));
   await capture('task-menu');
+});
+
+test('task states', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', findTaskPath('/corrective-actions?status=verified'));
+  await capture('task-verified');
+  await openAs('manager', findTaskPath('/corrective-actions?state=to_verify'));
+  await capture('task-awaiting-verification');
+  const canDelete = (task) => task.allowedActions.includes('delete');
+  await openAs('safetyOfficer', findTaskPath('/corrective-actions?status=open', canDelete));
+  await chooseMenuAction(page, t, t('common.delete'));
+  await capture('task-delete-sheet');
+  await openAs('manager', 'actions');
+  await expect(getVisibleText(page, 'TSK-')).toBeVisible();
+  await setOffline(page, true);
+  await pressFirstMatchingButton(page, /TSK-/);
+  await expect(getVisibleText(page, t('tasks.detail.partial'))).toBeVisible();
+  await capture('task-partial');
 });
 
 test('task forms', async ({ page, t, openAs, capture }) => {
@@ -77,6 +92,11 @@ test('task forms', async ({ page, t, openAs, capture }) => {
   await page.evaluate(() => localStorage.setItem('lanyard.cameraDenied', 'true'));
   await pressButton(page, t('photos.camera'));
   await capture('task-form');
+  await page.getByRole('textbox', { name: t('tasks.fields.title') }).fill('Refit the handrail');
+  await setOffline(page, true);
+  await pressButton(page, t('tasks.form.createAction'));
+  await expect(getVisibleText(page, t('safetyRecords.onlyOnThisPhone'))).toBeVisible();
+  await capture('task-unsent');
 });
 
 test('an edit conflict', async ({ page, t, openAs, capture }) => {

@@ -7,12 +7,12 @@ import type { OperationArguments } from '../../api/operations';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { createChoiceSchema } from '../forms/choice-schema';
-import { FormDateField } from '../forms/DateFields';
 import { NameSchema, OptionalTextSchema } from '../forms/field-schemas';
 import { FormChipField, FormSelectField, FormTextField } from '../forms/FormFields';
 import { FormScreen } from '../forms/FormScreen';
 import { useDraftForm } from '../forms/use-draft-form';
-import { DEFAULT_DUE_DAY_COUNTS, listPriorityOptions } from '../tasks/priority';
+import { DueDateField } from '../tasks/DueDateField';
+import { getDefaultDueDate, listPriorityOptions } from '../tasks/priority';
 import { useFormatters } from '../use-formatters';
 import { useUserOptions } from '../users/use-user-options';
 
@@ -52,20 +52,21 @@ export function CorrectiveActionForm({ operation, source }: CorrectiveActionForm
       operation,
       args: [
         source.id,
-        { ...action, description: description || undefined, dueDate: dueDate || undefined },
+        {
+          ...action,
+          description: description || undefined,
+          dueDate: dueDate || getDefaultDueDate(getToday(), action.priority),
+        },
       ] satisfies OperationArguments<typeof operation>,
       recordId: source.id,
       text: action.title,
       resultQueryKey: source.queryKey,
     }),
     successMessage: t('safetyRecords.correctiveActions.added'),
-    inlineRefusalFields: ['assigneeId', 'dueDate'],
+    inlineRefusalFields: ['assigneeId'],
   });
-  const { control } = controller.form;
+  const { control, setValue } = controller.form;
   const [priority, dueDate] = useWatch({ control, name: ['priority', 'dueDate'] });
-  const dueDateHint = t('safetyRecords.correctiveActions.dueDateDefault', {
-    count: DEFAULT_DUE_DAY_COUNTS[priority],
-  });
 
   return (
     <FormScreen
@@ -96,15 +97,13 @@ export function CorrectiveActionForm({ operation, source }: CorrectiveActionForm
       <FormChipField
         control={control}
         name="priority"
-        label={t('safetyRecords.correctiveActions.priority')}
+        label={t('tasks.fields.priority')}
         options={listPriorityOptions()}
       />
-      <FormDateField
-        control={control}
-        name="dueDate"
-        label={t('safetyRecords.correctiveActions.dueDate')}
-        hint={dueDate ? undefined : dueDateHint}
-        minimumDate={getToday()}
+      <DueDateField
+        priority={priority}
+        value={dueDate}
+        onChange={(date) => setValue('dueDate', date)}
       />
       <FormTextField
         control={control}

@@ -11,7 +11,7 @@ import { SourceTaskRows } from '../tasks/SourceTaskRows';
 interface CorrectiveActionSectionProps {
   tasks: SourceTask[];
   /** Undefined for a user who may not add one. */
-  onAdd: (() => void) | undefined;
+  onAdd?: () => void;
 }
 
 export function CorrectiveActionSection({ tasks, onAdd }: CorrectiveActionSectionProps) {
@@ -48,9 +48,9 @@ export function buildCorrectiveActionSection(
     heading: t('safetyRecords.correctiveActions.title'),
     table: {
       headings: [
-        t('safetyRecords.correctiveActions.columns.action'),
-        t('safetyRecords.correctiveActions.columns.assignee'),
-        t('safetyRecords.correctiveActions.dueDate'),
+        t('tasks.correctiveAction'),
+        t('tasks.fields.assignee'),
+        t('tasks.fields.dueDate'),
         t('common.status'),
       ],
       rows: tasks.map((task) => [

@@ -3,15 +3,15 @@ import type { AuditEvent } from '../../api/generated/lanyard.schemas';
 import { Button, IconButton, type ButtonProps } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { useOperationItems } from '../../outbox/use-outbox-items';
-import { useUser } from '../../store/session-store';
 import { sizes } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import { useTextPrompt } from '../forms/use-text-prompt';
-import { OutboxBadge } from '../outbox/UnsentRows';
+import { UnsentRows } from '../outbox/UnsentRows';
 import { useOutboxAction } from '../outbox/use-outbox-action';
 import { getRecordIcon } from '../record-links';
-import { CommentBubble, Timeline } from '../timeline/Timeline';
-import { useFormatters } from '../use-formatters';
+import { Timeline } from '../timeline/Timeline';
+import { omitStatusChanges } from './status-changes';
+import { UnsentComment } from './UnsentComment';
 
 const COMMENT_OPERATIONS = {
   incident: 'commentOnIncident',
@@ -24,31 +24,20 @@ interface RecordProps {
   recordId: string;
 }
 
-/** The record's timeline, followed by the user's unsent comments. */
+/** The record's timeline, followed by the user's unsent comments and the reason for any refusal. */
 export function CommentTimeline({
   recordType,
   recordId,
   events,
 }: RecordProps & { events: AuditEvent[] }) {
-  const { displayName } = useUser();
-  const { formatDateTime } = useFormatters();
   const items = useOperationItems([COMMENT_OPERATIONS[recordType]], recordId);
   return (
-    <Timeline recordType={recordType} events={events}>
-      {items.length > 0 &&
-        items.map(({ id, args: [, { comment }], createdAt, status }) => (
-          <CommentBubble
-            key={id}
-            authorName={displayName}
-            heading={`${displayName} · ${formatDateTime(createdAt)}`}
-            text={comment}
-          >
-            <Row>
-              <OutboxBadge status={status} />
-            </Row>
-          </CommentBubble>
-        ))}
-    </Timeline>
+    <>
+      <Timeline recordType={recordType} events={omitStatusChanges(events)}>
+        {items.length > 0 && items.map((item) => <UnsentComment key={item.id} item={item} />)}
+      </Timeline>
+      <UnsentRows items={items.filter(({ status }) => status === 'failed')} />
+    </>
   );
 }
 

@@ -34,13 +34,19 @@ export function TaskCard({ task, selection, onLongPress }: TaskCardProps) {
   const dueLabel = useDueLabel({ status, dueDate: task.dueDate });
   const [unsentItem] = unsentItems;
   const isHighPriority = task.priority === 'high' && isTaskUnfinished({ status });
-  const origin =
-    task.source === 'manual'
-      ? task.corrective && t('tasks.corrective')
-      : [t(`tasks.source.${task.source}`), task.sourceNumber].filter(Boolean).join(' ');
+
+  function describeOrigin() {
+    const { source, sourceNumber, corrective } = task;
+    if (source === 'manual') return corrective && t('tasks.corrective');
+    // The title is the checklist item, which reads as if nothing were wrong.
+    if (source === 'inspection' && sourceNumber)
+      return t('tasks.failedIn', { number: sourceNumber });
+    return [t(`tasks.source.${source}`), sourceNumber].filter(Boolean).join(' ');
+  }
+
   return (
     <RecordCard
-      overline={[task.number, origin].filter(Boolean).join(' · ')}
+      overline={[task.number, describeOrigin()].filter(Boolean).join(' · ')}
       title={task.title}
       badge={
         <Row>

@@ -5,7 +5,7 @@ import { addDaysToDate } from '../../utils/dates';
 import { createEnumOptions } from '../options';
 
 /** The days that the server allows a task that is created without a due date. */
-export const DEFAULT_DUE_DAY_COUNTS: Record<TaskPriority, number> = { high: 1, medium: 7, low: 30 };
+const DEFAULT_DUE_DAY_COUNTS: Record<TaskPriority, number> = { high: 1, medium: 7, low: 30 };
 
 export function getDefaultDueDate(today: string, priority: TaskPriority): string {
   return addDaysToDate(today, DEFAULT_DUE_DAY_COUNTS[priority]);

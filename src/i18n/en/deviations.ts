@@ -35,6 +35,7 @@ export const deviations = {
   noApprover:
     'The requester must choose an approver. If there is none, an administrator can add one.',
   waitingFor: 'Waiting for {{name}}. Follow the standard until it is approved.',
+  notApprovedYet: 'Follow the standard until this is approved.',
   expiredNotice: 'This deviation no longer applies. Follow the standard.',
   rejectedBy: 'Rejected by {{name}}',
   changeApprover: 'Change approver',

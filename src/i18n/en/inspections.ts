@@ -39,10 +39,6 @@ export const inspections = {
   commentPlaceholder: 'What did you see?',
   actionFor: 'Action for {{name}}, due {{date}}',
   existingAction: 'Action {{number}} already covers this item.',
-  action: 'Corrective action',
-  assignee: 'Assignee',
-  priority: 'Priority',
-  dueDate: 'Due date',
   nextUnanswered: 'Next unanswered',
   submit: 'Submit for review',
   submitted: 'Inspection submitted',
@@ -53,7 +49,6 @@ export const inspections = {
   noReviewer:
     'Nobody else at this site can review inspections yet. Ask your administrator to add a reviewer.',
   recordedOffline: 'Time from the phone · received: {{time}}',
-  actions: 'Corrective actions',
   actionDeleted: 'Its corrective action was deleted.',
   answers: 'Answers',
   showAll: 'Show all {{total}}',

@@ -5,6 +5,8 @@ export const tasks = {
   task: 'Task',
   corrective: 'Corrective',
   correctiveAction: 'Corrective action',
+  failedCheck: 'Failed check',
+  failedIn: 'Failed in {{number}}',
   needsReassignment: 'Needs reassignment',
   status,
   priority,

@@ -39,6 +39,7 @@ export const deviations: typeof english = {
   noApprover:
     'El solicitante debe elegir un aprobador. Si no hay ninguno, un administrador puede añadirlo.',
   waitingFor: 'Pendiente de {{name}}. Sigue la norma hasta que se apruebe.',
+  notApprovedYet: 'Sigue la norma hasta que se apruebe.',
   expiredNotice: 'Esta desviación ya no se aplica. Sigue la norma.',
   rejectedBy: 'Rechazada por {{name}}',
   changeApprover: 'Cambiar aprobador',

@@ -41,10 +41,6 @@ export const inspections: typeof english = {
   commentPlaceholder: '¿Qué has visto?',
   actionFor: 'Acción para {{name}}, vence el {{date}}',
   existingAction: 'La acción {{number}} ya cubre este punto.',
-  action: 'Acción correctiva',
-  assignee: 'Responsable',
-  priority: 'Prioridad',
-  dueDate: 'Fecha límite',
   nextUnanswered: 'Siguiente sin responder',
   submit: 'Enviar a revisión',
   submitted: 'Inspección enviada',
@@ -55,7 +51,6 @@ export const inspections: typeof english = {
   noReviewer:
     'Nadie más en este centro puede revisar inspecciones. Pide a tu administrador que añada un revisor.',
   recordedOffline: 'Hora del teléfono · recibida: {{time}}',
-  actions: 'Acciones correctivas',
   actionDeleted: 'Su acción correctiva se eliminó.',
   answers: 'Respuestas',
   showAll: 'Ver los {{total}}',

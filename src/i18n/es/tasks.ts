@@ -7,6 +7,8 @@ export const tasks: typeof english = {
   task: 'Tarea',
   corrective: 'Correctiva',
   correctiveAction: 'Acción correctiva',
+  failedCheck: 'Punto incumplido',
+  failedIn: 'Fallo en {{number}}',
   needsReassignment: 'Hay que reasignar',
   status,
   priority,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { DeviationDetail, DeviationReference } from '../../api/generated/lanyard.schemas';
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
@@ -16,6 +15,7 @@ import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { useOpenRecord } from '../../features/record-links';
+import { PersonRow } from '../../features/safety-records/PersonRow';
 import { Timeline } from '../../features/timeline/Timeline';
 import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
@@ -35,7 +35,9 @@ function SummaryCard({ deviation, isStored }: { deviation: DeviationDetail; isSt
   return (
     <Card>
       <Row wrap>
-        {isStored && <Badge tone={STATUS_TONES[status]} label={t(`deviations.status.${status}`)} />}
+        {isStored && status !== 'expired' && (
+          <Badge tone={STATUS_TONES[status]} label={t(`deviations.status.${status}`)} />
+        )}
         {status !== 'rejected' && (
           <Badge
             tone={deviation.expiringSoon ? 'warning' : 'neutral'}
@@ -110,10 +112,6 @@ function LinkedDeviationRow({
   );
 }
 
-function PersonRow({ name, role }: { name: string; role: string }) {
-  return <ListRow leading={<Avatar name={name} />} title={name} subtitle={role} />;
-}
-
 function TextSection({ title, text }: { title: string; text: string }) {
   return (
     <Section title={title}>
@@ -168,7 +166,11 @@ export function DeviationDetailScreen({ route, navigation }: ScreenProps<'Deviat
         </HeaderActions>
         <UnsentRecordNotice creation={creation} />
         <SummaryCard deviation={deviation} isStored={!creation} />
-        <StatusNotice deviation={deviation} />
+        {creation ? (
+          <Notice tone="info" message={t('deviations.notApprovedYet')} />
+        ) : (
+          <StatusNotice deviation={deviation} />
+        )}
         <UnsentRows
           items={unsentRenewals}
           onOpenItem={({ recordId }) => navigation.push('DeviationDetail', { id: recordId })}
@@ -176,8 +178,8 @@ export function DeviationDetailScreen({ route, navigation }: ScreenProps<'Deviat
         <TextSection title={t('deviations.justification')} text={deviation.justification} />
         <TextSection title={t('deviations.controls')} text={deviation.compensatingControls} />
         <RowGroup>
-          <PersonRow name={requester.displayName} role={t('deviations.requester')} />
-          {approver && <PersonRow name={approver.displayName} role={t('deviations.approver')} />}
+          <PersonRow user={requester} part={t('deviations.requester')} />
+          {approver && <PersonRow user={approver} part={t('deviations.approver')} />}
           {previous && (
             <LinkedDeviationRow
               title={t('deviations.renewalOf', { number: previous.number })}

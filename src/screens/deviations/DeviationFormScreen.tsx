@@ -69,6 +69,8 @@ function DeviationForm({ siteId, approvers, previous }: DeviationFormProps) {
   const navigation = useNavigation();
   const today = useFormatters().getToday();
   const startDate = previous && previous.expiresAt > today ? previous.expiresAt : today;
+  const [firstApprover, ...otherApprovers] = listApproverOptions(approvers, siteId);
+  const soleApproverId = otherApprovers.length === 0 ? firstApprover?.value : undefined;
   const controller = useDraftForm({
     draftKey: previous ? `deviation.renew.${previous.id}` : 'deviation.new',
     title: previous
@@ -83,7 +85,7 @@ function DeviationForm({ siteId, approvers, previous }: DeviationFormProps) {
       justification: previous?.justification ?? '',
       compensatingControls: previous?.compensatingControls ?? '',
       expiresAt: addDaysToDate(startDate, DEFAULT_VALIDITY_DAYS),
-      approverId: previous?.approver?.id ?? '',
+      approverId: soleApproverId ?? previous?.approver?.id ?? '',
     },
     buildRequest: (deviation) => ({
       operation: 'createDeviation',

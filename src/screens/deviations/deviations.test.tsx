@@ -19,13 +19,23 @@ async function fillRequest() {
 }
 
 describe('a deviation', () => {
-  it('requires an approver when the site has one', async () => {
-    await renderDeviations('deviations');
+  it('requires an approver when the site has several', async () => {
+    await renderDeviations('deviations', { approvers: [APPROVER, { ...APPROVER, id: 'user-3' }] });
     await fillRequest();
 
     await pressButton('Send request');
 
     expect(await screen.findByText('Choose who approves it.')).toBeOnTheScreen();
+  });
+
+  it('names the site’s only approver by default', async () => {
+    const { server } = await renderDeviations('deviations');
+    await fillRequest();
+
+    await pressButton('Send request');
+
+    await screen.findByText('Request sent');
+    expect(server.listRequests('createDeviation')[0].args[0].approverId).toBe(APPROVER.id);
   });
 
   it('is sent without an approver when nobody is eligible', async () => {

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useShowError } from '../../features/error-messages';
 import { useOutboxAction } from '../../features/outbox/use-outbox-action';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
+import { PersonRow } from '../../features/safety-records/PersonRow';
 import { getSeverityLabel, getSeverityTone } from '../../features/safety-records/severity';
 import { useFormatters } from '../../features/use-formatters';
 import { useOperationItems } from '../../outbox/use-outbox-items';
@@ -23,7 +24,7 @@ import {
   TYPE_ICONS,
 } from './incident-labels';
 
-/** A longer description is set as body text. */
+/** A longer description, or one of several lines, is set as body text. */
 const MAX_HEADLINE_LENGTH = 140;
 
 interface IncidentProps {
@@ -33,7 +34,8 @@ interface IncidentProps {
 export function IncidentSummaryCard({ incident, isStored }: IncidentProps & { isStored: boolean }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { type, severity, capturedAt } = incident;
+  const { type, severity, description, capturedAt } = incident;
+  const isHeadline = description.length <= MAX_HEADLINE_LENGTH && !description.includes('\n');
   const statuses = Object.values(IncidentStatus);
   return (
     <Card>
@@ -41,11 +43,8 @@ export function IncidentSummaryCard({ incident, isStored }: IncidentProps & { is
         <Badge tone="accent" icon={TYPE_ICONS[type]} label={t(`incidents.types.${type}`)} />
         <Badge tone={getSeverityTone(severity)} label={getSeverityLabel(severity)} />
       </Row>
-      <Text
-        variant={incident.description.length > MAX_HEADLINE_LENGTH ? 'body' : 'cardTitle'}
-        selectable
-      >
-        {incident.description}
+      <Text variant={isHeadline ? 'cardTitle' : 'body'} selectable>
+        {description}
       </Text>
       <Text variant="caption" color="secondary">
         {`${incident.site.name} · ${formatDateTime(incident.occurredAt)}`}
@@ -75,11 +74,7 @@ export function IncidentPeople({
   const { t } = useTranslation();
   return (
     <RowGroup>
-      <ListRow
-        leading={<Avatar name={reporter.displayName} />}
-        title={reporter.displayName}
-        subtitle={t('safetyRecords.reporter')}
-      />
+      <PersonRow user={reporter} part={t('safetyRecords.reporter')} />
       <ListRow
         leading={investigator && <Avatar name={investigator.displayName} />}
         icon="search"

@@ -1,5 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Field } from '../../components/Field';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -16,6 +17,9 @@ import {
 import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyleHook, useTheme } from '../../theme/theme-context';
 
+/** The window width, in points of unscaled text, from which the longest name fits a fifth of the row. */
+const MIN_EQUAL_LEVELS_WIDTH = 380;
+
 /** The five levels side by side, with the meaning of the chosen one under them. */
 export function SeverityField<Values extends FieldValues>(
   props: FormFieldProps<Values, number | null>,
@@ -23,6 +27,8 @@ export function SeverityField<Values extends FieldValues>(
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= MIN_EQUAL_LEVELS_WIDTH ? 0 : 'auto';
   const { value, onChange, fieldProps } = useFormField<Values, number | null>(props);
   return (
     <Field {...fieldProps} hint={value === null ? t('incidents.form.severityHint') : undefined}>
@@ -40,6 +46,7 @@ export function SeverityField<Values extends FieldValues>(
               onPress={() => onChange(severity)}
               style={[
                 styles.level,
+                { flexBasis },
                 isSelected && { backgroundColor: colors[tone], borderColor: colors[tone] },
               ]}
             >

@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { InspectionDetail } from '../../api/generated/lanyard.schemas';
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Column, Row } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ProgressBar, StatusStepper } from '../../components/ProgressBar';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useExport } from '../../features/export/use-export';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
-import { SourceTaskRows } from '../../features/tasks/SourceTaskRows';
+import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
+import { PersonRow } from '../../features/safety-records/PersonRow';
 import { Timeline } from '../../features/timeline/Timeline';
 import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
@@ -138,24 +136,10 @@ function InspectionBody({ inspection }: { inspection: InspectionDetail }) {
     <>
       <ComplianceCard inspection={inspection} />
       <RowGroup>
-        <ListRow
-          leading={<Avatar name={inspector.displayName} />}
-          title={inspector.displayName}
-          subtitle={t('inspections.inspector')}
-        />
-        {reviewer && (
-          <ListRow
-            leading={<Avatar name={reviewer.displayName} />}
-            title={reviewer.displayName}
-            subtitle={t('inspections.reviewer')}
-          />
-        )}
+        <PersonRow user={inspector} part={t('inspections.inspector')} />
+        {reviewer && <PersonRow user={reviewer} part={t('inspections.reviewer')} />}
       </RowGroup>
-      {tasks.length > 0 && (
-        <Section title={t('inspections.actions')}>
-          <SourceTaskRows tasks={tasks} />
-        </Section>
-      )}
+      <CorrectiveActionSection tasks={tasks} />
       <ItemSections
         items={listAnsweredItems(inspection)}
         defaultTitle={t('inspections.answers')}

@@ -7,6 +7,7 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import type { PdfDocument } from '../../features/export/pdf-document';
 import { buildTimelineSection } from '../../features/export/timeline-section';
+import { buildCorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
 import type { Formatters } from '../../i18n/formatters';
 import { describeCompliance } from './inspection-results';
 
@@ -88,23 +89,7 @@ export function buildInspectionPdf(
           ]),
         },
       },
-      {
-        heading: t('inspections.actions'),
-        table: {
-          headings: [
-            t('inspections.action'),
-            t('inspections.assignee'),
-            t('inspections.dueDate'),
-            t('common.status'),
-          ],
-          rows: inspection.tasks.map((task) => [
-            `${task.number} ${task.title}`,
-            task.assignee.displayName,
-            formatters.formatDateWithPattern(task.dueDate, 'd MMM yyyy'),
-            t(`tasks.status.${task.status}`),
-          ]),
-        },
-      },
+      buildCorrectiveActionSection(inspection.tasks, formatters),
       ...answeredItems.map(
         ({ number, text, photo }) =>
           photo !== null && { heading: `${number}. ${text}`, photoIds: [photo] },

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormField, type FormFieldProps } from '../../features/forms/use-form-field';
 import { getSeverityName, SCALE_LEVELS } from '../../features/safety-records/severity';
-import { radii, sizes } from '../../theme/theme';
+import { radii, sizes, spacing } from '../../theme/theme';
 import { useTheme } from '../../theme/theme-context';
 import { calculateRiskScore, getRiskLabel, getRiskTone } from './risk';
 
@@ -112,7 +112,8 @@ export function RiskField<Values extends FieldValues>(
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 150 },
-  columnLabel: { flexGrow: 1, flexBasis: 'auto' },
+  // A label stays centred on its column, and a long one reaches into its neighbours' margins.
+  columnLabel: { flex: 1, marginHorizontal: -spacing.sm },
   cell: {
     flex: 1,
     alignItems: 'center',

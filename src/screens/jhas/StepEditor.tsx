@@ -74,6 +74,7 @@ export function StepEditor({ index, stepCount, onMove, onRemove, onDone }: StepE
         control={control}
         name={`steps.${index}.text`}
         label={t('jhas.form.stepText')}
+        autoFocus={getValues(`steps.${index}.text`) === ''}
         multiline
       />
       <FormTextField

@@ -10,6 +10,7 @@ import { Section } from '../../components/Section';
 import { useSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { AssistantDraftButton } from '../../features/assistant-drafts/AssistantDraftButton';
+import { spacing } from '../../theme/theme';
 import { EarlierJhaPicker } from './EarlierJhaPicker';
 import {
   BLANK_STEP,
@@ -29,7 +30,7 @@ function CollapsedStep({ index, onEdit }: { index: number; onEdit: () => void })
     <Card>
       <StepSummary number={index + 1} step={step} />
       {!StepSchema.safeParse(step).success && <FieldError message={t('jhas.form.unfinished')} />}
-      <Row>
+      <Row style={{ marginVertical: -spacing.md }}>
         <Button
           variant="link"
           icon="create-outline"

@@ -120,6 +120,19 @@ describe('a JHA written offline', () => {
     expect(screen.getByText(STEP.control)).toBeOnTheScreen();
   });
 
+  it('cannot be signed once the server has refused it', async () => {
+    const server = await saveCopyOffline();
+    server.handlers.createJha = () => {
+      throw createRefusal(403, 'NOT_PERMITTED');
+    };
+
+    server.isReachable = true;
+    await advanceTime(60_000);
+
+    expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Sign' })).toBeNull();
+  });
+
   it('sends the author’s signature after the JHA itself', async () => {
     const server = await saveCopyOffline();
     await pressButton('Sign');

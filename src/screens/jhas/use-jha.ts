@@ -1,4 +1,4 @@
-import type { Jha, JhaEdit, JhaRisk, NewJha } from '../../api/generated/lanyard.schemas';
+import type { Jha, JhaAction, JhaEdit, JhaRisk, NewJha } from '../../api/generated/lanyard.schemas';
 import { useJhaQuery } from '../../api/jhas';
 import type { QueryState } from '../../features/queries/QueryStatus';
 import {
@@ -40,7 +40,10 @@ function replaceContent(jha: Jha, content: JhaEdit | NewJha, { getUser }: Refere
 function createUnsentJha(creation: OperationItem<'createJha'>, references: References): Jha {
   const { user, getUser, getSite } = references;
   const [request] = creation.args;
-  const canSign = Boolean(request.steps?.length && request.crewIds?.includes(user.id));
+  // A refused creation is corrected in its own form, since it holds back every later item.
+  const isWaiting = creation.status !== 'failed';
+  const canSign = isWaiting && Boolean(request.steps?.length && request.crewIds?.includes(user.id));
+  const allowedActions: JhaAction[] = canSign ? ['edit', 'sign', 'comment'] : ['edit', 'comment'];
   const blankJha: Jha = {
     id: creation.recordId,
     number: '',
@@ -62,7 +65,7 @@ function createUnsentJha(creation: OperationItem<'createJha'>, references: Refer
     runningPermitCount: 0,
     version: 1,
     auditEvents: [],
-    allowedActions: canSign ? ['edit', 'sign', 'comment'] : ['edit', 'comment'],
+    allowedActions: isWaiting ? allowedActions : ['comment'],
   };
   return replaceContent(blankJha, request, references);
 }

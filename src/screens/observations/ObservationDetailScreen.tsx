@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Observation } from '../../api/generated/lanyard.schemas';
 import { getObservationQueryKey } from '../../api/observations';
-import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { HeaderActions } from '../../components/HeaderActions';
@@ -15,6 +14,7 @@ import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
+import { PersonRow } from '../../features/safety-records/PersonRow';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
 import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
@@ -59,13 +59,7 @@ function ReporterRow({ reporter }: Pick<Observation, 'reporter'>) {
         subtitle={t('observations.detail.anonymousNote')}
       />
     );
-  return (
-    <ListRow
-      leading={<Avatar name={reporter.displayName} />}
-      title={reporter.displayName}
-      subtitle={t('safetyRecords.reporter')}
-    />
-  );
+  return <PersonRow user={reporter} part={t('safetyRecords.reporter')} />;
 }
 
 export function ObservationDetailScreen({ route, navigation }: ScreenProps<'ObservationDetail'>) {

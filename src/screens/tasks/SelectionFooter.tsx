@@ -15,7 +15,7 @@ export function SelectionFooter({ selection }: { selection: TaskSelection }) {
   const marginBottom = use(BottomTabBarHeightContext) === undefined ? 0 : spacing.md;
   const { selectedTasks } = selection;
   // Skipped tasks stay selected, which shows the user which ones they are.
-  const { reassign, remind, isReassigning, isReminding } = useBulkActions(
+  const { reassignTasks, remindAssignees, isReassigning, isReminding } = useBulkActions(
     selectedTasks,
     ({ skippedTaskIds }) =>
       skippedTaskIds.length > 0 ? selection.selectTasks(skippedTaskIds) : selection.stop(),
@@ -40,14 +40,14 @@ export function SelectionFooter({ selection }: { selection: TaskSelection }) {
           label={t('tasks.actions.remind')}
           disabled={!isAllowed('remind')}
           isLoading={isReminding}
-          onPress={remind}
+          onPress={remindAssignees}
         />
         <Button
           flex={1}
           label={t('tasks.actions.reassign')}
           disabled={!isAllowed('reassign')}
           isLoading={isReassigning}
-          onPress={reassign}
+          onPress={reassignTasks}
         />
       </Row>
     </>

@@ -37,6 +37,9 @@ export function TaskSummaryCard({ task }: { task: LocalTask }) {
           icon="flag"
           label={t(`tasks.priorityBadge.${task.priority}`)}
         />
+        {task.source === 'inspection' && (
+          <Badge tone="accent" icon="close" label={t('tasks.failedCheck')} />
+        )}
         {task.corrective && task.source === 'manual' && (
           <Badge tone="accent" label={t('tasks.corrective')} />
         )}

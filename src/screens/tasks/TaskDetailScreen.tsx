@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { OutboxBadge, UnsentRows } from '../../features/outbox/UnsentRows';
+import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
+import { omitStatusChanges } from '../../features/safety-records/status-changes';
+import { UnsentComment } from '../../features/safety-records/UnsentComment';
 import type { TaskOutboxItem } from '../../features/tasks/unsent-changes';
-import { CommentBubble, Timeline } from '../../features/timeline/Timeline';
+import { Timeline } from '../../features/timeline/Timeline';
 import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
-import { useFormatters } from '../../features/use-formatters';
 import { useDrafts } from '../../outbox/use-outbox-items';
-import { useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
 import type { LocalTask } from './local-task';
 import { TaskFactsCard, TaskSummaryCard } from './TaskCards';
@@ -90,31 +89,17 @@ function FollowUpSection({
   unsentItems: TaskOutboxItem[];
 }) {
   const { t } = useTranslation();
-  const { displayName } = useUser();
-  const { formatDateTime } = useFormatters();
-  // The sentence of each transition already gives the status.
-  const events = task.auditEvents.map((event) => ({
-    ...event,
-    changes: event.changes.filter((change) => change.field !== 'status'),
-  }));
   const unsentComments = unsentItems.filter(
     (item) => item.text && ['addTaskComment', 'completeTask'].includes(item.operation),
   );
   return (
-    <Timeline recordType="task" events={events} title={t('tasks.detail.followUp')}>
+    <Timeline
+      recordType="task"
+      events={omitStatusChanges(task.auditEvents)}
+      title={t('tasks.detail.followUp')}
+    >
       {unsentComments.length > 0 &&
-        unsentComments.map((item) => (
-          <CommentBubble
-            key={item.id}
-            authorName={displayName}
-            heading={`${displayName} · ${formatDateTime(item.createdAt)}`}
-            text={item.text ?? ''}
-          >
-            <Row>
-              <OutboxBadge status={item.status} />
-            </Row>
-          </CommentBubble>
-        ))}
+        unsentComments.map((item) => <UnsentComment key={item.id} item={item} />)}
     </Timeline>
   );
 }

@@ -7,10 +7,15 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import type { TaskFilters } from '../../api/tasks';
 import { FilterPill } from '../../components/FilterPill';
-import { Pill, PillRow } from '../../components/Pill';
+import { Pill } from '../../components/Pill';
 import { useHasPermission } from '../../features/access';
+import { createOptionFilter, createSiteFilter } from '../../features/filters/filter-definitions';
+import {
+  FilterRow,
+  TogglePill,
+  type FilterDefinition,
+} from '../../features/filters/FilterControls';
 import { createEnumOptions } from '../../features/options';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { DueDatePill } from './DueDatePill';
 import type { TaskListController } from './use-task-list';
@@ -85,47 +90,65 @@ export function TaskFilterPills({ list }: { list: TaskListController }) {
   const { t } = useTranslation();
   const isSupervisor = useHasPermission('tasks.manage');
   const { filters, updateFilters } = list;
-  const { scope, state, status, contractorCompany } = filters;
-  const hasScopePill = list.collection === 'correctiveActions' && (isSupervisor || scope);
+  const { scope, state, status, assigneeId, contractorCompany } = filters;
+  const filterState = { params: filters, changeFilters: updateFilters };
+  const hasScopePill =
+    list.collection === 'correctiveActions' && (isSupervisor || scope !== undefined);
   const trackerScope = scope ?? 'team';
-  return (
-    <PillRow>
-      <ProgressPill list={list} />
-      {state && status && (
-        <RemovablePill
-          label={t(`tasks.state.${state}`)}
-          onRemove={() => updateFilters({ state: undefined })}
-        />
-      )}
-      {contractorCompany !== undefined && (
+  const sourceOptions = createEnumOptions(TaskSource, (value) => t(`tasks.source.${value}`));
+  const priorityOptions = createEnumOptions(TaskPriority, (value) =>
+    t(`tasks.priorityBadge.${value}`),
+  );
+
+  const pills: (FilterDefinition | false)[] = [
+    { key: 'progress', value: status ?? state, pill: <ProgressPill list={list} /> },
+    state !== undefined &&
+      status !== undefined && {
+        key: 'state',
+        value: state,
+        pill: (
+          <RemovablePill
+            label={t(`tasks.state.${state}`)}
+            onRemove={() => updateFilters({ state: undefined })}
+          />
+        ),
+      },
+    contractorCompany !== undefined && {
+      key: 'contractorCompany',
+      value: contractorCompany,
+      pill: (
         <RemovablePill
           label={contractorCompany}
           onRemove={() => updateFilters({ contractorCompany: undefined })}
         />
-      )}
-      <DueDatePill range={filters} onChange={({ from, to }) => updateFilters({ from, to })} />
-      {(scope !== 'mine' || filters.assigneeId) && <AssigneePill list={list} />}
-      {hasScopePill && (
-        <Pill
-          role="checkbox"
+      ),
+    },
+    {
+      key: 'dueDate',
+      value: filters.from ?? filters.to,
+      pill: (
+        <DueDatePill range={filters} onChange={({ from, to }) => updateFilters({ from, to })} />
+      ),
+    },
+    (scope !== 'mine' || assigneeId !== undefined) && {
+      key: 'assigneeId',
+      value: assigneeId,
+      pill: <AssigneePill list={list} />,
+    },
+    hasScopePill && {
+      key: 'scope',
+      value: scope,
+      pill: (
+        <TogglePill
           label={t(`tasks.scope.${trackerScope}`)}
-          isSelected={scope !== undefined}
-          onPress={() => updateFilters({ scope: scope ? undefined : trackerScope })}
+          value={scope !== undefined}
+          onChange={(isOn) => updateFilters({ scope: isOn && trackerScope })}
         />
-      )}
-      <FilterPill
-        label={t('tasks.fields.source')}
-        options={createEnumOptions(TaskSource, (value) => t(`tasks.source.${value}`))}
-        value={filters.source}
-        onChange={(source) => updateFilters({ source })}
-      />
-      <FilterPill
-        label={t('tasks.fields.priority')}
-        options={createEnumOptions(TaskPriority, (value) => t(`tasks.priorityBadge.${value}`))}
-        value={filters.priority}
-        onChange={(priority) => updateFilters({ priority })}
-      />
-      <SiteFilterPill siteId={filters.siteId} onChange={(siteId) => updateFilters({ siteId })} />
-    </PillRow>
-  );
+      ),
+    },
+    createOptionFilter(filterState, 'source', t('tasks.fields.source'), sourceOptions),
+    createOptionFilter(filterState, 'priority', t('tasks.fields.priority'), priorityOptions),
+    createSiteFilter(filterState),
+  ];
+  return <FilterRow pills={pills.filter((pill) => pill !== false)} />;
 }

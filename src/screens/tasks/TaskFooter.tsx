@@ -14,9 +14,9 @@ export function TaskFooter({ task }: { task: LocalTask }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isOverdue } = useDueLabel(task);
-  const { start, complete, comment, isSubmitting } = useTaskProgressActions(task);
-  const { verify, reopen } = useTaskReviewActions(task);
-  const { reassign, remind, isReassigning, isReminding } = useBulkActions([task]);
+  const { startTask, completeTask, addComment, isSubmitting } = useTaskProgressActions(task);
+  const { verifyTask, reopenTask } = useTaskReviewActions(task);
+  const { reassignTasks, remindAssignees, isReassigning, isReminding } = useBulkActions([task]);
   const isAllowed = (action: TaskAction) => task.allowedActions.includes(action);
 
   function getNextStep(): ButtonProps | undefined {
@@ -24,17 +24,21 @@ export function TaskFooter({ task }: { task: LocalTask }) {
       return {
         label: t('tasks.actions.complete'),
         icon: 'checkmark',
-        onPress: complete,
+        onPress: completeTask,
         isLoading: isSubmitting,
       };
-    if (isAllowed('verify')) return { label: t('tasks.actions.verify'), onPress: verify };
+    if (isAllowed('verify')) return { label: t('tasks.actions.verify'), onPress: verifyTask };
     if (isAllowed('reassign') && task.needsReassignment)
-      return { label: t('tasks.actions.reassign'), onPress: reassign, isLoading: isReassigning };
+      return {
+        label: t('tasks.actions.reassign'),
+        onPress: reassignTasks,
+        isLoading: isReassigning,
+      };
     if (isAllowed('remind') && isOverdue)
       return {
         label: t('tasks.actions.remind'),
         icon: 'notifications-outline',
-        onPress: remind,
+        onPress: remindAssignees,
         isLoading: isReminding,
       };
     return undefined;
@@ -42,8 +46,10 @@ export function TaskFooter({ task }: { task: LocalTask }) {
 
   function getAlternative(): ButtonProps | undefined {
     if (isAllowed('start'))
-      return { label: t('tasks.actions.start'), onPress: start, disabled: isSubmitting };
-    return isAllowed('reopen') ? { label: t('tasks.actions.reopen'), onPress: reopen } : undefined;
+      return { label: t('tasks.actions.start'), onPress: startTask, disabled: isSubmitting };
+    return isAllowed('reopen')
+      ? { label: t('tasks.actions.reopen'), onPress: reopenTask }
+      : undefined;
   }
 
   const nextStep = getNextStep();
@@ -51,7 +57,7 @@ export function TaskFooter({ task }: { task: LocalTask }) {
   const commentProps = {
     icon: 'chatbubble-outline',
     label: t('common.comment'),
-    onPress: comment,
+    onPress: addComment,
   } as const;
   if (!nextStep) return <Button variant="secondary" {...commentProps} />;
   if (!alternative) {

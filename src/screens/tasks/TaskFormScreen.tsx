@@ -8,7 +8,6 @@ import type { OperationArguments } from '../../api/operations';
 import { RowGroup } from '../../components/Card';
 import { HeaderActions } from '../../components/HeaderActions';
 import { useHasPermission } from '../../features/access';
-import { DateField } from '../../features/forms/DateFields';
 import {
   FormChipField,
   FormSelectField,
@@ -20,6 +19,7 @@ import { FormScreen } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
 import { FormPhotoField } from '../../features/photos/PhotoGrid';
 import { SiteGate } from '../../features/sites/SiteGate';
+import { DueDateField } from '../../features/tasks/DueDateField';
 import { getDefaultDueDate, listPriorityOptions } from '../../features/tasks/priority';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
@@ -97,7 +97,6 @@ function NewTaskForm({
   isCorrective: boolean;
 }) {
   const { t } = useTranslation();
-  const today = useFormatters().getToday();
   const canAssignActions = useHasPermission('actions.assign');
   const controller = useNewTaskForm(defaultSiteId, isCorrective);
   const { control, setValue } = controller.form;
@@ -118,6 +117,7 @@ function NewTaskForm({
         name="title"
         label={t('tasks.fields.title')}
         hint={t('tasks.form.titleHint')}
+        autoFocus={controller.form.getValues('title') === ''}
       />
       <FormSiteField control={control} name="siteId" />
       <FormSelectField
@@ -133,11 +133,9 @@ function NewTaskForm({
         label={t('tasks.fields.priority')}
         options={priorityOptions}
       />
-      <DateField
-        label={t('tasks.fields.dueDate')}
-        hint={dueDate ? undefined : t('tasks.form.dueDateHint')}
-        value={dueDate || getDefaultDueDate(today, priority)}
-        minimumDate={today}
+      <DueDateField
+        priority={priority}
+        value={dueDate}
         onChange={(date) => setValue('dueDate', date)}
       />
       <FormTextField

@@ -19,9 +19,12 @@ export function TaskMenu({ task, storedTask }: { task: LocalTask; storedTask: Ta
   const { id: userId } = useUser();
   // An assignee who hands over another user's task may no longer be able to read it.
   const isHandover = task.assignee.id === userId && task.creator.id !== userId;
-  const { reassign, remind, isReassigning, isReminding } = useBulkActions([task], () => {
-    if (isHandover && navigation.isFocused()) navigation.goBack();
-  });
+  const { reassignTasks, remindAssignees, isReassigning, isReminding } = useBulkActions(
+    [task],
+    () => {
+      if (isHandover && navigation.isFocused()) navigation.goBack();
+    },
+  );
   const { deleteTask, isDeleting } = useTaskDeletion(task);
   const isAllowed = (action: TaskAction) => task.allowedActions.includes(action);
   return (
@@ -37,17 +40,17 @@ export function TaskMenu({ task, storedTask }: { task: LocalTask; storedTask: Ta
           isAllowed('reassign') && {
             label: t('tasks.actions.reassign'),
             icon: 'swap-horizontal',
-            onPress: reassign,
+            onPress: reassignTasks,
           },
           isAllowed('remind') && {
             label: t('tasks.actions.remindUser', { name: task.assignee.displayName }),
             icon: 'notifications-outline',
-            onPress: remind,
+            onPress: remindAssignees,
           },
           storedTask !== undefined && {
             label: t('common.exportPdf'),
             icon: 'share-outline',
-            onPress: () => exportPdf(buildTaskPdf(storedTask, t, formatters)),
+            onPress: () => exportPdf(buildTaskPdf(storedTask, formatters)),
           },
           isAllowed('delete') && {
             label: t('common.delete'),

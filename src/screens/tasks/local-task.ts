@@ -62,6 +62,14 @@ export function createUnsentTask(
   };
 }
 
+/**
+ * A second edit would carry the same version as the first, and conflict with it. A refused creation
+ * would hold an edit back, so it is corrected in its own form.
+ */
+function isBlockingEdit({ operation, status }: TaskOutboxItem): boolean {
+  return operation === 'editTask' || (operation === 'createTask' && status === 'failed');
+}
+
 /** `task` as it will be once `items` are sent, with only the actions that can follow them. */
 export function applyUnsentItems(
   task: LocalTask,
@@ -75,8 +83,7 @@ export function applyUnsentItems(
   const newAssigneeId = edit?.assigneeId;
 
   function canFollowItems(action: TaskAction): boolean {
-    // A second edit would carry the same version as the first, and conflict with it.
-    if (action === 'edit') return !items.some((item) => item.operation === 'editTask');
+    if (action === 'edit') return !items.some(isBlockingEdit);
     if (action === 'start') return status === 'open' && !newAssigneeId;
     if (action === 'complete') return isTaskUnfinished({ status }) && !newAssigneeId;
     return OFFLINE_ACTIONS.includes(action) || (status === task.status && !edit);

@@ -1,10 +1,10 @@
-import type { TFunction } from 'i18next';
+import { t } from 'i18next';
 import type { Task } from '../../api/generated/lanyard.schemas';
 import type { PdfDocument } from '../../features/export/pdf-document';
 import { buildTimelineSection } from '../../features/export/timeline-section';
 import type { Formatters } from '../../i18n/formatters';
 
-export function buildTaskPdf(task: Task, t: TFunction, formatters: Formatters): PdfDocument {
+export function buildTaskPdf(task: Task, formatters: Formatters): PdfDocument {
   const formatFullDate = (date: string) => formatters.formatDateWithPattern(date, 'd MMM yyyy');
   const source = [t(`tasks.source.${task.source}`), task.sourceNumber, task.sourceRecord?.title];
   return {

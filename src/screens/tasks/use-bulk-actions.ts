@@ -32,7 +32,7 @@ export function useBulkActions(
     onDone?.(result);
   }
 
-  async function reassign() {
+  async function reassignTasks() {
     const excludedUserIds = new Set(
       directoryUsers
         ?.filter((user) => tasks.some((task) => !user.siteIds.includes(task.site.id)))
@@ -49,14 +49,14 @@ export function useBulkActions(
     reportResult(result, t('tasks.bulk.reassigned', { count: result.taskIds.length, name }));
   }
 
-  async function remind() {
+  async function remindAssignees() {
     const result = await remindMutation.mutateAsync(taskIds);
     reportResult(result, t('tasks.bulk.reminded', { count: result.taskIds.length }));
   }
 
   return {
-    reassign: () => void reassign().catch(showError),
-    remind: () => void remind().catch(showError),
+    reassignTasks: () => void reassignTasks().catch(showError),
+    remindAssignees: () => void remindAssignees().catch(showError),
     isReassigning: reassignMutation.isPending,
     isReminding: remindMutation.isPending,
   };

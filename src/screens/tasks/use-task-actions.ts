@@ -95,9 +95,9 @@ export function useTaskProgressActions(task: LocalTask) {
   }
 
   return {
-    start: () => void startTask().catch(showError),
-    complete: () => void completeTask().catch(showError),
-    comment: () => void addComment(),
+    startTask: () => void startTask().catch(showError),
+    completeTask: () => void completeTask().catch(showError),
+    addComment: () => void addComment(),
     addPhotos: (photoIds: string[]) => void addPhotos(photoIds).catch(showError),
     isSubmitting,
   };
@@ -111,7 +111,7 @@ export function useTaskReviewActions({ id, assignee }: LocalTask) {
   const reopenMutation = useReopenTaskMutation(id);
   const name = assignee.displayName;
 
-  async function verify() {
+  async function verifyTask() {
     const isVerified = await promptForText({
       key: `task.verify.${id}`,
       title: t('tasks.verification.title'),
@@ -124,7 +124,7 @@ export function useTaskReviewActions({ id, assignee }: LocalTask) {
     if (isVerified) showToast(t('tasks.toast.verified'));
   }
 
-  async function reopen() {
+  async function reopenTask() {
     const isReopened = await promptForText({
       key: `task.reopen.${id}`,
       title: t('tasks.actions.reopen'),
@@ -135,7 +135,7 @@ export function useTaskReviewActions({ id, assignee }: LocalTask) {
     if (isReopened) showToast(t('tasks.toast.reopened', { name }));
   }
 
-  return { verify, reopen };
+  return { verifyTask, reopenTask };
 }
 
 export function useTaskDeletion({ id, corrective }: LocalTask) {

@@ -13,8 +13,8 @@ export type InspectionRoutes = {
   InspectionResubmit: { id: string };
   ChecklistList: undefined;
   ChecklistDetail: { id: string };
-  /** Edits `checklist`, or starts a new one from it when `isCopy` is set. */
-  ChecklistForm: { checklist: ChecklistTemplate; isCopy?: boolean } | undefined;
+  /** Edits the checklist `id`, or starts a new one from it when `isCopy` is set. */
+  ChecklistForm: { id: string; isCopy?: boolean } | undefined;
   InspectionScheduleList: undefined;
   InspectionScheduleForm: { templateId?: string; schedule?: InspectionSchedule } | undefined;
 };

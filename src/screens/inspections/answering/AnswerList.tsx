@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { Column, Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { ScreenFooter } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -144,7 +145,7 @@ export function AnswerList({
     <View style={styles.screen}>
       <AnswerHeader title={title} draftKey={draftKey} />
       <AnswerProgress control={form.control} />
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
@@ -172,7 +173,6 @@ export function AnswerList({
         }
         ListFooterComponent={<View style={styles.row}>{footer}</View>}
         renderScrollComponent={KeyboardAwareList}
-        keyboardShouldPersistTaps="handled"
       />
       <AnswerFooter
         controller={controller}

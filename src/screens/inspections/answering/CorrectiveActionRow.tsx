@@ -8,7 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { useOptionPicker } from '../../../components/OptionPicker';
 import { Pill } from '../../../components/Pill';
 import { useSheet } from '../../../components/Sheet';
-import { DateField } from '../../../features/forms/DateFields';
+import { DueDateField } from '../../../features/tasks/DueDateField';
 import { useFormatters } from '../../../features/use-formatters';
 import { useGetUserName, useUserOptions } from '../../../features/users/use-user-options';
 import { getDueDate, type ActionValues } from './answer-values';
@@ -27,7 +27,6 @@ function CorrectiveActionFields({
 }: CorrectiveActionProps) {
   const { t } = useTranslation();
   const { pickOption } = useOptionPicker();
-  const today = useFormatters().getToday();
   const userOptions = useUserOptions(siteId);
   const getUserName = useGetUserName();
   const [action, setAction] = useState(initialAction);
@@ -38,21 +37,21 @@ function CorrectiveActionFields({
   }
 
   async function pickAssignee() {
-    const assigneeId = await pickOption(t('inspections.assignee'), userOptions, action.assigneeId);
+    const assigneeId = await pickOption(t('tasks.fields.assignee'), userOptions, action.assigneeId);
     if (assigneeId) changeAction({ assigneeId });
   }
 
   return (
     <>
       <SelectField
-        label={t('inspections.assignee')}
+        label={t('tasks.fields.assignee')}
         icon="person-outline"
         value={getUserName(action.assigneeId)}
         placeholder={t('forms.choose')}
         onPress={pickAssignee}
       />
-      <Field label={t('inspections.priority')}>
-        <Row role="radiogroup" aria-label={t('inspections.priority')} wrap>
+      <Field label={t('tasks.fields.priority')}>
+        <Row role="radiogroup" aria-label={t('tasks.fields.priority')} wrap>
           {Object.values(TaskPriority).map((priority) => (
             <Pill
               key={priority}
@@ -63,10 +62,9 @@ function CorrectiveActionFields({
           ))}
         </Row>
       </Field>
-      <DateField
-        label={t('inspections.dueDate')}
-        value={getDueDate(action, today)}
-        minimumDate={today}
+      <DueDateField
+        priority={action.priority}
+        value={action.dueDate}
         onChange={(dueDate) => changeAction({ dueDate })}
       />
     </>
@@ -80,7 +78,7 @@ export function CorrectiveActionRow(props: CorrectiveActionProps) {
   const getUserName = useGetUserName();
   const { formatDate, getToday } = useFormatters();
   const editAction = () =>
-    openSheet({ title: t('inspections.action') }, (close) => (
+    openSheet({ title: t('tasks.correctiveAction') }, (close) => (
       <>
         <CorrectiveActionFields {...props} />
         <Button label={t('common.done')} onPress={() => close()} />

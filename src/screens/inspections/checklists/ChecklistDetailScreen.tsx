@@ -110,12 +110,12 @@ export function ChecklistDetailScreen({ route, navigation }: ScreenProps<'Checkl
               canEdit && {
                 label: t('inspections.checklists.edit'),
                 icon: 'create-outline',
-                onPress: () => navigation.navigate('ChecklistForm', { checklist }),
+                onPress: () => navigation.navigate('ChecklistForm', { id }),
               },
               canEdit && {
                 label: t('inspections.checklists.copy'),
                 icon: 'copy-outline',
-                onPress: () => navigation.navigate('ChecklistForm', { checklist, isCopy: true }),
+                onPress: () => navigation.navigate('ChecklistForm', { id, isCopy: true }),
               },
               {
                 label: t('inspections.checklists.pastInspections'),

@@ -1,16 +1,23 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useCreateChecklistMutation, useEditChecklistMutation } from '../../../api/inspections';
+import type { ChecklistTemplate } from '../../../api/generated/lanyard.schemas';
+import {
+  useChecklistQuery,
+  useCreateChecklistMutation,
+  useEditChecklistMutation,
+} from '../../../api/inspections';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/Field';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { NameSchema } from '../../../features/forms/field-schemas';
 import { FormTextField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
+import { useEditForm } from '../../../features/forms/use-edit-form';
 import { useFormField } from '../../../features/forms/use-form-field';
-import { useOnlineForm } from '../../../features/forms/use-online-form';
+import { QueryGate } from '../../../features/queries/QueryScreen';
 import type { ScreenProps } from '../../../types/routes';
 import { groupItemsBySection } from '../item-groups';
 import { flattenSections, type EditorSection } from './section-edits';
@@ -24,14 +31,20 @@ const ChecklistSchema = z.object({
   }),
 });
 
-export function ChecklistFormScreen({ route, navigation }: ScreenProps<'ChecklistForm'>) {
-  const { checklist, isCopy } = route.params ?? {};
+function ChecklistForm({
+  checklist,
+  isCopy = false,
+}: {
+  checklist?: ChecklistTemplate;
+  isCopy?: boolean;
+}) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const promptForName = useNamePrompt();
   const createMutation = useCreateChecklistMutation();
   const editMutation = useEditChecklistMutation();
   const editedChecklist = isCopy ? undefined : checklist;
-  const controller = useOnlineForm({
+  const controller = useEditForm(editedChecklist?.version, {
     schema: ChecklistSchema,
     defaultValues: {
       name: isCopy
@@ -54,7 +67,9 @@ export function ChecklistFormScreen({ route, navigation }: ScreenProps<'Checklis
     successMessage: t('inspections.checklists.saved'),
     inlineRefusalFields: ['name'],
     onSaved: ({ id }) =>
-      editedChecklist ? navigation.goBack() : navigation.replace('ChecklistDetail', { id }),
+      editedChecklist
+        ? navigation.goBack()
+        : navigation.dispatch(StackActions.replace('ChecklistDetail', { id })),
   });
   const { control } = controller.form;
   const {
@@ -100,4 +115,16 @@ export function ChecklistFormScreen({ route, navigation }: ScreenProps<'Checklis
       />
     </FormScreen>
   );
+}
+
+function StoredChecklistForm({ id, isCopy }: { id: string; isCopy?: boolean }) {
+  return (
+    <QueryGate query={useChecklistQuery(id)}>
+      {(checklist) => <ChecklistForm checklist={checklist} isCopy={isCopy} />}
+    </QueryGate>
+  );
+}
+
+export function ChecklistFormScreen({ route: { params } }: ScreenProps<'ChecklistForm'>) {
+  return params ? <StoredChecklistForm {...params} /> : <ChecklistForm />;
 }

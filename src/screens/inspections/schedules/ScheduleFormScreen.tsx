@@ -14,6 +14,7 @@ import {
 import { RowGroup } from '../../../components/Card';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { ListRow } from '../../../components/ListRow';
+import { useHasPermission } from '../../../features/access';
 import { FormDateField } from '../../../features/forms/DateFields';
 import { FormChipField, FormSelectField, FormSiteField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
@@ -22,6 +23,7 @@ import { createEnumOptions, createRecordOptions } from '../../../features/option
 import { QueryPlaceholder } from '../../../features/queries/QueryStatus';
 import { SiteGate } from '../../../features/sites/SiteGate';
 import { useFormatters } from '../../../features/use-formatters';
+import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
 
 const ScheduleSchema = z.object({
@@ -41,6 +43,8 @@ interface ScheduleFormProps {
 function ScheduleForm({ defaultSiteId, templateId = '', schedule }: ScheduleFormProps) {
   const { t } = useTranslation();
   const { getToday } = useFormatters();
+  const user = useUser();
+  const canInspect = useHasPermission('inspections.run');
   const createMutation = useCreateScheduleMutation();
   const editMutation = useEditScheduleMutation();
   const controller = useOnlineForm({
@@ -48,7 +52,7 @@ function ScheduleForm({ defaultSiteId, templateId = '', schedule }: ScheduleForm
     defaultValues: {
       templateId: schedule?.templateId ?? templateId,
       siteId: schedule?.site.id ?? defaultSiteId,
-      inspectorId: schedule?.inspector.id ?? '',
+      inspectorId: schedule?.inspector.id ?? (canInspect ? user.id : ''),
       frequency: schedule?.frequency ?? 'weekly',
       startDate: schedule?.startDate ?? getToday(),
     },
