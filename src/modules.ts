@@ -2,7 +2,14 @@ import type { ModuleId, Permission, RecordType } from './api/generated/lanyard.s
 import type { IconName } from './types/icon-name';
 import type { ScreenRoutes } from './types/routes';
 
-export type ModuleGroup = 'workforce' | 'safety' | 'controlOfWork' | 'management' | 'account';
+/** The sections of the module center, in order. */
+export const moduleGroups = [
+  { group: 'workforce', tone: 'info' },
+  { group: 'safety', tone: 'accent' },
+  { group: 'controlOfWork', tone: 'success' },
+  { group: 'management', tone: 'warning' },
+  { group: 'account', tone: 'neutral' },
+] as const;
 
 export interface AccessRule {
   /** The organization's switch that must be on. */
@@ -12,7 +19,7 @@ export interface AccessRule {
 }
 
 export interface AppModule extends AccessRule {
-  group: ModuleGroup;
+  group: (typeof moduleGroups)[number]['group'];
   icon: IconName;
   route: keyof ScreenRoutes;
   /** The deep link, after lanyard:// */

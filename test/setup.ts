@@ -7,7 +7,7 @@ import { crewResultStore } from '../src/store/crew-result-store';
 import { draftStore } from '../src/store/draft-store';
 import { notificationStore } from '../src/store/notification-store';
 import { outboxStore } from '../src/store/outbox-store';
-import { sessionStore, useTokenStore } from '../src/store/session-store';
+import { sessionStore, useOneTimePasswordStore, useTokenStore } from '../src/store/session-store';
 import { settingsStore } from '../src/store/settings-store';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -47,6 +47,7 @@ const stores = [
     settingsStore,
   ].map((store) => store.useStore),
   useConnectionStore,
+  useOneTimePasswordStore,
   useToastStore,
   useTokenStore,
 ];

@@ -3,11 +3,40 @@ import { expect, test } from '../support/screenshot-test';
 
 test('sign-in', async ({ page, t, capture }) => {
   await openApp(page);
+  await capture('sign-in-empty');
   await page.getByRole('textbox', { name: t('auth.username') }).fill(`nobody.${Date.now() % 1000}`);
   await page.getByRole('textbox', { name: t('auth.password') }).fill('wrong password');
   await page.getByRole('button', { name: t('auth.signIn') }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('sign-in');
+});
+
+/** Merges `fields` into the state of the persisted store `name`, and restarts the app. */
+async function restartWithStoredState(page, name, fields) {
+  await page.evaluate(
+    ([key, newFields]) => {
+      const { state, version = 1 } = JSON.parse(localStorage.getItem(key) ?? '{}');
+      localStorage.setItem(key, JSON.stringify({ state: { ...state, ...newFields }, version }));
+    },
+    [`lanyard.${name}`, fields],
+  );
+  await page.reload();
+}
+
+test('session states', async ({ page, t, openAs, capture }) => {
+  await setOffline(page, true);
+  const user = await (await openAs('worker')).get('/profile');
+  await restartWithStoredState(page, 'session', { user: { ...user, mustChangePassword: true } });
+  await expect(getVisibleText(page, t('auth.choosePassword'))).toBeVisible();
+  await capture('first-password');
+
+  await restartWithStoredState(page, 'session', { user: null, expiredUsername: user.username });
+  await capture('sign-in-expired');
+
+  await page.evaluate(() => localStorage.setItem('lanyard.drafts', 'not JSON'));
+  await page.reload();
+  await expect(getVisibleText(page, t('crash.title'))).toBeVisible();
+  await capture('crash');
 });
 
 test('modules and profile', async ({ page, t, openAs, capture }) => {
@@ -22,6 +51,12 @@ test('modules and profile', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', 'profile');
   await page.getByRole('button', { name: t('auth.devices') }).click();
   await capture('devices', { maxHeight: 932 });
+  await openAs('supervisor', 'settings');
+  await capture('settings');
+  await openAs('otherOrganizationAdmin', 'modules');
+  await capture('modules-admin');
+  await openAs('otherOrganizationAdmin', 'profile');
+  await capture('profile-no-site');
 });
 
 test('clocking', async ({ page, t, openAs, capture }) => {
@@ -52,4 +87,51 @@ test('unsent items', async ({ page, t, openAs, capture }) => {
   await goBack(page);
   await goBack(page);
   await capture('home-offline');
+});
+
+test('refused and urgent unsent items', async ({ page, t, openAs, capture }) => {
+  await setOffline(page, true);
+  const { id: userId } = await openAs('worker', 'unsent');
+  const createdAt = new Date().toISOString();
+  const createItem = (id, fields) => ({
+    id,
+    recordId: id,
+    userId,
+    createdAt,
+    args: [{}],
+    uploadedPhotoIds: [],
+    attemptCount: 1,
+    ...fields,
+  });
+  const route = { name: 'TaskForm' };
+  const items = [
+    createItem('refused', {
+      operation: 'createTask',
+      status: 'failed',
+      icon: 'checkbox',
+      title: 'Replace pump P-204 guard',
+      refusal: { code: 'USER_NOT_AT_SITE', details: {} },
+      form: { route, values: {} },
+    }),
+    createItem('urgent', {
+      operation: 'reportIncident',
+      status: 'pending',
+      icon: 'warning',
+      title: 'Fire at Tank 12',
+      isUrgent: true,
+    }),
+  ];
+  const draft = {
+    userId,
+    key: 'task.new',
+    title: t('report.task.label'),
+    icon: 'checkbox',
+    route,
+    values: {},
+    savedAt: createdAt,
+  };
+  await restartWithStoredState(page, 'drafts', { drafts: [draft] });
+  await restartWithStoredState(page, 'outbox', { items });
+  await expect(getVisibleText(page, t('outbox.needsYou'))).toBeVisible();
+  await capture('unsent-refused');
 });

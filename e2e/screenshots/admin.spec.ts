@@ -19,6 +19,11 @@ test('hub and settings', async ({ page, t, openAs, capture }) => {
     await capture(`admin-${name}`);
     await goBack(page);
   }
+  await pressFirstMatchingButton(page, t('admin.hub.leaveTypes'));
+  await pressFirstMatchingButton(page, 'Annual leave');
+  await capture('admin-leave-type-form');
+  await goBack(page);
+  await goBack(page);
   await pressFirstMatchingButton(page, t('admin.hub.organization'));
   await pressFirstMatchingButton(page, `${t('admin.organization.timezone')}:`);
   await page.getByRole('searchbox').fill('ma');
@@ -70,8 +75,30 @@ test('roles', async ({ page, t, openAs, capture }) => {
   await capture('admin-roles');
   await pressFirstMatchingButton(page, t('admin.roles.descriptions.supervisor'));
   await capture('admin-role', LIST);
+  await pressFirstMatchingButton(page, t('admin.roles.assign'));
+  await capture('admin-role-assign', LIST);
+  await pressFirstMatchingButton(page, t('common.close'));
   await pressFirstMatchingButton(page, t('admin.roles.copy'));
   await capture('admin-role-form', LIST);
+});
+
+test('custom role', async ({ page, t, openAs, capture }) => {
+  // The response is canned, because a real role would change the shared database.
+  const json = {
+    id: 'custom',
+    name: 'Permit issuer',
+    isBuiltIn: false,
+    permissions: ['permits.decide', 'permits.run', 'headcount.read'],
+    userCount: 0,
+    version: 1,
+    allowedActions: ['edit', 'delete'],
+    auditEvents: [],
+  };
+  await page.route(`${process.env.E2E_API_URL}/roles/custom`, (route) => route.fulfill({ json }));
+  await openAs('admin', 'admin/roles/custom');
+  await capture('admin-role-custom');
+  await pressFirstMatchingButton(page, t('common.moreActions'));
+  await capture('admin-role-menu');
 });
 
 test('leave balances', async ({ page, t, openAs, capture }) => {
@@ -87,12 +114,12 @@ test('leave balances', async ({ page, t, openAs, capture }) => {
 });
 
 test('import', async ({ page, t, openAs, capture }) => {
-  const { sites } = await openAs('admin', 'admin');
+  const admin = await openAs('admin', 'admin');
   await pressFirstMatchingButton(page, t('admin.hub.imports'));
   await capture('admin-import');
   const rows = [
     'Username,Full name,Sites,Trade,Annual leave,Shoe size',
-    `zoe.martin,Zoë Martin,${sites[0].name},Welder,18,39`,
+    `zoe.martin,Zoë Martin,${admin.sites[0].name},Welder,18,39`,
     'ravi.kumar,Ravi Kumar,,Pipe fitter,30,43',
   ];
   await chooseFile(page, t('admin.imports.chooseFile'), [...rows, 'li wei,Li Wei,Mars,,,']);
@@ -101,6 +128,17 @@ test('import', async ({ page, t, openAs, capture }) => {
   await chooseFile(page, t('admin.imports.chooseFileAgain'), rows);
   await expect(getVisibleText(page, 'Zoë Martin')).toBeVisible();
   await capture('admin-import-preview');
+
+  // The result is canned, because a real import would change the shared database.
+  const { id } = Object.fromEntries(new URL(page.url()).searchParams);
+  const json = { ...(await admin.get(`/user-imports/${id}`)), appliedAt: new Date().toISOString() };
+  await page.route(`**/user-imports/${id}{,/apply}`, (route) => route.fulfill({ json }));
+  await pressFirstMatchingButton(
+    page,
+    t('admin.imports.apply', { count: json.counts.create + json.counts.update }),
+  );
+  await expect(getVisibleText(page, t('admin.imports.applied'))).toBeVisible();
+  await capture('admin-import-complete');
 });
 
 test('password batches', async ({ page, t, openAs, capture }) => {
@@ -117,12 +155,26 @@ test('password batches', async ({ page, t, openAs, capture }) => {
   await pressFirstMatchingButton(page, t('admin.passwords.issue', { count: 1980 }));
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('admin-passwords-interrupted');
+
+  const lastBatch = { ...batch, items: Array(1930).fill({}), nextCursor: null, remainingCount: 0 };
+  await page.route('**/users/one-time-passwords', (route) =>
+    route.request().method() === 'GET' ? route.fallback() : route.fulfill({ json: lastBatch }),
+  );
+  await pressFirstMatchingButton(page, t('admin.passwords.resume'));
+  await expect(getVisibleText(page, t('admin.passwords.readyHint'))).toBeVisible();
+  await capture('admin-passwords-ready');
 });
 
 test('audit log', async ({ page, t, openAs, capture }) => {
   await openAs('admin', 'admin');
   await pressFirstMatchingButton(page, t('admin.hub.auditLog'));
   await capture('admin-audit', LIST);
+  await page
+    .getByRole('button', { name: /\d\d:\d\d/ })
+    .first()
+    .click();
+  await capture('admin-audit-menu');
+  await pressFirstMatchingButton(page, t('common.close'));
   await pressFirstMatchingButton(page, t('period.label'));
   await capture('admin-audit-dates');
   await pressFirstMatchingButton(page, t('common.close'));

@@ -40,4 +40,19 @@ test('assistant failures', async ({ page, t, openAs, capture }) => {
   await sendMessage(page, t, t('assistant.starters.nextShift'));
   await expect(getVisibleText(page, t('common.offlineTryLater'))).toBeVisible();
   await capture('assistant-failures');
+
+  await setOffline(page, false);
+  await page.route('**/assistant/chat', () => {});
+  await page.reload();
+  await page
+    .getByRole('button', { name: t('common.retry') })
+    .last()
+    .click();
+  await expect(getVisibleText(page, t('assistant.waiting'))).toBeVisible();
+  await capture('assistant-waiting');
+
+  await setOffline(page, true);
+  await openAs('worker', 'assistant');
+  await expect(getVisibleText(page, t('common.loadFailed'))).toBeVisible();
+  await capture('assistant-error');
 });

@@ -62,8 +62,8 @@ function listVisits(events) {
       queryNames: [...queryHashes]
         .map((queryHash) => JSON.parse(queryHash))
         .map((queryKey) => queryKey.filter((part) => /^[a-z]+$/i.test(part)).join('.'))
-        // Home is mounted under every screen, so only Home causes its request.
-        .filter((queryName) => queryName !== 'home' || route === 'Home'),
+        // The app requests both at start. Only Home waits for the first, and pickers use the second.
+        .filter((name) => (name !== 'home' || route === 'Home') && name !== 'directory'),
     }));
 }
 

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { updateStoredProfile } from '../store/session-store';
+import { updateStoredProfile, useOneTimePasswordStore } from '../store/session-store';
 import { changePassword, endSession, listSessions, updateProfile } from './generated';
 import type { Language, PasswordChange } from './generated/lanyard.schemas';
 import { createListQueryOptions } from './list-query';
@@ -15,7 +15,10 @@ export function useEndSessionMutation() {
 export function useChangePasswordMutation() {
   return useMutation({
     mutationFn: (change: PasswordChange) => changePassword(change),
-    onSuccess: updateStoredProfile,
+    onSuccess(profile) {
+      useOneTimePasswordStore.setState({ password: '' });
+      return updateStoredProfile(profile);
+    },
   });
 }
 

@@ -1,7 +1,12 @@
 import * as Device from 'expo-device';
 import { Image } from 'expo-image';
 import type { Services } from '../services/services';
-import { getCurrentUser, sessionStore, useTokenStore } from '../store/session-store';
+import {
+  getCurrentUser,
+  sessionStore,
+  useOneTimePasswordStore,
+  useTokenStore,
+} from '../store/session-store';
 import { settingsStore } from '../store/settings-store';
 import { httpClient } from './client';
 import { ApiError, UnreachableError } from './errors';
@@ -33,6 +38,7 @@ export async function startSession({ tokenStorage }: Services, credentials: Cred
   await settingsStore.update(({ languageUserId }) =>
     languageUserId === user.id ? {} : { language: null, languageUserId: null },
   );
+  if (user.mustChangePassword) useOneTimePasswordStore.setState({ password: credentials.password });
   // The token comes first: a user without a token counts as an expired session.
   useTokenStore.setState({ token });
   await sessionStore.update(() => ({ user, expiredUsername: null }));
@@ -43,6 +49,7 @@ export async function clearSession(services: Services, expiredUsername: string |
   const user = getCurrentUser();
   await sessionStore.update(() => ({ user: null, expiredUsername }));
   useTokenStore.setState({ token: null });
+  useOneTimePasswordStore.setState({ password: '' });
   queryClient.clear();
   await Promise.all([
     services.tokenStorage.deleteToken(),

@@ -48,6 +48,16 @@ export function useEditUserMutation(id: string) {
   });
 }
 
+/** Adds `roleId` to the current roles of a user. */
+export function useAssignRoleMutation(roleId: string) {
+  return useMutation({
+    async mutationFn(userId: string) {
+      const { roles, version } = await getUser(userId);
+      if (!roles.includes(roleId)) await editUser(userId, { roles: [...roles, roleId], version });
+    },
+  });
+}
+
 export function useSetUserDisabledMutation(id: string) {
   return useMutation({
     mutationFn: (disabled: boolean) => (disabled ? disableUser(id) : enableUser(id)),

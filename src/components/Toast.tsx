@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -54,35 +55,33 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <Animated.View
-      entering={FadeIn}
-      exiting={FadeOut}
-      style={[
-        styles.toast,
-        toast.kind === 'error' && styles.errorToast,
-        { bottom: bottom + BOTTOM_OFFSET },
-      ]}
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
     >
-      <Icon name={TOAST_KINDS[toast.kind].icon} color="background" />
-      <Text variant="bodyStrong" color="background">
-        {toast.message}
-      </Text>
-    </Animated.View>
+      <Animated.View
+        entering={FadeIn}
+        exiting={FadeOut}
+        style={[styles.toast, toast.kind === 'error' && styles.errorToast]}
+      >
+        <Icon name={TOAST_KINDS[toast.kind].icon} color="background" />
+        <Text variant="bodyStrong" color="background">
+          {toast.message}
+        </Text>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.text,
-    pointerEvents: 'none',
   },
   errorToast: { backgroundColor: colors.danger },
 }));

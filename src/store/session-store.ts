@@ -20,6 +20,9 @@ export const sessionStore = createPersistedStore<SessionState>('session', {
 /** In memory only. `TokenStorage` holds the token between launches. */
 export const useTokenStore = create<{ token: string | null }>(() => ({ token: null }));
 
+/** In memory only, from a first sign-in until the password is replaced, so that it is typed once. */
+export const useOneTimePasswordStore = create<{ password: string }>(() => ({ password: '' }));
+
 /** Signed-in screens read the user from here, so they unmount before it becomes null. */
 export const UserContext = createContext<Profile | null>(null);
 

@@ -8,10 +8,13 @@ import { Section } from '../../components/Section';
 import type { IconName } from '../../types/icon-name';
 import type { AdminRoutes } from '../../types/routes/admin';
 
-const STEP_LINKS: Record<SetupStepId, { icon: IconName; route: keyof AdminRoutes }> = {
+const STEP_LINKS: Record<
+  SetupStepId,
+  { icon: IconName; route: keyof AdminRoutes; params?: object }
+> = {
   addSite: { icon: 'business', route: 'SiteForm' },
   addUsers: { icon: 'people', route: 'UserImport' },
-  assignApprover: { icon: 'checkmark-done', route: 'UserList' },
+  assignApprover: { icon: 'checkmark-done', route: 'RoleDetail', params: { id: 'supervisor' } },
   setLeaveBalances: { icon: 'sunny', route: 'LeaveAdjustmentForm' },
   issuePasswords: { icon: 'key', route: 'OneTimePasswords' },
 };
@@ -46,7 +49,9 @@ export function SetupCard({ setup }: { setup: SetupHomeSummary }) {
             tone={index === 0 ? 'accent' : 'neutral'}
             title={t(`admin.setup.steps.${id}`)}
             subtitle={getStepHint(id)}
-            onPress={() => navigation.dispatch(StackActions.push(STEP_LINKS[id].route))}
+            onPress={() =>
+              navigation.dispatch(StackActions.push(STEP_LINKS[id].route, STEP_LINKS[id].params))
+            }
           />
         ))}
       </RowGroup>

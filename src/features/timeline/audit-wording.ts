@@ -51,7 +51,7 @@ function describeChange(
 ): string {
   const label = translateAuditKey(recordType, `fields.${field}`, i18next.t('timeline.otherField'));
   if (from === undefined && to === undefined) return i18next.t('timeline.recorded', { label });
-  const values = (from === undefined ? [to] : [from, to]).map((value) =>
+  const values = (from === undefined || from === null ? [to] : [from, to]).map((value) =>
     formatValue(recordType, field, value, formatters),
   );
   return `${label}: ${values.join(' → ')}`;

@@ -28,6 +28,7 @@ export const auth = {
   sites: 'Your sites',
   siteRadius: 'Clock in within {{distance}}',
   account: 'Account',
+  editDetails: 'Edit your name and details',
   devices: 'Signed-in devices',
   unknownDevice: 'Unknown device',
   thisDevice: 'This phone',

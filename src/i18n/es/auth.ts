@@ -30,6 +30,7 @@ export const auth: typeof english = {
   sites: 'Tus centros',
   siteRadius: 'Ficha a menos de {{distance}}',
   account: 'Cuenta',
+  editDetails: 'Editar tu nombre y tus datos',
   devices: 'Dispositivos conectados',
   unknownDevice: 'Dispositivo desconocido',
   thisDevice: 'Este teléfono',

@@ -223,3 +223,19 @@ describe('the audit log', () => {
     );
   });
 });
+
+describe('a role', () => {
+  it('is given to a user, who keeps their other roles', async () => {
+    const getUser = () => createUserDetail({ roles: ['manager'], version: 4 });
+    const { server } = await renderAdmin({ path: 'admin/roles/worker', handlers: { getUser } });
+    await pressButton('Give this role');
+
+    await pressButton(/Asha Patel/, 'radio');
+
+    await screen.findByText('Asha Patel has the Worker role');
+    expect(server.listRequests('editUser')[0].args[1]).toEqual({
+      roles: ['manager', 'worker'],
+      version: 4,
+    });
+  });
+});

@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { ModuleId } from '../../api/generated/lanyard.schemas';
 import { useHomeQuery } from '../../api/home';
@@ -9,41 +10,85 @@ import { Divider } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SUMMARY_ICON_SIZE, SummaryCard } from '../../components/SummaryCard';
+import { hasAccess } from '../../features/access';
 import { SetupCard } from '../../features/setup/SetupCard';
 import { useFormatters } from '../../features/use-formatters';
+import type { AccessRule } from '../../modules';
 import { useUser } from '../../store/session-store';
 import type { Tone } from '../../theme/theme';
 import type { IconName } from '../../types/icon-name';
 import type { ScreenProps } from '../../types/routes';
 import type { AdminRoutes } from '../../types/routes/admin';
 import { formatTimezoneName } from './organization/timezones';
-import { SUMMARY_ICON_SIZE, SummaryCard } from './SummaryCard';
+
+interface HubSection extends AccessRule {
+  titleKey: ParseKeys;
+  tone: Tone;
+  links: { name: HubLinkName; route: keyof AdminRoutes; icon: IconName }[];
+}
+
+/** Each is a group of the admin catalogue that has a `title`. */
+type HubLinkName =
+  | 'users'
+  | 'imports'
+  | 'passwords'
+  | 'roles'
+  | 'sites'
+  | 'modules'
+  | 'shifts'
+  | 'limits'
+  | 'organization'
+  | 'balances'
+  | 'leaveTypes'
+  | 'auditLog';
+
+const HUB_SECTIONS: HubSection[] = [
+  {
+    titleKey: 'admin.hub.access',
+    tone: 'info',
+    links: [
+      { name: 'users', route: 'UserList', icon: 'people' },
+      { name: 'imports', route: 'UserImport', icon: 'document-attach' },
+      { name: 'passwords', route: 'OneTimePasswords', icon: 'key' },
+      { name: 'roles', route: 'RoleList', icon: 'shield-checkmark' },
+    ],
+  },
+  {
+    titleKey: 'admin.recordTypes.organization',
+    tone: 'accent',
+    links: [
+      { name: 'sites', route: 'SiteList', icon: 'location' },
+      { name: 'modules', route: 'ModuleSettings', icon: 'grid' },
+      { name: 'shifts', route: 'ShiftSettings', icon: 'time' },
+      { name: 'limits', route: 'SafetyLimits', icon: 'speedometer' },
+      { name: 'organization', route: 'OrganizationForm', icon: 'globe' },
+    ],
+  },
+  {
+    titleKey: 'modules.leave',
+    tone: 'success',
+    moduleId: 'leave',
+    links: [
+      { name: 'balances', route: 'LeaveBalanceList', icon: 'sunny' },
+      { name: 'leaveTypes', route: 'LeaveTypeList', icon: 'pricetags' },
+    ],
+  },
+  {
+    titleKey: 'admin.history',
+    tone: 'neutral',
+    links: [{ name: 'auditLog', route: 'AuditLog', icon: 'reader' }],
+  },
+];
 
 export function AdministrationScreen({ navigation }: ScreenProps<'Administration'>) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { organization, sites } = useUser();
+  const user = useUser();
+  const { organization, sites } = user;
   const { data: home, refetch } = useHomeQuery();
   const { disabledModules, shiftTimes } = organization;
   const withoutPasswordCount = home?.setup?.usersWithoutPasswordCount;
-
-  function renderLink(
-    route: keyof AdminRoutes,
-    icon: IconName,
-    tone: Tone,
-    title: string,
-    subtitle: string,
-  ) {
-    return (
-      <ListRow
-        icon={icon}
-        tone={tone}
-        title={title}
-        subtitle={subtitle}
-        onPress={() => navigation.dispatch(StackActions.push(route))}
-      />
-    );
-  }
 
   const figures: Figure[] = [
     {
@@ -76,102 +121,24 @@ export function AdministrationScreen({ navigation }: ScreenProps<'Administration
         <FigureStrip figures={figures} />
       </SummaryCard>
       {home?.setup && <SetupCard setup={home.setup} />}
-      <Section title={t('admin.hub.access')}>
-        <RowGroup>
-          {renderLink('UserList', 'people', 'info', t('admin.users.title'), t('admin.hub.users'))}
-          {renderLink(
-            'UserImport',
-            'document-attach',
-            'info',
-            t('admin.imports.title'),
-            t('admin.hub.imports'),
-          )}
-          {renderLink(
-            'OneTimePasswords',
-            'key',
-            'info',
-            t('admin.passwords.title'),
-            t('admin.hub.passwords'),
-          )}
-          {renderLink(
-            'RoleList',
-            'shield-checkmark',
-            'info',
-            t('admin.roles.title'),
-            t('admin.hub.roles'),
-          )}
-        </RowGroup>
-      </Section>
-      <Section title={t('admin.recordTypes.organization')}>
-        <RowGroup>
-          {renderLink(
-            'SiteList',
-            'location',
-            'accent',
-            t('admin.sites.title'),
-            t('admin.hub.sites'),
-          )}
-          {renderLink(
-            'ModuleSettings',
-            'grid',
-            'accent',
-            t('admin.modules.title'),
-            t('admin.hub.modules'),
-          )}
-          {renderLink(
-            'ShiftSettings',
-            'time',
-            'accent',
-            t('admin.shifts.title'),
-            shiftStarts.join(' · '),
-          )}
-          {renderLink(
-            'SafetyLimits',
-            'speedometer',
-            'accent',
-            t('admin.limits.title'),
-            t('admin.hub.limits'),
-          )}
-          {renderLink(
-            'OrganizationForm',
-            'globe',
-            'accent',
-            t('admin.organization.title'),
-            t('admin.hub.organization'),
-          )}
-        </RowGroup>
-      </Section>
-      {!disabledModules.includes('leave') && (
-        <Section title={t('modules.leave')}>
-          <RowGroup>
-            {renderLink(
-              'LeaveBalanceList',
-              'sunny',
-              'success',
-              t('admin.balances.title'),
-              t('admin.hub.balances'),
-            )}
-            {renderLink(
-              'LeaveTypeList',
-              'pricetags',
-              'success',
-              t('admin.leaveTypes.title'),
-              t('admin.hub.leaveTypes'),
-            )}
-          </RowGroup>
-        </Section>
+      {HUB_SECTIONS.filter((section) => hasAccess(user, section)).map(
+        ({ titleKey, tone, links }) => (
+          <Section key={titleKey} title={t(titleKey)}>
+            <RowGroup>
+              {links.map(({ name, route, icon }) => (
+                <ListRow
+                  key={name}
+                  icon={icon}
+                  tone={tone}
+                  title={t(`admin.${name}.title`)}
+                  subtitle={name === 'shifts' ? shiftStarts.join(' · ') : t(`admin.hub.${name}`)}
+                  onPress={() => navigation.dispatch(StackActions.push(route))}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        ),
       )}
-      <Section title={t('admin.history')}>
-        <RowGroup>
-          {renderLink(
-            'AuditLog',
-            'reader',
-            'neutral',
-            t('admin.auditLog.title'),
-            t('admin.hub.auditLog'),
-          )}
-        </RowGroup>
-      </Section>
     </Screen>
   );
 }

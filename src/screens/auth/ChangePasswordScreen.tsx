@@ -13,7 +13,7 @@ import { useOnlineForm } from '../../features/forms/use-online-form';
 import { resolveLanguage, useLanguageChoice } from '../../features/language';
 import { createEnumOptions } from '../../features/options';
 import { useSignOut } from '../../features/use-sign-out';
-import { useUser } from '../../store/session-store';
+import { useOneTimePasswordStore, useUser } from '../../store/session-store';
 import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../utils/limits';
 
 const PasswordFormSchema = z
@@ -45,11 +45,12 @@ export function ChangePasswordScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName, mustChangePassword } = useUser();
+  const oneTimePassword = useOneTimePasswordStore((state) => state.password);
   const signOut = useSignOut();
   const changePassword = useChangePasswordMutation();
   const controller = useOnlineForm({
     schema: PasswordFormSchema,
-    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+    defaultValues: { currentPassword: oneTimePassword, newPassword: '', repeatedPassword: '' },
     save: ({ currentPassword, newPassword }) =>
       changePassword.mutateAsync({ currentPassword, newPassword }),
     inlineRefusalFields: ['currentPassword', 'newPassword'],

@@ -29,6 +29,14 @@ describe('sign-in', () => {
     expect(await screen.findByText('Wrong username or password')).toBeOnTheScreen();
   });
 
+  it('carries a one-time password over to the first-password screen', async () => {
+    await renderApp({ isSignedIn: false, profile: { mustChangePassword: true } });
+
+    await submitCredentials(PASSWORD);
+
+    expect(await screen.findByLabelText('One-time password')).toHaveDisplayValue(PASSWORD);
+  });
+
   it('reveals the password on request', async () => {
     await renderApp({ isSignedIn: false });
 

@@ -11,19 +11,11 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { hasAccess } from '../../features/access';
-import { appModules, type AppModuleName, type ModuleGroup } from '../../modules';
+import { appModules, moduleGroups, type AppModuleName } from '../../modules';
 import { useOutboxItems } from '../../outbox/use-outbox-items';
 import { useUser } from '../../store/session-store';
 import { radii, spacing, type Tone } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
-
-const GROUPS: { group: ModuleGroup; tone: Tone }[] = [
-  { group: 'workforce', tone: 'info' },
-  { group: 'safety', tone: 'accent' },
-  { group: 'controlOfWork', tone: 'success' },
-  { group: 'management', tone: 'warning' },
-  { group: 'account', tone: 'neutral' },
-];
 
 const MODULE_NAMES = Object.keys(appModules) as AppModuleName[];
 /** Three tiles fit their longest label down to this width, at the default text size. */
@@ -89,7 +81,7 @@ export function ModuleCenterScreen() {
         />
       </PageTitle>
       <Screen onRefresh={refetch}>
-        {GROUPS.map(({ group, tone }) => {
+        {moduleGroups.map(({ group, tone }) => {
           const names = MODULE_NAMES.filter(
             (name) => appModules[name].group === group && hasAccess(user, appModules[name]),
           );

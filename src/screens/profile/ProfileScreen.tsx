@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card, RowGroup } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { RowGroup } from '../../components/Card';
+import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { SummaryCard } from '../../components/SummaryCard';
+import { useHasPermission } from '../../features/access';
 import { getRoleName } from '../../features/roles';
+import { NoSiteMessage } from '../../features/sites/SiteGate';
 import { useFormatters } from '../../features/use-formatters';
 import { useSignOut } from '../../features/use-sign-out';
 import { useUser } from '../../store/session-store';
@@ -18,23 +20,19 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const user = useUser();
+  const isAdministrator = useHasPermission('admin.manage');
   const signOut = useSignOut();
 
   return (
     <Screen>
-      <Card>
-        <Row gap="lg">
-          <Avatar name={user.displayName} size={64} isPrimary />
-          <Column gap="none" fill>
-            <Text variant="screenTitle">{user.displayName}</Text>
-            <Text variant="caption" color="secondary">
-              {[user.username, user.trade].filter(Boolean).join(' · ')}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {user.contractorCompany ?? user.organization.name}
-            </Text>
-          </Column>
-        </Row>
+      <SummaryCard
+        leading={<Avatar name={user.displayName} size={64} isPrimary />}
+        title={user.displayName}
+        subtitle={[
+          [user.username, user.trade].filter(Boolean).join(' · '),
+          user.contractorCompany ?? user.organization.name,
+        ].join('\n')}
+      >
         <Row wrap>
           {user.roles.map((roleId) => (
             <Badge
@@ -46,7 +44,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           ))}
           <Badge tone="neutral" label={t(`common.${user.type}`)} />
         </Row>
-      </Card>
+      </SummaryCard>
       <Section title={t('auth.sites')}>
         <RowGroup>
           {user.sites.map((site) => (
@@ -58,18 +56,18 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
               subtitle={t('auth.siteRadius', { distance: formatDistance(site.radiusM) })}
             />
           ))}
-          {user.sites.length === 0 && (
-            <ListRow
-              icon="business"
-              tone="neutral"
-              title={t('common.noSite')}
-              subtitle={t('common.noSiteHint')}
-            />
-          )}
         </RowGroup>
+        {user.sites.length === 0 && <NoSiteMessage />}
       </Section>
       <Section title={t('auth.account')}>
         <RowGroup>
+          {isAdministrator && (
+            <ListRow
+              icon="create"
+              title={t('auth.editDetails')}
+              onPress={() => navigation.navigate('UserForm', { id: user.id })}
+            />
+          )}
           <ListRow
             icon="lock-closed"
             title={t('auth.changePassword')}

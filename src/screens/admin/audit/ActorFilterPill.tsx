@@ -1,74 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { UserReference } from '../../../api/generated/lanyard.schemas';
-import { useUserListQuery } from '../../../api/users';
-import { Avatar } from '../../../components/Avatar';
-import { Divider } from '../../../components/Layout';
 import { CheckRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
-import { RecyclingList } from '../../../components/RecyclingList';
 import { useSheet } from '../../../components/Sheet';
-import { StateMessage } from '../../../components/StateMessage';
-import { SearchField } from '../../../components/TextField';
-import { QueryPlaceholder } from '../../../features/queries/QueryStatus';
-import { useSearchText } from '../../../features/queries/RecordList';
-
-/** Searches on the server, because the directory lacks disabled users and site-less administrators. */
-function ActorSearch({
-  selectedId,
-  onPick,
-}: {
-  selectedId?: string;
-  onPick: (actor: UserReference | null) => void;
-}) {
-  const { t } = useTranslation();
-  const { search, searchFieldProps } = useSearchText();
-  const query = useUserListQuery({ search });
-  const users = query.data?.pages.flatMap((page) => page.items);
-  return (
-    <>
-      <SearchField {...searchFieldProps} placeholder={t('admin.users.search')} />
-      <RecyclingList
-        nestedScrollEnabled
-        data={users}
-        keyExtractor={(user) => user.id}
-        renderItem={({ item: { id, displayName, username } }) => (
-          <CheckRow
-            role="radio"
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-            subtitle={username}
-            isChecked={id === selectedId}
-            onPress={() => onPick({ id, displayName })}
-          />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={
-          <CheckRow
-            role="radio"
-            icon="people"
-            title={t('admin.auditLog.anyone')}
-            isChecked={!selectedId}
-            onPress={() => onPick(null)}
-          />
-        }
-        ListEmptyComponent={
-          users ? (
-            <StateMessage
-              icon="search"
-              title={t('common.noResults')}
-              message={t('common.noResultsHint')}
-            />
-          ) : (
-            <QueryPlaceholder query={query} />
-          )
-        }
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-        }}
-      />
-    </>
-  );
-}
+import { UserSearch } from '../users/UserSearch';
 
 interface ActorFilterPillProps {
   actor: UserReference | undefined;
@@ -83,7 +18,21 @@ export function ActorFilterPill({ actor, onChange }: ActorFilterPillProps) {
   async function pickActor() {
     const pickedActor = await openSheet<UserReference | null>(
       { title: label, size: 'list' },
-      (close) => <ActorSearch selectedId={actor?.id} onPick={close} />,
+      (close) => (
+        <UserSearch
+          isSelected={({ id }) => id === actor?.id}
+          onPick={close}
+          header={
+            <CheckRow
+              role="radio"
+              icon="people"
+              title={t('admin.auditLog.anyone')}
+              isChecked={!actor}
+              onPress={() => close(null)}
+            />
+          }
+        />
+      ),
     );
     if (pickedActor !== undefined) onChange(pickedActor ?? undefined);
   }

@@ -8,11 +8,11 @@ import {
 } from '../../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../../components/FilterPill';
 import { useActionMenu, type MenuAction } from '../../../components/HeaderActions';
-import { Pill, PillRow } from '../../../components/Pill';
+import { Pill } from '../../../components/Pill';
 import { useSheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import type { DateRange } from '../../../features/filters/DateRangePill';
-import { PeriodFilterPill } from '../../../features/filters/FilterControls';
+import { FilterRow, PeriodFilterPill } from '../../../features/filters/FilterControls';
 import { createEnumOptions } from '../../../features/options';
 import { RecordList } from '../../../features/queries/RecordList';
 import { useOpenRecord } from '../../../features/record-links';
@@ -46,7 +46,6 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
     recordId: record?.id,
     ...period,
   });
-  const isFiltered = [actor, recordType, record, period?.from, period?.to].some(Boolean);
   const changeFilters = (changes: AuditFilters) => setFilters({ ...filters, ...changes });
 
   function openEntryMenu(entry: AuditLogEntry) {
@@ -84,34 +83,55 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
     );
   }
 
+  const typeOptions = createEnumOptions(RecordType, (type) => t(`admin.recordTypes.${type}`));
+  const pills = [
+    {
+      key: 'record',
+      value: record,
+      pill: record && (
+        <Pill
+          role="checkbox"
+          icon="close"
+          label={record.label}
+          isSelected
+          onPress={() => changeFilters({ record: undefined })}
+        />
+      ),
+    },
+    {
+      key: 'actor',
+      value: actor,
+      pill: <ActorFilterPill actor={actor} onChange={(value) => changeFilters({ actor: value })} />,
+    },
+    {
+      key: 'recordType',
+      value: recordType,
+      pill: (
+        <FilterPill
+          icon="document-outline"
+          label={t('admin.auditLog.record')}
+          options={typeOptions}
+          value={recordType}
+          onChange={(value) => changeFilters({ recordType: value, record: undefined })}
+        />
+      ),
+    },
+    {
+      key: 'period',
+      value: period?.from ?? period?.to,
+      pill: (
+        <PeriodFilterPill
+          period={period ?? {}}
+          onChange={(value) => changeFilters({ period: value })}
+        />
+      ),
+    },
+  ];
+
   return (
     <RecordList
       query={query}
-      header={
-        <PillRow>
-          {record && (
-            <Pill
-              role="checkbox"
-              icon="close"
-              label={record.label}
-              isSelected
-              onPress={() => changeFilters({ record: undefined })}
-            />
-          )}
-          <ActorFilterPill actor={actor} onChange={(value) => changeFilters({ actor: value })} />
-          <FilterPill
-            icon="document-outline"
-            label={t('admin.auditLog.record')}
-            options={createEnumOptions(RecordType, (type) => t(`admin.recordTypes.${type}`))}
-            value={recordType}
-            onChange={(value) => changeFilters({ recordType: value, record: undefined })}
-          />
-          <PeriodFilterPill
-            period={period ?? {}}
-            onChange={(value) => changeFilters({ period: value })}
-          />
-        </PillRow>
-      }
+      header={<FilterRow pills={pills} />}
       getGroupTitle={(entry) => formatRelativeDate(getLocalDate(entry.at))}
       renderItem={(entry) => <AuditEntryCard entry={entry} onPress={() => openEntryMenu(entry)} />}
       emptyState={{
@@ -119,7 +139,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
         title: t('admin.auditLog.emptyTitle'),
         message: t('admin.hub.auditLog'),
       }}
-      onClearFilters={isFiltered && (() => setFilters({}))}
+      onClearFilters={pills.some(({ value }) => value !== undefined) && (() => setFilters({}))}
     />
   );
 }

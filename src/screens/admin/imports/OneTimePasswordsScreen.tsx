@@ -12,12 +12,12 @@ import { Notice } from '../../../components/Notice';
 import { PillRow } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { StateMessage } from '../../../components/StateMessage';
+import { SUMMARY_ICON_SIZE, SummaryCard } from '../../../components/SummaryCard';
 import { getErrorMessage } from '../../../features/error-messages';
 import { QueryScreen } from '../../../features/queries/QueryScreen';
 import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../../features/use-formatters';
 import { useServices } from '../../../services/services';
-import { SUMMARY_ICON_SIZE, SummaryCard } from '../SummaryCard';
 import { LabelledProgress } from './LabelledProgress';
 import { usePasswordRun, type PasswordRun } from './use-password-run';
 

@@ -7,10 +7,10 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { SUMMARY_ICON_SIZE, SummaryCard } from '../../../components/SummaryCard';
 import { useExport } from '../../../features/export/use-export';
 import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
-import { SUMMARY_ICON_SIZE, SummaryCard } from '../SummaryCard';
 import { ImportFileButton } from './ImportFileButton';
 import { ImportStepper } from './ImportStepper';
 

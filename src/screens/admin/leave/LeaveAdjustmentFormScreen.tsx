@@ -32,7 +32,7 @@ import { useUserOptions } from '../../../features/users/use-user-options';
 import { useServices } from '../../../services/services';
 import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
-import { useUserTypeOptions } from '../UserTypeFilterPill';
+import { useUserTypeOptions } from '../user-type-options';
 import {
   AdjustmentFormSchema,
   MAX_REASON_LENGTH,

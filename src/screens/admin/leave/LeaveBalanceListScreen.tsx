@@ -10,15 +10,15 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
-import { PillRow } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { SearchField } from '../../../components/TextField';
+import { createOptionFilter, createSiteFilter } from '../../../features/filters/filter-definitions';
+import { FilterRow } from '../../../features/filters/FilterControls';
 import { useListFilters } from '../../../features/filters/use-list-filters';
 import { RecordList } from '../../../features/queries/RecordList';
-import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../../features/use-formatters';
 import type { ScreenProps } from '../../../types/routes';
-import { UserTypeFilterPill } from '../UserTypeFilterPill';
+import { useUserTypeOptions } from '../user-type-options';
 
 function BalanceCard({ item, onPress }: { item: LeaveBalanceListItem; onPress: () => void }) {
   const { formatNumber } = useFormatters();
@@ -55,23 +55,21 @@ function BalanceCard({ item, onPress }: { item: LeaveBalanceListItem; onPress: (
 
 export function LeaveBalanceListScreen({ navigation }: ScreenProps<'LeaveBalanceList'>) {
   const { t } = useTranslation();
-  const { params, searchFieldProps, changeFilters, onClearFilters } =
-    useListFilters<ListLeaveBalancesParams>();
-  const query = useLeaveBalanceListQuery(params);
+  const filters = useListFilters<ListLeaveBalancesParams>();
+  const query = useLeaveBalanceListQuery(filters.params);
+  const typeOptions = useUserTypeOptions();
+  const pills = [
+    createOptionFilter(filters, 'type', t('admin.users.employment'), typeOptions),
+    createSiteFilter(filters),
+  ];
 
   return (
     <RecordList
       query={query}
       header={
         <>
-          <SearchField {...searchFieldProps} placeholder={t('admin.users.search')} />
-          <PillRow>
-            <SiteFilterPill
-              siteId={params.siteId}
-              onChange={(siteId) => changeFilters({ siteId })}
-            />
-            <UserTypeFilterPill value={params.type} onChange={(type) => changeFilters({ type })} />
-          </PillRow>
+          <SearchField {...filters.searchFieldProps} placeholder={t('admin.users.search')} />
+          <FilterRow pills={pills} />
         </>
       }
       getGroupTitle={() => t('admin.balances.daysLeft')}
@@ -86,7 +84,7 @@ export function LeaveBalanceListScreen({ navigation }: ScreenProps<'LeaveBalance
         title: t('admin.users.emptyTitle'),
         message: t('admin.setup.hints.addUsers'),
       }}
-      onClearFilters={onClearFilters}
+      onClearFilters={filters.onClearFilters}
       footer={
         <Button
           icon="people"

@@ -9,13 +9,13 @@ import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/Section';
+import { SUMMARY_ICON_SIZE, SummaryCard } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { BalanceEntryRow } from '../../../features/leave/BalanceEntryRow';
 import { QueryGate } from '../../../features/queries/QueryScreen';
 import { RecordList } from '../../../features/queries/RecordList';
 import { useFormatters } from '../../../features/use-formatters';
 import type { ScreenProps } from '../../../types/routes';
-import { SUMMARY_ICON_SIZE, SummaryCard } from '../SummaryCard';
 
 function BalanceSummary({ overview }: { overview: LeaveOverview }) {
   const { t } = useTranslation();

@@ -9,18 +9,12 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { FormScreen } from '../../../features/forms/FormScreen';
 import { QueryGate } from '../../../features/queries/QueryScreen';
-import { appModules, type AppModule } from '../../../modules';
+import { appModules, moduleGroups, type AppModule } from '../../../modules';
 import { useOrganizationForm } from './use-organization-form';
 
 const ModuleFormSchema = z.object({ disabledModules: z.array(z.enum(ModuleId)) });
 
-const GROUP_TONES = {
-  workforce: 'info',
-  safety: 'accent',
-  controlOfWork: 'success',
-  management: 'warning',
-} as const;
-const GROUP_NAMES = ['workforce', 'safety', 'controlOfWork', 'management'] as const;
+const SWITCHABLE_GROUPS = moduleGroups.filter(({ group }) => group !== 'account');
 
 function getModuleTile(moduleId: ModuleId): Pick<AppModule, 'group' | 'icon'> {
   if (moduleId === 'assistant') return { group: 'management', icon: 'sparkles' };
@@ -44,7 +38,7 @@ function ModuleForm({ organization }: { organization: Organization }) {
   return (
     <FormScreen controller={controller} submitLabel={t('common.save')}>
       <Text color="secondary">{t('admin.modules.intro')}</Text>
-      {GROUP_NAMES.map((group) => (
+      {SWITCHABLE_GROUPS.map(({ group, tone }) => (
         <Section key={group} title={t(`moduleGroups.${group}`)}>
           <RowGroup>
             {Object.values(ModuleId)
@@ -55,7 +49,7 @@ function ModuleForm({ organization }: { organization: Organization }) {
                   <SwitchRow
                     key={moduleId}
                     icon={getModuleTile(moduleId).icon}
-                    tone={isEnabled ? GROUP_TONES[group] : 'neutral'}
+                    tone={isEnabled ? tone : 'neutral'}
                     title={t(`admin.modules.names.${moduleId}`)}
                     value={isEnabled}
                     onChange={(value) => setModuleEnabled(moduleId, value)}

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Role, RoleDetail, RoleList } from '../../../api/generated/lanyard.schemas';
 import { useCustomRoleQuery, useDeleteRoleMutation, useRoleListQuery } from '../../../api/roles';
-import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/Button';
 import { Card, RowGroup } from '../../../components/Card';
 import { HeaderActions, MenuButton } from '../../../components/HeaderActions';
 import { Icon, IconTile } from '../../../components/Icon';
@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { SUMMARY_ICON_SIZE, SummaryCard } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { useShowError } from '../../../features/error-messages';
@@ -18,7 +19,7 @@ import { QueryGate, QueryScreen } from '../../../features/queries/QueryScreen';
 import { Timeline } from '../../../features/timeline/Timeline';
 import { useServices } from '../../../services/services';
 import type { ScreenProps } from '../../../types/routes';
-import { SUMMARY_ICON_SIZE, SummaryCard } from '../SummaryCard';
+import { AssignRoleButton } from './AssignRoleButton';
 import { groupPermissions } from './permission-groups';
 import { getRoleOption } from './role-options';
 
@@ -26,6 +27,8 @@ function RoleSummary({ role }: { role: Role }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { label, description, icon } = getRoleOption(role);
+  const openUserList = () =>
+    navigation.dispatch(StackActions.push('UserList', { filters: { role: role.id } }));
   return (
     <>
       <SummaryCard
@@ -45,9 +48,7 @@ function RoleSummary({ role }: { role: Role }) {
           tone="info"
           title={t('admin.userCount', { count: role.userCount })}
           subtitle={t('admin.roles.holders')}
-          onPress={() =>
-            navigation.dispatch(StackActions.push('UserList', { filters: { role: role.id } }))
-          }
+          onPress={role.userCount > 0 ? openUserList : undefined}
         />
       </RowGroup>
       {groupPermissions(role.permissions).map(({ name, permissions }) => (
@@ -92,22 +93,18 @@ function CustomRoleDetail({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen
-      query={query}
-      renderFooter={() => (
-        <Button
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('RoleForm', { id })}
-        />
-      )}
-    >
+    <QueryScreen query={query} renderFooter={(role) => <AssignRoleButton role={role} />}>
       {(role) => (
         <>
           <HeaderActions>
             <MenuButton
               isLoading={deleteRole.isPending}
               actions={[
+                {
+                  label: t('common.edit'),
+                  icon: 'create-outline',
+                  onPress: () => navigation.navigate('RoleForm', { id }),
+                },
                 {
                   label: t('admin.roles.copy'),
                   icon: 'copy-outline',
@@ -139,16 +136,14 @@ export function RoleDetailScreen({ navigation, route }: ScreenProps<'RoleDetail'
     const builtInRole = items.find((role) => role.id === id && role.isBuiltIn);
     if (!builtInRole) return <CustomRoleDetail id={id} />;
     return (
-      <Screen
-        onRefresh={query.refetch}
-        footer={
-          <Button
+      <Screen onRefresh={query.refetch} footer={<AssignRoleButton role={builtInRole} />}>
+        <HeaderActions>
+          <IconButton
             icon="copy-outline"
             label={t('admin.roles.copy')}
             onPress={() => navigation.navigate('RoleForm', { sourceRoleId: id })}
           />
-        }
-      >
+        </HeaderActions>
         <RoleSummary role={builtInRole} />
         <Notice tone="info" icon="lock-closed" message={t('admin.roles.builtInHint')} />
       </Screen>

@@ -8,6 +8,7 @@ import { HeaderActions, MenuButton } from '../../../components/HeaderActions';
 import { IconTile } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
+import { SUMMARY_ICON_SIZE, SummaryCard } from '../../../components/SummaryCard';
 import { showToast } from '../../../components/Toast';
 import { useShowError } from '../../../features/error-messages';
 import { LocationCard } from '../../../features/location/SiteMap';
@@ -16,7 +17,6 @@ import { Timeline } from '../../../features/timeline/Timeline';
 import { useFormatters } from '../../../features/use-formatters';
 import { useServices } from '../../../services/services';
 import type { ScreenProps } from '../../../types/routes';
-import { SUMMARY_ICON_SIZE, SummaryCard } from '../SummaryCard';
 
 function SiteActions({ site }: { site: SiteDetail }) {
   const { t } = useTranslation();

@@ -9,13 +9,13 @@ import { HeaderActions, MenuButton, type MenuAction } from '../../../components/
 import { FactRow, ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
+import { SummaryCard } from '../../../components/SummaryCard';
 import { hasAccess } from '../../../features/access';
 import { QueryScreen } from '../../../features/queries/QueryScreen';
 import { Timeline } from '../../../features/timeline/Timeline';
 import { useFormatters } from '../../../features/use-formatters';
 import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
-import { SummaryCard } from '../SummaryCard';
 import { useUserActions } from './use-user-actions';
 import { UserBadges } from './UserBadges';
 

@@ -15,7 +15,7 @@ import { createEnumOptions, createRecordOptions } from '../../../features/option
 import { useUserOptions } from '../../../features/users/use-user-options';
 import { useUser } from '../../../store/session-store';
 import { getRoleOptions } from '../roles/role-options';
-import { useUserTypeOptions } from '../UserTypeFilterPill';
+import { useUserTypeOptions } from '../user-type-options';
 import {
   MAX_PHONE_LENGTH,
   suggestUsername,

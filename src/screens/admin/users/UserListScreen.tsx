@@ -9,20 +9,19 @@ import { useUserListQuery } from '../../../api/users';
 import { Avatar } from '../../../components/Avatar';
 import { Button, IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { FilterPill } from '../../../components/FilterPill';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
-import { PillRow } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { SearchField } from '../../../components/TextField';
+import { createOptionFilter, createSiteFilter } from '../../../features/filters/filter-definitions';
+import { FilterRow } from '../../../features/filters/FilterControls';
 import { useListFilters } from '../../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../../features/options';
 import { RecordList } from '../../../features/queries/RecordList';
-import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
 import type { ScreenProps } from '../../../types/routes';
 import { getRoleOptions } from '../roles/role-options';
-import { UserTypeFilterPill } from '../UserTypeFilterPill';
+import { useUserTypeOptions } from '../user-type-options';
 import { UserBadges } from './UserBadges';
 
 function UserCard({ user, onPress }: { user: UserListItem; onPress: () => void }) {
@@ -49,10 +48,19 @@ function UserCard({ user, onPress }: { user: UserListItem; onPress: () => void }
 
 export function UserListScreen({ navigation, route }: ScreenProps<'UserList'>) {
   const { t } = useTranslation();
-  const { params, searchFieldProps, changeFilters, onClearFilters } =
-    useListFilters<ListUsersParams>(route.params?.filters);
-  const query = useUserListQuery(params);
+  const filters = useListFilters<ListUsersParams>(route.params?.filters);
+  const query = useUserListQuery(filters.params);
   const roles = useRoleListQuery().data?.items ?? [];
+  const typeOptions = useUserTypeOptions();
+  const statusOptions = createEnumOptions(UserStatus, (status) =>
+    t(`admin.users.statuses.${status}`),
+  );
+  const pills = [
+    createOptionFilter(filters, 'status', t('common.status'), statusOptions),
+    createOptionFilter(filters, 'role', t('admin.recordTypes.role'), getRoleOptions(roles)),
+    createOptionFilter(filters, 'type', t('admin.users.employment'), typeOptions),
+    createSiteFilter(filters),
+  ];
 
   return (
     <>
@@ -67,31 +75,8 @@ export function UserListScreen({ navigation, route }: ScreenProps<'UserList'>) {
         query={query}
         header={
           <>
-            <SearchField {...searchFieldProps} placeholder={t('admin.users.search')} />
-            <PillRow>
-              <FilterPill
-                label={t('common.status')}
-                options={createEnumOptions(UserStatus, (status) =>
-                  t(`admin.users.statuses.${status}`),
-                )}
-                value={params.status}
-                onChange={(status) => changeFilters({ status })}
-              />
-              <FilterPill
-                label={t('admin.recordTypes.role')}
-                options={getRoleOptions(roles)}
-                value={params.role}
-                onChange={(role) => changeFilters({ role })}
-              />
-              <UserTypeFilterPill
-                value={params.type}
-                onChange={(type) => changeFilters({ type })}
-              />
-              <SiteFilterPill
-                siteId={params.siteId}
-                onChange={(siteId) => changeFilters({ siteId })}
-              />
-            </PillRow>
+            <SearchField {...filters.searchFieldProps} placeholder={t('admin.users.search')} />
+            <FilterRow pills={pills} />
           </>
         }
         renderItem={(user) => (
@@ -102,7 +87,7 @@ export function UserListScreen({ navigation, route }: ScreenProps<'UserList'>) {
           title: t('admin.users.emptyTitle'),
           message: t('admin.setup.hints.addUsers'),
         }}
-        onClearFilters={onClearFilters}
+        onClearFilters={filters.onClearFilters}
         footer={
           <Button
             icon="person-add"

@@ -6,10 +6,10 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useSheet } from '../../../components/Sheet';
+import { SUMMARY_ICON_SIZE, SummaryCard } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { useShowError } from '../../../features/error-messages';
 import { useFormatters } from '../../../features/use-formatters';
-import { SUMMARY_ICON_SIZE, SummaryCard } from '../SummaryCard';
 
 function PasswordPanel({ user, onDone }: { user: UserWithPassword; onDone: () => void }) {
   const { t } = useTranslation();

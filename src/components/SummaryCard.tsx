@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Card } from './Card';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 interface SummaryCardProps {
   /** An avatar or an icon tile. */
@@ -13,7 +13,7 @@ interface SummaryCardProps {
 
 export const SUMMARY_ICON_SIZE = 56;
 
-/** The card that opens an administration screen and names its subject. */
+/** The card that opens a screen and names its subject. */
 export function SummaryCard({ leading, title, subtitle, children }: SummaryCardProps) {
   return (
     <Card>
