@@ -1,5 +1,5 @@
-import { pipeline, Readable } from 'node:stream';
-import { stringify, type Options } from 'csv-stringify';
+import { Readable } from 'node:stream';
+import { stringify, type Options } from 'csv-stringify/sync';
 import type { RequestContext } from '../context.ts';
 import { getLocalDateTime } from '../time/dates.ts';
 import type { Language } from './schemas.ts';
@@ -40,20 +40,20 @@ export async function createCsvResponse<Row>(
   loadPage: (pageQuery: PageQuery) => Promise<Page<Row>>,
 ): Promise<Response> {
   let page = await loadPage({ limit: EXPORT_PAGE_SIZE });
+  const headings = columns.map((column) => column.heading[context.actor.language]);
+  const toRecord = (row: Row) => columns.map((column) => column.getValue(row, context));
 
-  async function* generateRecords() {
-    yield columns.map((column) => column.heading[context.actor.language]);
-    for (;;) {
-      yield* page.items.map((row) => columns.map((column) => column.getValue(row, context)));
-      if (page.nextCursor === null) return;
+  // One chunk per page: gzip makes a thread pool round trip for every chunk.
+  async function* generateChunks() {
+    yield Buffer.from(stringify([headings, ...page.items.map(toRecord)], CSV_OPTIONS));
+    while (page.nextCursor !== null) {
       page = await loadPage({ limit: EXPORT_PAGE_SIZE, cursor: page.nextCursor });
+      yield Buffer.from(stringify(page.items.map(toRecord), { ...CSV_OPTIONS, bom: false }));
     }
   }
 
-  const csvStream = stringify(CSV_OPTIONS);
-  pipeline(generateRecords, csvStream, (error) => {
-    if (error) context.logger.warn({ err: error }, 'CSV export ended early');
-  });
+  const csvStream = Readable.from(generateChunks());
+  csvStream.on('error', (error) => context.logger.warn({ err: error }, 'CSV export ended early'));
   return new Response(Readable.toWeb(csvStream), {
     headers: { 'Content-Type': 'text/csv; charset=utf-8' },
   });
