@@ -107,6 +107,8 @@ export function FormSelectField<Values extends FieldValues>({
   );
 }
 
+const MAX_LISTED_LABEL_COUNT = 5;
+
 interface MultiSelectProps {
   options: Option<string>[];
   icon?: IconName;
@@ -136,12 +138,16 @@ export function FormMultiSelectField<Values extends FieldValues>({
     if (pickedValues) onChange(pickedValues);
   }
 
-  const selectedLabels = selectedOptions.map((option) => option.label).join(', ');
+  const names = selectedOptions
+    .slice(0, MAX_LISTED_LABEL_COUNT)
+    .map((option) => option.label)
+    .join(', ');
+  const unlistedCount = selectedOptions.length - MAX_LISTED_LABEL_COUNT;
   return (
     <SelectField
       {...fieldProps}
       icon={icon}
-      value={selectedLabels}
+      value={unlistedCount > 0 ? t('forms.andMore', { names, unlistedCount }) : names}
       placeholder={t('forms.choose')}
       onPress={pickValues}
     />

@@ -1,4 +1,6 @@
 import { listNewNotifications } from '../../api/generated';
+import { createPermitQueryOptions } from '../../api/permits';
+import { queryClient } from '../../api/query-client';
 import type { Services } from '../../services/services';
 import { notificationStore } from '../../store/notification-store';
 import { getCurrentUser } from '../../store/session-store';
@@ -43,6 +45,11 @@ export async function fetchNewNotifications(
       isUrgent,
       data: { notificationId: id, recordType, recordId },
     });
+  }
+  // The crew may lose their signal before the next prefetch, and must be able to stop the work.
+  for (const { recordType, recordId } of items) {
+    if (recordType === 'permit')
+      void queryClient.prefetchQuery({ ...createPermitQueryOptions(recordId), staleTime: 0 });
   }
   return items.length;
 }

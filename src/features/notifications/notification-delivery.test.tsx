@@ -48,6 +48,15 @@ describe('while the app is open', () => {
     expect(services.localNotifications.notifications.get(NOTIFICATION.id).isUrgent).toBe(true);
   });
 
+  it("fetches a notification's permit for use offline", async () => {
+    const { server } = await renderApp({ handlers: { getPermit: (id) => ({ id }) } });
+    addNotification(server, { recordType: 'permit', recordId: 'permit-1' });
+
+    await advanceTime(30_000);
+
+    expect(server.listRequests('getPermit')).toMatchObject([{ args: ['permit-1'] }]);
+  });
+
   it('fetches at once when a push arrives', async () => {
     const { server, services } = await renderApp();
     addNotification(server);

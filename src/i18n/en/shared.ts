@@ -95,6 +95,7 @@ export const shared = {
   },
   forms: {
     choose: 'Choose',
+    andMore: '{{names}} and {{unlistedCount, number}} more',
     dateOf: '{{label}}, date',
     timeOf: '{{label}}, time',
     draftRestored: 'Your draft is restored. Tap to start again.',

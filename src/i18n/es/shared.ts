@@ -97,6 +97,7 @@ export const shared: typeof english = {
   },
   forms: {
     choose: 'Elegir',
+    andMore: '{{names}} y {{unlistedCount, number}} más',
     dateOf: '{{label}}, fecha',
     timeOf: '{{label}}, hora',
     draftRestored: 'Hemos recuperado tu borrador. Toca para empezar de nuevo.',
