@@ -92,5 +92,6 @@ test('the timesheet exports as CSV', async ({ page, organization }) => {
     .click();
 
   const download = await downloadPromise;
+  expect(download.suggestedFilename()).toBe(`timesheet-${record.date.slice(0, 7)}.csv`);
   expect(await readFile(await download.path(), 'utf8')).toContain('Ravi Kumar');
 });

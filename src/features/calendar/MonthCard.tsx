@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { spacing } from '../../theme/theme';
 import { useFormatters } from '../use-formatters';
 import { addMonths } from './calendar-dates';
 import { PeriodStepper } from './PeriodStepper';
-import { getWeekPadding, MIN_WEEK_WIDTH } from './week-layout';
-
-const SCREEN_GUTTER = spacing.lg;
+import { SCREEN_GUTTER, useMonthLayout } from './week-layout';
 
 interface MonthCardProps {
   month: string;
@@ -22,7 +20,6 @@ interface MonthCardProps {
   children: ReactNode;
 }
 
-/** On a phone too narrow for seven touch targets, the card spans the screen's gutters too. */
 export function MonthCard({
   month,
   onChangeMonth,
@@ -32,10 +29,7 @@ export function MonthCard({
   children,
 }: MonthCardProps) {
   const { formatDateWithPattern } = useFormatters();
-  const { width: screenWidth } = useWindowDimensions();
-  const contentWidth = screenWidth - 2 * SCREEN_GUTTER;
-  const isFullWidth = contentWidth < MIN_WEEK_WIDTH;
-  const weekPadding = getWeekPadding(isFullWidth ? screenWidth : contentWidth);
+  const { isFullWidth } = useMonthLayout();
   return (
     <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <View style={styles.stepper}>
@@ -47,7 +41,7 @@ export function MonthCard({
           onStep={(step) => onChangeMonth(addMonths(month, step))}
         />
       </View>
-      <View style={{ paddingHorizontal: weekPadding }}>{children}</View>
+      {children}
       <Column style={styles.footer}>{footer}</Column>
     </Card>
   );

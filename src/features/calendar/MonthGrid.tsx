@@ -8,7 +8,7 @@ import { createStyleHook, useTheme } from '../../theme/theme-context';
 import type { IconName } from '../../types/icon-name';
 import { useFormatters } from '../use-formatters';
 import { getMonth, getWeekStart, listWeekDates, listWeekStarts } from './calendar-dates';
-import { DAY_INSET } from './week-layout';
+import { DAY_INSET, useMonthLayout } from './week-layout';
 
 export interface DayMark {
   /** What a screen reader says after the date. */
@@ -71,6 +71,7 @@ interface MonthGridProps {
 export function MonthGrid({ month, getDayMark, onPressDay }: MonthGridProps) {
   const styles = useStyles();
   const { formatDateWithPattern, getToday } = useFormatters();
+  const { weekPadding } = useMonthLayout();
   const today = getToday();
 
   function renderDay(date: string) {
@@ -87,7 +88,7 @@ export function MonthGrid({ month, getDayMark, onPressDay }: MonthGridProps) {
   }
 
   return (
-    <View>
+    <View style={{ paddingHorizontal: weekPadding }}>
       <Row aria-hidden gap="none">
         {listWeekDates(getWeekStart(today)).map((date) => (
           <Text key={date} variant="badge" color="secondary" align="center" style={styles.column}>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 
 interface PeriodStepperProps {
   title: string;
+  subtitle?: string;
   unit: 'day' | 'week' | 'month';
   onStep: (step: -1 | 1) => void;
   isLastPeriod?: boolean;
@@ -14,13 +14,27 @@ interface PeriodStepperProps {
   action?: ReactNode;
 }
 
-export function PeriodStepper({ title, unit, onStep, isLastPeriod, action }: PeriodStepperProps) {
+export function PeriodStepper({
+  title,
+  subtitle,
+  unit,
+  onStep,
+  isLastPeriod,
+  action,
+}: PeriodStepperProps) {
   const { t } = useTranslation();
   return (
     <Row gap="none">
-      <Text role="heading" variant="cardTitle" style={styles.title}>
-        {title}
-      </Text>
+      <Column gap="none" fill>
+        <Text role="heading" variant="cardTitle">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
       {action}
       <IconButton
         icon="chevron-back"
@@ -36,5 +50,3 @@ export function PeriodStepper({ title, unit, onStep, isLastPeriod, action }: Per
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Profile, ShiftPeriod } from '../../api/generated/lanyard.schemas';
 import type { Formatters } from '../../i18n/formatters';
-import { addDaysToDate } from '../../utils/dates';
+import { listNearbyShiftPeriods } from './shift-periods';
 
 const MAX_EARLY_ARRIVAL_MS = 4 * millisecondsInHour;
 
@@ -13,22 +13,15 @@ export function findShiftEnd(
   clockIn: string,
   knownShift: Pick<ShiftPeriod, 'startsAt' | 'endsAt'> | undefined,
   shiftTimes: Profile['organization']['shiftTimes'],
-  { getLocalDate, getTimestamp }: Formatters,
+  formatters: Formatters,
 ): string | undefined {
   const clockInMs = Date.parse(clockIn);
   const isCandidate = ({ startsAt, endsAt }: Pick<ShiftPeriod, 'startsAt' | 'endsAt'>) =>
     clockInMs >= Date.parse(startsAt) - MAX_EARLY_ARRIVAL_MS && clockInMs < Date.parse(endsAt);
   if (knownShift && isCandidate(knownShift)) return knownShift.endsAt;
 
-  const periods = [-1, 0, 1].flatMap((dayOffset) => {
-    const date = addDaysToDate(getLocalDate(clockIn), dayOffset);
-    return Object.values(shiftTimes).map(({ start, end }) => ({
-      startsAt: getTimestamp(date, start),
-      endsAt: getTimestamp(end <= start ? addDaysToDate(date, 1) : date, end),
-    }));
-  });
   const measureOffset = (startsAt: string) => Math.abs(Date.parse(startsAt) - clockInMs);
-  const [nearestPeriod] = periods
+  const [nearestPeriod] = listNearbyShiftPeriods(clockIn, shiftTimes, formatters)
     .filter(isCandidate)
     .sort((first, second) => measureOffset(first.startsAt) - measureOffset(second.startsAt));
   return nearestPeriod?.endsAt;

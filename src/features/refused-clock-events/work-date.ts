@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { ClockDirection, Profile } from '../../api/generated/lanyard.schemas';
 import type { Formatters } from '../../i18n/formatters';
-import { addDaysToDate } from '../../utils/dates';
+import { listNearbyShiftPeriods } from '../clock/shift-periods';
 
 export interface CapturedEvent {
   direction: ClockDirection;
@@ -14,19 +14,14 @@ type ShiftSettings = Pick<Profile['organization'], 'shiftTimes' | 'openRecordHou
 function findNearestShiftDate(
   { direction, capturedAt }: CapturedEvent,
   { shiftTimes }: ShiftSettings,
-  { getLocalDate, getTimestamp }: Formatters,
+  formatters: Formatters,
 ): string {
-  const captureDate = getLocalDate(capturedAt);
-  const candidates = [-1, 0, 1].flatMap((dayOffset) => {
-    const date = addDaysToDate(captureDate, dayOffset);
-    return Object.values(shiftTimes).map(({ start, end }) => {
-      const endDate = end <= start ? addDaysToDate(date, 1) : date;
-      const boundary = direction === 'in' ? getTimestamp(date, start) : getTimestamp(endDate, end);
-      return { date, offsetMs: Math.abs(Date.parse(boundary) - Date.parse(capturedAt)) };
-    });
-  });
-  const [nearest] = candidates.sort((first, second) => first.offsetMs - second.offsetMs);
-  return nearest?.date ?? captureDate;
+  const boundary = direction === 'in' ? 'startsAt' : 'endsAt';
+  const measureOffset = (time: string) => Math.abs(Date.parse(time) - Date.parse(capturedAt));
+  const [nearestPeriod] = listNearbyShiftPeriods(capturedAt, shiftTimes, formatters).sort(
+    (first, second) => measureOffset(first[boundary]) - measureOffset(second[boundary]),
+  );
+  return nearestPeriod?.date ?? formatters.getLocalDate(capturedAt);
 }
 
 /** The date on which the shift of `event` started. A clock-out shares the date of its clock-in. */

@@ -17,12 +17,13 @@ export function describeEmployment({ trade, contractorCompany }: Employment): st
 
 interface PersonCardProps {
   user: Employment & Pick<TeamMember, 'displayName' | 'phone'>;
+  showsPhone?: boolean;
   onPress?: () => void;
   children: ReactNode;
 }
 
 /** A user in a list, with a call button when they have a phone number. */
-export function PersonCard({ user, onPress, children }: PersonCardProps) {
+export function PersonCard({ user, showsPhone, onPress, children }: PersonCardProps) {
   const { displayName, phone } = user;
   const Container = onPress ? Touchable : View;
   const employment = describeEmployment(user);
@@ -36,6 +37,11 @@ export function PersonCard({ user, onPress, children }: PersonCardProps) {
             {employment !== '' && (
               <Text variant="caption" color="secondary">
                 {employment}
+              </Text>
+            )}
+            {showsPhone && phone !== null && (
+              <Text variant="caption" color="secondary" selectable>
+                {phone}
               </Text>
             )}
           </View>

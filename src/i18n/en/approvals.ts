@@ -13,8 +13,13 @@ export const approvals = {
   withGasTestHint: 'Work starts only after a passing test.',
   withoutGasTest: 'Approve without a gas test',
   withoutGasTestHint: 'You record that this area needs none.',
-  myTeam: 'My team',
-  wholeSite: 'Whole site',
+  statuses: {
+    pending: 'Awaiting approval',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+  },
+  requested: 'Requested',
   filters: {
     leave: 'Leave',
     regularization: 'Attendance',

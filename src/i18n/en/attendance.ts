@@ -95,11 +95,6 @@ export const attendance = {
     recorded: 'Recorded',
     recordedAndKept: 'Recorded · stays as it is',
     noApprover: 'Nobody else at this site can approve this yet. Tell your administrator.',
-    statuses: {
-      pending: 'Pending',
-      approved: 'Approved',
-      rejected: 'Rejected',
-    },
   },
   team: {
     title: 'Team day',
@@ -125,8 +120,7 @@ export const attendance = {
   crew: {
     title: 'Clock crew',
     hint: 'For people who carry no phone. Each record shows that you clocked it.',
-    offlineHint:
-      'Without a connection, the list shows everybody at the site. Anybody who has already clocked is left as they are.',
+    offlineHint: 'Offline, so the whole site is listed. You will be told who had already clocked.',
     showScope: {
       team: 'Only my team',
       site: 'Show whole site',

@@ -10,6 +10,7 @@ export const clock = {
   shiftStarted: 'Shift {{shift}} started at {{time}}',
   shiftEnded: 'Shift {{shift}} ended at {{time}}',
   noShift: 'No shift on the roster today',
+  worksOffline: 'You can clock in without signal',
   shiftProgress: 'Progress through the shift',
   missedClockOut: 'You did not clock out on {{date}}. Tap to correct your hours.',
   forgotToClockOut: 'I forgot to clock out',

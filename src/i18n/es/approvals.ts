@@ -15,8 +15,13 @@ export const approvals: typeof english = {
   withGasTestHint: 'El trabajo solo empieza tras una medición correcta.',
   withoutGasTest: 'Aprobar sin medición de gases',
   withoutGasTestHint: 'Dejas constancia de que esta zona no la necesita.',
-  myTeam: 'Mi equipo',
-  wholeSite: 'Todo el centro',
+  statuses: {
+    pending: 'Por aprobar',
+    approved: 'Aprobada',
+    rejected: 'Rechazada',
+    cancelled: 'Cancelada',
+  },
+  requested: 'Solicitada',
   filters: {
     leave: 'Ausencias',
     regularization: 'Asistencia',

@@ -98,11 +98,6 @@ export const attendance: typeof english = {
     recorded: 'Registrado',
     recordedAndKept: 'Registrado · se mantiene',
     noApprover: 'Nadie más de este centro puede aprobarla todavía. Avisa a tu administrador.',
-    statuses: {
-      pending: 'Pendiente',
-      approved: 'Aprobada',
-      rejected: 'Rechazada',
-    },
   },
   team: {
     title: 'Día del equipo',
@@ -128,8 +123,7 @@ export const attendance: typeof english = {
   crew: {
     title: 'Fichar cuadrilla',
     hint: 'Para quienes no llevan teléfono. Cada fichaje indica que lo hiciste tú.',
-    offlineHint:
-      'Sin conexión, la lista muestra a todo el centro. Quien ya haya fichado se queda como está.',
+    offlineHint: 'Sin conexión aparece todo el centro. Te avisaremos de quién ya había fichado.',
     showScope: {
       team: 'Solo mi equipo',
       site: 'Ver todo el centro',

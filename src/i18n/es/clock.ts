@@ -12,6 +12,7 @@ export const clock: typeof english = {
   shiftStarted: 'El turno {{shift}} empezó a las {{time}}',
   shiftEnded: 'El turno {{shift}} terminó a las {{time}}',
   noShift: 'Hoy no tienes turno',
+  worksOffline: 'Puedes fichar sin cobertura',
   shiftProgress: 'Avance del turno',
   missedClockOut: 'No fichaste la salida el {{date}}. Toca para corregir tus horas.',
   forgotToClockOut: 'Olvidé fichar la salida',

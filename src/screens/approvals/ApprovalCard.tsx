@@ -12,6 +12,7 @@ import { DecisionButtons } from '../../features/approvals/DecisionButtons';
 import { APPROVAL_KINDS, describeApproval } from '../../features/approvals/describe-approval';
 import { useOpenRecord } from '../../features/record-links';
 import { useFormatters } from '../../features/use-formatters';
+import { useUser } from '../../store/session-store';
 import { radii, spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 
@@ -22,7 +23,9 @@ export function ApprovalCard({ item }: { item: ApprovalItem }) {
   const openRecord = useOpenRecord();
   const { title, facts, warnings, quote } = describeApproval(item, formatters);
   const { recordType, tone } = APPROVAL_KINDS[item.kind];
+  const hasSeveralSites = useUser().sites.length > 1;
   const name = item.requester.displayName;
+  const details = [formatters.formatAge(item.createdAt), hasSeveralSites && item.site.name];
 
   return (
     <Card>
@@ -34,7 +37,7 @@ export function ApprovalCard({ item }: { item: ApprovalItem }) {
             <Badge tone={tone} label={t(`approvals.kinds.${item.kind}`)} />
           </Row>
           <Text variant="caption" color="secondary">
-            {t('approvals.asked', { time: formatters.formatAge(item.createdAt) })}
+            {details.filter(Boolean).join(' · ')}
           </Text>
         </Column>
       </Row>

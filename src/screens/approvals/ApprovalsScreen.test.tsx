@@ -21,10 +21,10 @@ const LEAVE_ITEM = {
   },
 };
 
-function renderInbox() {
+function renderInbox(counts = []) {
   let items = [LEAVE_ITEM];
   const handlers = {
-    listApprovals: () => ({ items, nextCursor: null, counts: [] }),
+    listApprovals: () => ({ items, nextCursor: null, counts }),
     decideApproval: (id) => ((items = []), { id }),
   };
   return renderApp({ path: 'approvals', permissions: ['leave.decide'], handlers });
@@ -65,6 +65,21 @@ describe('the approvals inbox', () => {
     await pressButton('Permits 0', 'radio');
 
     expect(await screen.findByRole('button', { name: 'Clear filters' })).toBeOnTheScreen();
+  });
+
+  it('keeps the filters when one of them fails to load', async () => {
+    const counts = [
+      { kind: 'leave', teamCount: 1, siteCount: 1 },
+      { kind: 'permit', teamCount: 0, siteCount: 0 },
+    ];
+    const { server } = await renderInbox(counts);
+    await screen.findByText('Nobody else is off');
+    server.isReachable = false;
+
+    await pressButton('Leave 1', 'radio');
+
+    await screen.findByText('Could not load this');
+    expect(screen.getByRole('radio', { name: 'All 1' })).toBeOnTheScreen();
   });
 
   it('sends no rejection without a comment', async () => {

@@ -23,7 +23,9 @@ export function ApprovalsScreen() {
   const [scope, setScope] = useState<ListApprovalsScope>('team');
   const [kind, setKind] = useState<ApprovalKind>();
   const query = useApprovalListQuery({ scope, kind });
-  const counts = query.data?.pages[0]?.counts ?? [];
+  const initialQuery = useApprovalListQuery({ scope: 'team' });
+  // A filter that fails to load has no counts, and the pills that undo it must stay.
+  const counts = (query.data ?? initialQuery.data)?.pages[0]?.counts ?? [];
   const teamCount = sumCounts(counts, 'team');
   const siteCount = sumCounts(counts, 'site');
   const hasMoreAtSite = scope === 'team' && siteCount > teamCount;
@@ -41,8 +43,8 @@ export function ApprovalsScreen() {
               value={scope}
               onChange={setScope}
               options={[
-                { value: 'team', label: `${t('approvals.myTeam')} ${teamCount}` },
-                { value: 'site', label: `${t('approvals.wholeSite')} ${siteCount}` },
+                { value: 'team', label: `${t('attendance.scopes.team')} ${teamCount}` },
+                { value: 'site', label: `${t('attendance.scopes.site')} ${siteCount}` },
               ]}
             />
           )}

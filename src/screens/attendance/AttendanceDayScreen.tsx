@@ -27,7 +27,7 @@ import { useFormatTimeRange } from './use-time-range';
 
 function DaySummary({ day }: { day: AttendanceDayDetail }) {
   const { t } = useTranslation();
-  const { formatLongDate, formatNumber, formatTime } = useFormatters();
+  const { formatLongDate, formatTime } = useFormatters();
   const formatTimeRange = useFormatTimeRange();
   const getShiftName = useGetShiftName();
   const [firstRecord] = day.records;
@@ -36,14 +36,17 @@ function DaySummary({ day }: { day: AttendanceDayDetail }) {
     day.rosteredShift ? getShiftName(day.rosteredShift) : t('attendance.statuses.unscheduled'),
     day.shiftStartsAt && formatTimeRange(day.shiftStartsAt, day.shiftEndsAt),
   ];
+  const isRosterInBadge = day.status === 'off' || day.status === 'unscheduled';
   return (
     <Card>
       <DayBadges day={day} />
       <Column gap="none">
         <Text variant="screenTitle">{formatLongDate(day.date)}</Text>
-        <Text variant="caption" color="secondary">
-          {shiftParts.filter(Boolean).join(' · ')}
-        </Text>
+        {!isRosterInBadge && (
+          <Text variant="caption" color="secondary">
+            {shiftParts.filter(Boolean).join(' · ')}
+          </Text>
+        )}
       </Column>
       {firstRecord && (
         <>
@@ -52,7 +55,6 @@ function DaySummary({ day }: { day: AttendanceDayDetail }) {
             figures={[
               { label: t('attendance.in'), value: formatTime(firstRecord.clockIn) },
               { label: t('attendance.out'), value: lastClockOut ? formatTime(lastClockOut) : '–' },
-              { label: t('attendance.hours'), value: formatNumber(day.workedMinutes / 60) },
             ]}
           />
         </>

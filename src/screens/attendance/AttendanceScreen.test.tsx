@@ -220,6 +220,47 @@ describe('clocking crew', () => {
     expect(await screen.findByRole('checkbox', { name: COLLEAGUE_NAME })).toBeOnTheScreen();
   });
 
+  describe('when a queued event skips somebody', () => {
+    async function sendQueuedEvent() {
+      const skipped = [{ user: COLLEAGUE, code: 'ALREADY_CLOCKED_IN' }];
+      const session = await openCrewClock({
+        recordCrewClockEvent: () => ({ records: [], skipped }),
+      });
+      await pressButton(COLLEAGUE_NAME, 'checkbox');
+      session.server.isReachable = false;
+      await pressButton('Clock in 1 person');
+      await screen.findByText('Pending');
+      session.server.isReachable = true;
+      await advanceTime(10_000);
+      return session;
+    }
+
+    it('raises a device alert', async () => {
+      const { services } = await sendQueuedEvent();
+
+      expect([...services.localNotifications.notifications.values()]).toMatchObject([
+        { title: 'Clock in 1 person', body: '1 person was skipped. See who and why.' },
+      ]);
+    });
+
+    it('says who and why', async () => {
+      await sendQueuedEvent();
+
+      await pressButton(/Crew clock-in skipped 1 person/);
+
+      expect(await screen.findByText('Was already clocked in')).toBeOnTheScreen();
+    });
+
+    it('removes the notice once it is read', async () => {
+      await sendQueuedEvent();
+      await pressButton(/Crew clock-in skipped 1 person/);
+
+      await pressButton('Done');
+
+      await waitFor(() => expect(screen.queryByText(/skipped 1 person/)).not.toBeOnTheScreen());
+    });
+  });
+
   it('queues the event while offline', async () => {
     const { server } = await openCrewClock();
     await pressButton(COLLEAGUE_NAME, 'checkbox');

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -12,10 +11,12 @@ import { Column, Divider } from '../../components/Layout';
 import { CheckRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import type { Option } from '../../components/OptionPicker';
+import { RecyclingList } from '../../components/RecyclingList';
 import { ScreenFooter } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton, StateMessage } from '../../components/StateMessage';
+import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { RestoredDraftNotice, SubmitButton } from '../../features/forms/FormScreen';
 import { useDraftForm } from '../../features/forms/use-draft-form';
@@ -113,10 +114,17 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
         value={direction.value}
         onChange={changeDirection}
       />
-      <Notice
-        tone="info"
-        message={t(isFromDirectory ? 'attendance.crew.offlineHint' : 'attendance.crew.hint')}
-      />
+      {isFromDirectory ? (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={t('attendance.crew.offlineHint')}
+        />
+      ) : (
+        <Text variant="caption" color="secondary">
+          {t('attendance.crew.hint')}
+        </Text>
+      )}
       <SearchField
         value={search}
         onChangeText={setSearch}
@@ -147,7 +155,7 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
 
   return (
     <View style={styles.screen}>
-      <FlashList
+      <RecyclingList
         data={options?.filter(({ label, description }) =>
           matchesSearch(`${label} ${description}`, search),
         )}
@@ -157,9 +165,6 @@ export function CrewClockScreen({ route, navigation }: ScreenProps<'CrewClock'>)
         ListHeaderComponent={header}
         ListEmptyComponent={options ? emptyMessage : <Skeleton />}
         contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
       <ScreenFooter>
         {fieldState.error?.message !== undefined && (

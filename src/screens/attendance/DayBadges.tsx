@@ -1,13 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AttendanceDay, RegularizationStatus } from '../../api/generated/lanyard.schemas';
+import type { AttendanceDay } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
 import { useFormatters } from '../../features/use-formatters';
-import { DAY_STATUS_STYLES, getDisplayStatus, REGULARIZATION_STATUS_STYLES } from './day-status';
+import { DAY_STATUS_STYLES, getDisplayStatus } from './day-status';
 
 /** The status of `day`, followed by everything about it that a supervisor should notice. */
-export function DayBadges({ day }: { day: AttendanceDay }) {
+export function DayBadges({ day, children }: { day: AttendanceDay; children?: ReactNode }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const status = getDisplayStatus(day);
@@ -29,16 +30,7 @@ export function DayBadges({ day }: { day: AttendanceDay }) {
         <Badge tone="info" icon="cloud-offline-outline" label={t('attendance.recordedOffline')} />
       )}
       {day.hasLeaveClash && <Badge tone="danger" icon="sunny" label={t('attendance.leaveClash')} />}
+      {children}
     </Row>
-  );
-}
-
-export function RegularizationBadge({ status }: { status: RegularizationStatus }) {
-  const { t } = useTranslation();
-  return (
-    <Badge
-      {...REGULARIZATION_STATUS_STYLES[status]}
-      label={t(`attendance.regularization.statuses.${status}`)}
-    />
   );
 }

@@ -63,4 +63,4 @@ export function DayList({ days, unsentDates, onPressDay }: DayListProps) {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.lg } });

@@ -7,17 +7,18 @@ import { Card, RowGroup } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { StatusStepper } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useHasPermission } from '../../features/access';
 import { DecisionButtons } from '../../features/approvals/DecisionButtons';
+import { omitRepeatedChanges } from '../../features/approvals/request-events';
+import { RequestProgress, RequestStatusBadge } from '../../features/approvals/RequestStatus';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { Timeline } from '../../features/timeline/Timeline';
 import { useFormatters } from '../../features/use-formatters';
 import { useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
-import { RegularizationBadge } from './DayBadges';
+import { isTooOldToRegularize } from './regularization-form';
 import { RegularizeButton } from './RegularizationLinks';
 import { useFormatTimeRange } from './use-time-range';
 
@@ -79,31 +80,13 @@ function RequestDetails({ request }: RequestProps) {
     <>
       <Card>
         <Row>
-          <RegularizationBadge status={status} />
+          <RequestStatusBadge status={status} />
         </Row>
         <Column gap="xs">
           <Text variant="screenTitle">{formatLongDate(date)}</Text>
-          <Text color="secondary" selectable>
-            {request.reason}
-          </Text>
+          <Text selectable>{request.reason}</Text>
         </Column>
-        {status !== 'rejected' && (
-          <StatusStepper
-            steps={[
-              t('attendance.regularization.requested'),
-              t('attendance.regularization.statuses.approved'),
-            ]}
-            currentIndex={status === 'approved' ? 1 : 0}
-          />
-        )}
-        {status === 'rejected' && request.comment !== null && (
-          <Notice
-            tone="danger"
-            icon="chatbubble"
-            title={request.approver?.displayName}
-            message={request.comment}
-          />
-        )}
+        <RequestProgress request={request} />
       </Card>
       {!request.hasApprover && (
         <Notice tone="warning" message={t('attendance.regularization.noApprover')} />
@@ -120,7 +103,10 @@ function RequestDetails({ request }: RequestProps) {
           <ListRow icon="calendar" tone="info" title={t('attendance.openDay')} onPress={openDay} />
         )}
       </RowGroup>
-      <Timeline recordType="regularizationRequest" events={request.auditEvents} />
+      <Timeline
+        recordType="regularizationRequest"
+        events={omitRepeatedChanges(request.auditEvents)}
+      />
     </>
   );
 }
@@ -128,14 +114,17 @@ function RequestDetails({ request }: RequestProps) {
 export function RegularizationDetailScreen({ route }: ScreenProps<'RegularizationDetail'>) {
   const query = useRegularizationQuery(route.params.id);
   const { id: userId } = useUser();
-  const { formatDate } = useFormatters();
+  const { formatDate, getToday } = useFormatters();
 
   function renderFooter(request: RegularizationDetail) {
     if (request.allowedActions.includes('approve')) {
       const title = `${request.user.displayName} · ${formatDate(request.date)}`;
       return <DecisionButtons id={request.id} kind="regularization" title={title} />;
     }
-    const canRetry = request.status === 'rejected' && request.userId === userId;
+    const canRetry =
+      request.status === 'rejected' &&
+      request.userId === userId &&
+      !isTooOldToRegularize(request.date, getToday());
     return canRetry && <RegularizeButton date={request.date} isPrimary />;
   }
 

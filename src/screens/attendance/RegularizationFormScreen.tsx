@@ -27,6 +27,7 @@ import type { ScreenProps } from '../../types/routes';
 import { addDaysToDate } from '../../utils/dates';
 import {
   createRegularizationSchema,
+  isTooOldToRegularize,
   MAX_REGULARIZATION_AGE_DAYS,
   REGULARIZATION_DRAFT_PREFIX,
   resolvePeriod,
@@ -197,7 +198,7 @@ export function RegularizationFormScreen({ route }: ScreenProps<'RegularizationF
   // Only the state at opening counts: a returning connection must not unmount the form.
   const [wasOnline] = useState(useIsOnline());
 
-  if (date < addDaysToDate(getToday(), -MAX_REGULARIZATION_AGE_DAYS)) {
+  if (isTooOldToRegularize(date, getToday())) {
     return (
       <Screen>
         <StateMessage

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { RegularizationReference } from '../../api/generated/lanyard.schemas';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+import { REQUEST_STATUS_STYLES } from '../../features/approvals/RequestStatus';
 import { useOpenRecord } from '../../features/record-links';
-import { REGULARIZATION_STATUS_STYLES } from './day-status';
 import { useFormatTimeRange } from './use-time-range';
 
 interface RegularizationRowProps {
@@ -16,10 +16,10 @@ export function RegularizationRow({ request, title }: RegularizationRowProps) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
   const formatTimeRange = useFormatTimeRange();
-  const status = t(`attendance.regularization.statuses.${request.status}`);
+  const status = t(`approvals.statuses.${request.status}`);
   return (
     <ListRow
-      {...REGULARIZATION_STATUS_STYLES[request.status]}
+      {...REQUEST_STATUS_STYLES[request.status]}
       title={title ?? t('attendance.regularization.title')}
       subtitle={`${status} · ${formatTimeRange(request.requestedIn, request.requestedOut)}`}
       onPress={() => openRecord('regularizationRequest', request.id)}

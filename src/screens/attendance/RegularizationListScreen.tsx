@@ -11,6 +11,7 @@ import { Pill, PillRow } from '../../components/Pill';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
+import { RequestStatusBadge } from '../../features/approvals/RequestStatus';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
@@ -19,7 +20,6 @@ import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { addDaysToDate } from '../../utils/dates';
-import { RegularizationBadge } from './DayBadges';
 import { MAX_REGULARIZATION_AGE_DAYS, REGULARIZATION_DRAFT_PREFIX } from './regularization-form';
 import { useFormatTimeRange } from './use-time-range';
 
@@ -31,7 +31,7 @@ function RegularizationCard({ request }: { request: Regularization }) {
     <RecordCard
       overline={formatDateWithPattern(request.date, 'EEE d MMM')}
       title={formatTimeRange(request.requestedIn, request.requestedOut)}
-      badge={<RegularizationBadge status={request.status} />}
+      badge={<RequestStatusBadge status={request.status} />}
       personName={request.approver?.displayName}
       time={{ label: formatAge(request.createdAt) }}
       onPress={() => openRecord('regularizationRequest', request.id)}
@@ -74,7 +74,7 @@ export function RegularizationListScreen({ navigation }: ScreenProps<'Regulariza
             {[undefined, ...Object.values(RegularizationStatus)].map((option) => (
               <Pill
                 key={option ?? 'all'}
-                label={option ? t(`attendance.regularization.statuses.${option}`) : t('common.all')}
+                label={option ? t(`approvals.statuses.${option}`) : t('common.all')}
                 isSelected={option === params.status}
                 onPress={() => changeFilters({ status: option })}
               />

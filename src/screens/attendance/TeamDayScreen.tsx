@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useTeamDayQuery } from '../../api/attendance';
 import {
   TeamDayFilter,
-  type Shift,
+  type GetTeamDayParams,
   type Site,
   type TeamDayCounts,
   type TeamMemberDay,
@@ -21,8 +21,9 @@ import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { PeriodStepper } from '../../features/calendar/PeriodStepper';
 import { SkippedCrewNotices } from '../../features/clock/SkippedCrewNotices';
+import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import { SiteGate } from '../../features/sites/SiteGate';
 import { PersonCard } from '../../features/team/PersonCard';
 import { ScopeControl, ShiftFilterPill, SitePill } from '../../features/team/TeamPills';
@@ -64,8 +65,9 @@ function MemberCard({ day }: { day: TeamMemberDay }) {
       user={day.user}
       onPress={() => navigation.navigate('AttendanceDay', { date, userId })}
     >
-      <DayBadges day={day} />
-      {summary !== '' && <Text variant="captionStrong">{summary}</Text>}
+      <DayBadges day={day}>
+        {summary !== '' && <Text variant="captionStrong">{summary}</Text>}
+      </DayBadges>
       {Boolean(reason) && (
         <Text variant="caption" color="secondary" numberOfLines={2}>
           {`${t('common.reason')}: ${reason}`}
@@ -115,32 +117,22 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatLongDate, getToday } = useFormatters();
-  const { search, searchFieldProps } = useSearchText();
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<Pick<GetTeamDayParams, 'filter' | 'search' | 'shift'>>();
   const [site, setSite] = useState(initialSite);
   const [chosenDate, setChosenDate] = useState<string>();
   const [chosenScope, setChosenScope] = useState<TeamScope>();
-  const [shift, setShift] = useState<Shift>();
-  const [filter, setFilter] = useState<TeamDayFilter>();
   const siteId = site.id;
-  const query = useTeamDayQuery({
-    siteId,
-    date: chosenDate,
-    scope: chosenScope,
-    shift,
-    filter,
-    search,
-  });
+  const query = useTeamDayQuery({ ...params, siteId, date: chosenDate, scope: chosenScope });
   const unsentItems = useOperationItems(['recordCrewClockEvent']);
   const firstPage = query.data?.pages[0];
   const date = chosenDate ?? firstPage?.date ?? getToday();
   const scope = chosenScope ?? firstPage?.scope;
-  const countFilterProps = { counts: firstPage?.counts, filter, onChange: setFilter };
-
-  function clearFilters() {
-    searchFieldProps.onChangeText('');
-    setShift(undefined);
-    setFilter(undefined);
-  }
+  const countFilterProps: CountFilterProps = {
+    counts: firstPage?.counts,
+    filter: params.filter,
+    onChange: (filter) => changeFilters({ filter }),
+  };
 
   return (
     <RecordList
@@ -149,7 +141,7 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
       header={
         <>
           <HeaderActions>
-            <TimesheetButton params={{ siteId, scope, shift, filter, search }} />
+            <TimesheetButton params={{ ...params, siteId, scope }} />
           </HeaderActions>
           <SkippedCrewNotices />
           <ScopeControl scope={scope} onChange={setChosenScope} />
@@ -165,7 +157,7 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
           <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
           <PillRow>
             <CountFilterPill {...countFilterProps} />
-            <ShiftFilterPill shift={shift} onChange={setShift} />
+            <ShiftFilterPill shift={params.shift} onChange={(shift) => changeFilters({ shift })} />
             <SitePill site={site} onChange={setSite} />
           </PillRow>
           <UnsentRows items={unsentItems} />
@@ -176,7 +168,7 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
         title: t('attendance.team.emptyTitle'),
         message: t('attendance.team.emptyMessage'),
       }}
-      onClearFilters={Boolean(search ?? shift ?? filter) && clearFilters}
+      onClearFilters={onClearFilters}
       footer={
         <Button
           icon="people"

@@ -41,8 +41,10 @@ export function TimesheetButton({ params }: { params: Omit<ExportTimesheetParams
     });
     const month = await pickOption(label, options);
     if (!month) return;
-    await exportCsv(`${t('attendance.team.timesheetFileName')}-${month}`, (requestOptions) =>
-      exportTimesheet({ ...params, month }, requestOptions),
+    await exportCsv(
+      t('attendance.team.timesheetFileName'),
+      (requestOptions) => exportTimesheet({ ...params, month }, requestOptions),
+      month,
     );
   }
 

@@ -1,8 +1,4 @@
-import type {
-  AttendanceDay,
-  AttendanceDayStatus,
-  RegularizationStatus,
-} from '../../api/generated/lanyard.schemas';
+import type { AttendanceDay, AttendanceDayStatus } from '../../api/generated/lanyard.schemas';
 import type { Tone } from '../../theme/theme';
 import type { IconName } from '../../types/icon-name';
 
@@ -24,12 +20,6 @@ export const DAY_STATUS_STYLES: Record<DisplayStatus, StatusStyle> = {
   unscheduled: { tone: 'neutral', icon: 'remove' },
   missed_clock_out: { tone: 'warning', icon: 'warning' },
   requested: { tone: 'warning', icon: 'hourglass-outline' },
-};
-
-export const REGULARIZATION_STATUS_STYLES: Record<RegularizationStatus, StatusStyle> = {
-  pending: { tone: 'warning', icon: 'hourglass-outline' },
-  approved: { tone: 'success', icon: 'checkmark-circle' },
-  rejected: { tone: 'danger', icon: 'close-circle' },
 };
 
 /** The server's status, unless the day awaits a decision or has a missed clock-out. */

@@ -10,6 +10,10 @@ export const MAX_REGULARIZATION_AGE_DAYS = 30;
 
 export const REGULARIZATION_DRAFT_PREFIX = 'regularization.';
 
+export function isTooOldToRegularize(date: string, today: string): boolean {
+  return date < addDaysToDate(today, -MAX_REGULARIZATION_AGE_DAYS);
+}
+
 /** `requestedIn` and `requestedOut` are HH:mm on the organization's wall clock, or empty. */
 export interface CorrectedTimes {
   requestedIn: string;

@@ -5,6 +5,7 @@ import {
   HeadcountUserType,
   type HeadcountGroup,
   type HeadcountUser,
+  type ListHeadcountUsersParams,
 } from '../../api/generated/lanyard.schemas';
 import { useHeadcountUserListQuery } from '../../api/headcount';
 import { Badge } from '../../components/Badge';
@@ -14,8 +15,9 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillRow } from '../../components/Pill';
 import { SearchField } from '../../components/TextField';
+import { useListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { PersonCard } from '../../features/team/PersonCard';
@@ -41,13 +43,11 @@ function PresenceBadge({ user, group }: { user: HeadcountUser; group: HeadcountG
 export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const { filters } = route.params;
-  const { group = 'on_site' } = filters;
-  const { search, searchFieldProps } = useSearchText();
-  const [siteId, setSiteId] = useState(filters.siteId);
-  const [shift, setShift] = useState(filters.shift);
-  const [type, setType] = useState(filters.type);
-  const query = useHeadcountUserListQuery({ group, siteId, shift, type, search }, useIsFocused());
+  const { group = 'on_site', siteId: initialSiteId, ...initialFilters } = route.params.filters;
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<Pick<ListHeadcountUsersParams, 'search' | 'shift' | 'type'>>(initialFilters);
+  const [siteId, setSiteId] = useState(initialSiteId);
+  const query = useHeadcountUserListQuery({ ...params, group, siteId }, useIsFocused());
   const typeOptions = createEnumOptions(HeadcountUserType, (value) =>
     t(`headcount.types.${value}`),
   );
@@ -68,12 +68,6 @@ export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
     );
   }
 
-  function clearFilters() {
-    searchFieldProps.onChangeText('');
-    setShift(undefined);
-    setType(undefined);
-  }
-
   return (
     <RecordList
       query={query}
@@ -86,12 +80,12 @@ export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
           )}
           <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
           <PillRow>
-            <ShiftFilterPill shift={shift} onChange={setShift} />
+            <ShiftFilterPill shift={params.shift} onChange={(shift) => changeFilters({ shift })} />
             <FilterPill
               label={t('headcount.type')}
               options={typeOptions}
-              value={type}
-              onChange={setType}
+              value={params.type}
+              onChange={(type) => changeFilters({ type })}
             />
             <SiteFilterPill siteId={siteId} onChange={setSiteId} />
           </PillRow>
@@ -102,7 +96,7 @@ export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
         title: t('headcount.emptyTitle'),
         message: t(`headcount.emptyMessages.${group}`),
       }}
-      onClearFilters={Boolean(search ?? shift ?? type) && clearFilters}
+      onClearFilters={onClearFilters}
     />
   );
 }

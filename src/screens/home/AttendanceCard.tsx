@@ -12,14 +12,21 @@ import { useClockState } from '../../features/clock/use-clock-state';
 import { OutboxBadge } from '../../features/outbox/UnsentRows';
 import { useCurrentTime, useFormatters } from '../../features/use-formatters';
 
-export function AttendanceCard() {
+/** `isLoaded` is false when the server has never answered, so only the phone's events are known. */
+export function AttendanceCard({ isLoaded }: { isLoaded: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration, formatTime } = useFormatters();
   const now = useCurrentTime();
   const { clockIn, clockOut, missedClockOutDate, shift, isPending } = useClockState();
 
+  function describeState(): string {
+    if (clockOut) return t('clock.clockedOutAt', { time: formatTime(clockOut) });
+    return t(isLoaded ? 'clock.notClockedIn' : 'modules.attendance');
+  }
+
   function describeShift(): string {
+    if (!isLoaded) return t('clock.worksOffline');
     if (!shift) return t('clock.noShift');
     if (now > Date.parse(shift.endsAt))
       return t('clock.shiftEnded', { shift: shift.shift, time: formatTime(shift.endsAt) });
@@ -44,11 +51,7 @@ export function AttendanceCard() {
               </>
             ) : (
               <Column gap="none">
-                <Text variant="cardTitle">
-                  {clockOut
-                    ? t('clock.clockedOutAt', { time: formatTime(clockOut) })
-                    : t('clock.notClockedIn')}
-                </Text>
+                <Text variant="cardTitle">{describeState()} </Text>
                 <Text variant="caption" color="secondary">
                   {describeShift()}
                 </Text>

@@ -28,6 +28,14 @@ describe('Home', () => {
     expect(server.listRequests('getHome').length).toBeLessThan(5);
   });
 
+  it('claims no clock state when it has never loaded', async () => {
+    await renderApp({ handlers: { getHome: () => Promise.reject(new Error('No signal')) } });
+
+    await screen.findByText('You can clock in without signal');
+
+    expect(screen.queryByText('Not clocked in')).not.toBeOnTheScreen();
+  });
+
   it('shows the time on site', async () => {
     const openRecord = { date: '2027-03-01', clockIn: '2027-03-01T05:30:00+05:30', clockOut: null };
 
@@ -42,6 +50,25 @@ describe('Home', () => {
     });
 
     expect(await screen.findByText('Emergency muster at Main site')).toBeOnTheScreen();
+  });
+
+  it('shows an unread urgent notification as a card instead of a row', async () => {
+    const notification = {
+      id: 'notification-1',
+      kind: 'permits',
+      isUrgent: true,
+      title: 'Stop work on PTW-0001',
+      body: 'Gas test failed',
+      recordType: 'permit',
+      recordId: 'permit-1',
+      read: false,
+      at: '2027-03-01T03:40:00Z',
+    };
+
+    await renderHome({ notifications: { unreadCount: 1, items: [notification] } });
+
+    expect(await screen.findByRole('button', { name: /^Urgent.*Stop work/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Latest alerts')).not.toBeOnTheScreen();
   });
 
   it('shows cached data with its age after a restart without a connection', async () => {

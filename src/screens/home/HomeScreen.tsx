@@ -11,6 +11,7 @@ import { Section } from '../../components/Section';
 import { hasAccess } from '../../features/access';
 import { SkippedCrewNotices } from '../../features/clock/SkippedCrewNotices';
 import { NotificationRow } from '../../features/notifications/NotificationRow';
+import { isPinnedOnHome, UrgentAlertCard } from '../../features/notifications/UrgentAlertCard';
 import { SyncBanner } from '../../features/outbox/SyncBanner';
 import { CachedDataNotice, QueryPlaceholder } from '../../features/queries/QueryStatus';
 import { SetupCard } from '../../features/setup/SetupCard';
@@ -48,6 +49,7 @@ export function HomeScreen() {
   const insets = useSafeAreaInsets();
   const query = useHomeQuery();
   const home = query.data;
+  const notifications = home?.notifications.items ?? [];
   // Clocking must stay reachable when Home has never loaded, so a failed load shows the card too.
   const showsAttendance =
     hasAccess(user, appModules.attendance) &&
@@ -68,14 +70,19 @@ export function HomeScreen() {
         {home?.muster?.running.map((muster) => (
           <MusterAlert key={muster.id} muster={muster} />
         ))}
+        {notifications.filter(isPinnedOnHome).map((notification) => (
+          <UrgentAlertCard key={notification.id} notification={notification} />
+        ))}
         {home && <HomeFigures home={home} />}
         <SyncBanner />
         <SkippedCrewNotices />
-        {showsAttendance && <AttendanceCard />}
+        {showsAttendance && <AttendanceCard isLoaded={home !== undefined} />}
         <CachedDataNotice query={query} />
         {home?.setup && home.setup.remainingStepCount > 0 && <SetupCard setup={home.setup} />}
         {home ? <AttentionSection home={home} /> : <QueryPlaceholder query={query} />}
-        <LatestAlerts notifications={home?.notifications.items ?? []} />
+        <LatestAlerts
+          notifications={notifications.filter((notification) => !isPinnedOnHome(notification))}
+        />
       </Screen>
     </>
   );

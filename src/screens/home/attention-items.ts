@@ -41,15 +41,21 @@ function describeDueDate(dueDate: string, { getToday, formatDate }: Formatters):
   return t('tasks.due.onDate', { date: formatDate(dueDate) });
 }
 
-function describePermitState(
-  permit: PermitSummary,
-  { formatDateTime }: Formatters,
-): [Tone, string] {
+/** For the middle of a sentence, such as "live until tomorrow, 11:00". */
+function formatInlineDateTime(timestamp: string, { formatDateTime }: Formatters): string {
+  const text = formatDateTime(timestamp);
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+function describePermitState(permit: PermitSummary, formatters: Formatters): [Tone, string] {
   if (permit.awaitingClosureConfirmation) return ['warning', t('home.permitHandBack')];
   if (permit.suspendedAt) return ['danger', t('home.permitSuspended')];
   if (permit.status === 'active')
-    return ['success', t('home.permitLiveUntil', { time: formatDateTime(permit.end) })];
-  return ['info', t('home.permitStarts', { time: formatDateTime(permit.start) })];
+    return [
+      'success',
+      t('home.permitLiveUntil', { time: formatInlineDateTime(permit.end, formatters) }),
+    ];
+  return ['info', t('home.permitStarts', { time: formatInlineDateTime(permit.start, formatters) })];
 }
 
 function createPermitItem(permit: PermitSummary, formatters: Formatters): AttentionItem {

@@ -7,19 +7,19 @@ import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { StatusStepper } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { DecisionButtons } from '../../features/approvals/DecisionButtons';
 import { describeOthersOff } from '../../features/approvals/describe-approval';
+import { omitRepeatedChanges } from '../../features/approvals/request-events';
+import { RequestProgress, RequestStatusBadge } from '../../features/approvals/RequestStatus';
 import { useShowError } from '../../features/error-messages';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { Timeline } from '../../features/timeline/Timeline';
 import { useFormatters } from '../../features/use-formatters';
 import { useServices } from '../../services/services';
+import { useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
-import { LeaveStatusBadge } from './LeaveStatusBadge';
 
 function CancelButton({ id, title }: { id: string; title: string }) {
   const { t } = useTranslation();
@@ -51,13 +51,7 @@ function CancelButton({ id, title }: { id: string; title: string }) {
 function LeaveDetails({ request }: { request: LeaveRequest }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const { status, user, approver, comment, approvalSummary: summary } = request;
-  // The card above shows the reason, and the sentence of each event gives the status.
-  const events = request.auditEvents.map((event) => ({
-    ...event,
-    changes: event.changes.filter(({ field }) => field !== 'reason' && field !== 'status'),
-  }));
-  const isOnTrack = status === 'pending' || status === 'approved';
+  const { status, user, approver, approvalSummary: summary } = request;
   const balanceText = summary
     ? t('approvals.balance', { before: summary.balanceBefore, after: summary.balanceAfter })
     : t('leave.remaining', { count: request.remainingDays });
@@ -65,9 +59,9 @@ function LeaveDetails({ request }: { request: LeaveRequest }) {
   return (
     <>
       <Card>
-        <Row wrap>
+        <Row gap="xs" wrap>
           <Badge tone="info" icon="sunny" label={request.leaveType.name} />
-          <LeaveStatusBadge status={status} />
+          <RequestStatusBadge status={status} />
         </Row>
         <Column gap="xs">
           <Text variant="screenTitle">{formatDateRange(request.from, request.to)}</Text>
@@ -76,21 +70,8 @@ function LeaveDetails({ request }: { request: LeaveRequest }) {
           </Text>
         </Column>
         {request.reason !== null && <Text selectable>{request.reason}</Text>}
-        {isOnTrack && (
-          <StatusStepper
-            steps={[t('leave.requested'), t('leave.status.pending'), t('leave.status.approved')]}
-            currentIndex={status === 'pending' ? 1 : 2}
-          />
-        )}
+        <RequestProgress request={request} />
       </Card>
-      {comment && (
-        <Notice
-          tone={status === 'rejected' ? 'danger' : 'success'}
-          icon="chatbubble"
-          title={approver?.displayName}
-          message={comment}
-        />
-      )}
       <RowGroup>
         <ListRow
           leading={<Avatar name={user.displayName} />}
@@ -112,19 +93,30 @@ function LeaveDetails({ request }: { request: LeaveRequest }) {
         />
         {summary && <ListRow icon="people" tone="info" title={describeOthersOff(summary)} />}
       </RowGroup>
-      <Timeline recordType="leaveRequest" events={events} />
+      <Timeline recordType="leaveRequest" events={omitRepeatedChanges(request.auditEvents)} />
     </>
   );
 }
 
-export function LeaveDetailScreen({ route: { params } }: ScreenProps<'LeaveDetail'>) {
+export function LeaveDetailScreen({ route: { params }, navigation }: ScreenProps<'LeaveDetail'>) {
+  const { t } = useTranslation();
+  const { id: ownId } = useUser();
   const { formatDateRange } = useFormatters();
 
-  function renderAction({ id, allowedActions, leaveType, from, to }: LeaveRequest) {
+  function renderAction({ id, allowedActions, leaveType, from, to, status, user }: LeaveRequest) {
     const title = `${leaveType.name}, ${formatDateRange(from, to)}`;
     if (allowedActions.includes('decide'))
       return <DecisionButtons id={id} kind="leave" title={title} />;
-    return allowedActions.includes('cancel') && <CancelButton id={id} title={title} />;
+    if (allowedActions.includes('cancel')) return <CancelButton id={id} title={title} />;
+    return (
+      status === 'rejected' &&
+      user.id === ownId && (
+        <Button
+          label={t('leave.requestOtherDays')}
+          onPress={() => navigation.navigate('LeaveForm')}
+        />
+      )
+    );
   }
 
   return (

@@ -86,7 +86,7 @@ function LeaveForm({ overview }: { overview: LeaveOverview }) {
   }
 
   return (
-    <FormScreen controller={controller} submitLabel={t('leave.send')}>
+    <FormScreen controller={controller} submitLabel={t('leave.send')} submitIcon="send">
       <TypeField
         control={control}
         name="leaveTypeId"
@@ -104,7 +104,13 @@ function LeaveForm({ overview }: { overview: LeaveOverview }) {
         />
       )}
       <LeaveCostNotice overview={overview} request={{ leaveTypeId, from, to, halfDay }} />
-      <FormTextField control={control} name="reason" label={t('common.reason')} multiline />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('common.reason')}
+        placeholder={t('leave.reasonPlaceholder')}
+        multiline
+      />
     </FormScreen>
   );
 }

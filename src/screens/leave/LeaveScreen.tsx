@@ -5,6 +5,7 @@ import {
   LeaveStatus,
   ListLeaveRequestsScope,
   type LeaveRequestListItem,
+  type ListLeaveRequestsParams,
 } from '../../api/generated/lanyard.schemas';
 import { useLeaveOverviewQuery, useLeaveRequestListQuery } from '../../api/leave';
 import { Button } from '../../components/Button';
@@ -15,18 +16,20 @@ import { Section, SectionHeader } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
+import { RequestStatusBadge } from '../../features/approvals/RequestStatus';
 import { CsvExportHeader } from '../../features/export/CsvExportHeader';
+import { useListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
-import { RecordList, useSearchText } from '../../features/queries/RecordList';
+import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
 import { useFormatters } from '../../features/use-formatters';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
-import { BalanceCards } from './BalanceCards';
-import { LeaveStatusBadge } from './LeaveStatusBadge';
+import { BalanceList } from './BalanceList';
 
-function LeaveRequestCard({ request }: { request: LeaveRequestListItem }) {
+/** The user's own request names its approver, and anybody else's names the requester. */
+function LeaveRequestCard({ request, isOwn }: { request: LeaveRequestListItem; isOwn: boolean }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const openRecord = useOpenRecord();
@@ -34,8 +37,8 @@ function LeaveRequestCard({ request }: { request: LeaveRequestListItem }) {
     <RecordCard
       overline={request.leaveType.name}
       title={formatDateRange(request.from, request.to)}
-      badge={<LeaveStatusBadge status={request.status} />}
-      personName={request.user.displayName}
+      badge={<RequestStatusBadge status={request.status} />}
+      personName={(isOwn ? request.approver : request.user)?.displayName}
       time={{
         icon: 'sunny-outline',
         label: request.halfDay ? t('leave.halfDay') : t('time.days', { count: request.days }),
@@ -48,29 +51,24 @@ function LeaveRequestCard({ request }: { request: LeaveRequestListItem }) {
 export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
   const { t } = useTranslation();
   const canDecide = useHasPermission('leave.decide');
-  const { search, searchFieldProps } = useSearchText();
+  const { params, searchFieldProps, changeFilters, onClearFilters } =
+    useListFilters<Pick<ListLeaveRequestsParams, 'search' | 'status'>>();
   const [scope, setScope] = useState<ListLeaveRequestsScope>('mine');
-  const [status, setStatus] = useState<LeaveStatus>();
   const isOwn = scope === 'mine';
-  const filters = isOwn ? { scope } : { scope, status, search };
+  const filters = isOwn ? { scope } : { ...params, scope };
   const query = useLeaveRequestListQuery(filters);
   const balances = useLeaveOverviewQuery().data?.balances;
   const unsentItems = useOperationItems(['createLeaveRequest']);
   const drafts = useDrafts('leave.');
 
-  function clearFilters() {
-    setStatus(undefined);
-    searchFieldProps.onChangeText('');
-  }
-
   const ownHeader = (
     <>
-      {balances && (
+      {balances !== undefined && balances.length > 0 && (
         <Section
           title={t('leave.balances')}
           action={{ label: t('leave.history'), onPress: () => navigation.navigate('LeaveHistory') }}
         >
-          <BalanceCards balances={balances} />
+          <BalanceList balances={balances} />
         </Section>
       )}
       <SectionHeader title={t('leave.requests')} />
@@ -79,13 +77,13 @@ export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
   );
   const teamHeader = (
     <>
-      <SearchField {...searchFieldProps} placeholder={t('common.search')} />
+      <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
       <PillRow>
         <FilterPill
           label={t('common.status')}
-          options={createEnumOptions(LeaveStatus, (value) => t(`leave.status.${value}`))}
-          value={status}
-          onChange={setStatus}
+          options={createEnumOptions(LeaveStatus, (value) => t(`approvals.statuses.${value}`))}
+          value={params.status}
+          onChange={(status) => changeFilters({ status })}
         />
       </PillRow>
     </>
@@ -113,14 +111,14 @@ export function LeaveScreen({ navigation }: ScreenProps<'Leave'>) {
             {isOwn ? ownHeader : teamHeader}
           </>
         }
-        renderItem={(request) => <LeaveRequestCard request={request} />}
+        renderItem={(request) => <LeaveRequestCard request={request} isOwn={isOwn} />}
         emptyState={{
           icon: 'sunny',
           tone: 'info',
           title: t('leave.emptyTitle'),
           message: t('leave.emptyMessage'),
         }}
-        onClearFilters={!isOwn && Boolean(status ?? search) && clearFilters}
+        onClearFilters={!isOwn && onClearFilters}
         footer={
           isOwn && (
             <Button

@@ -8,6 +8,7 @@ import { FilterPill } from '../../components/FilterPill';
 import { Pill, PillRow } from '../../components/Pill';
 import { createEnumOptions } from '../../features/options';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { useGetShiftName } from '../../features/team/ShiftTile';
 
 interface ManpowerFiltersProps {
   filters: ListManpowerParams;
@@ -16,12 +17,10 @@ interface ManpowerFiltersProps {
 
 export function ManpowerFilters({ filters, onChange }: ManpowerFiltersProps) {
   const { t } = useTranslation();
+  const getShiftName = useGetShiftName();
   const { scope, onSite, contractorCompany, trade } = filters;
   const typeOptions = createEnumOptions(UserType, (value) => t(`common.${value}`));
-  const shiftOptions = Object.values(ManpowerShift).map((shift) => ({
-    value: shift,
-    label: shift === 'off' ? t('manpower.off') : t('common.shift', { shift }),
-  }));
+  const shiftOptions = createEnumOptions(ManpowerShift, getShiftName);
   return (
     <PillRow>
       {contractorCompany !== undefined && (
@@ -44,7 +43,7 @@ export function ManpowerFilters({ filters, onChange }: ManpowerFiltersProps) {
       )}
       <Pill
         role="checkbox"
-        label={t('manpower.myTeam')}
+        label={t('attendance.scopes.team')}
         isSelected={scope === 'team'}
         onPress={() => onChange({ scope: scope === 'team' ? undefined : 'team' })}
       />
@@ -55,13 +54,13 @@ export function ManpowerFilters({ filters, onChange }: ManpowerFiltersProps) {
         onPress={() => onChange({ onSite: onSite ? undefined : true })}
       />
       <FilterPill
-        label={t('manpower.shift')}
+        label={t('roster.shift')}
         options={shiftOptions}
         value={filters.shift}
         onChange={(shift) => onChange({ shift })}
       />
       <FilterPill
-        label={t('manpower.type')}
+        label={t('headcount.type')}
         options={typeOptions}
         value={filters.type}
         onChange={(type) => onChange({ type })}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ManpowerGroup } from '../../api/generated/lanyard.schemas';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
@@ -28,11 +29,14 @@ export function ManpowerGroups({ groups, unnamedLabel, onSelect }: ManpowerGroup
     const summary = t('manpower.onSiteOf', { onSiteCount, userCount });
     return (
       <Card key={name ?? ''} onPress={name === null ? undefined : () => onSelect(name)}>
-        <Row justify="space-between" wrap>
-          <Text variant="cardTitle">{name ?? unnamedLabel}</Text>
-          <Text variant="captionStrong" color="secondary">
-            {summary}
-          </Text>
+        <Row>
+          <Column gap="none" fill>
+            <Text variant="cardTitle">{name ?? unnamedLabel}</Text>
+            <Text variant="caption" color="secondary">
+              {summary}
+            </Text>
+          </Column>
+          {name !== null && <Icon name="chevron-forward" size={18} />}
         </Row>
         <ProgressBar
           label={summary}

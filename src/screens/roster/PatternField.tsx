@@ -3,7 +3,7 @@ import type { RosterShift } from '../../api/generated/lanyard.schemas';
 import { Card } from '../../components/Card';
 import { Field, type FieldProps } from '../../components/Field';
 import { Divider, Row } from '../../components/Layout';
-import { Pill, PillRow } from '../../components/Pill';
+import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { ShiftTile, useGetShiftName } from '../../features/team/ShiftTile';
 import { sizes } from '../../theme/theme';
@@ -27,7 +27,7 @@ export function PatternField({ value, onChange, ...fieldProps }: PatternFieldPro
   const getShiftName = useGetShiftName();
   return (
     <Field {...fieldProps}>
-      <PillRow>
+      <Row wrap>
         {PRESETS.map(({ name, pattern }) => (
           <Pill
             key={name}
@@ -36,7 +36,7 @@ export function PatternField({ value, onChange, ...fieldProps }: PatternFieldPro
             onPress={() => onChange(pattern)}
           />
         ))}
-      </PillRow>
+      </Row>
       <Card>
         <ShiftPalette
           removeLabel={t('roster.pattern.removeDay')}

@@ -53,7 +53,7 @@ describe('the roster grid', () => {
 
     await pressButton(MONDAY_CELL);
 
-    expect(screen.getByLabelText(/^Monday 1 March: /)).toHaveTextContent('B 1');
+    expect(screen.getByLabelText(/^Monday 1 March: /)).toHaveTextContent('B1');
   });
 
   it('keeps the edits when saving fails offline', async () => {

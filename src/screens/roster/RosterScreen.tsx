@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { RosterTotals, Site, TeamScope } from '../../api/generated/lanyard.schemas';
 import { useRosterQuery } from '../../api/roster';
 import { Badge } from '../../components/Badge';
@@ -9,6 +9,7 @@ import { Button, IconButton } from '../../components/Button';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Column, Divider, Row } from '../../components/Layout';
 import { PillRow } from '../../components/Pill';
+import { RecyclingList } from '../../components/RecyclingList';
 import { ScreenFooter, useRefreshControl } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
@@ -24,6 +25,7 @@ import { SiteGate } from '../../features/sites/SiteGate';
 import { describeEmployment } from '../../features/team/PersonCard';
 import { ScopePills, SitePill } from '../../features/team/TeamPills';
 import { useFormatters } from '../../features/use-formatters';
+import { useUser } from '../../store/session-store';
 import { sizes, spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import { addDaysToDate } from '../../utils/dates';
@@ -96,6 +98,8 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatLongDate, getToday } = useFormatters();
+  const hasSeveralSites = useUser().sites.length > 1;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { search, searchFieldProps } = useSearchText();
   const [isSearching, setIsSearching] = useState(false);
   const [site, setSite] = useState(initialSite);
@@ -113,6 +117,8 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
   const editor = useRosterEdits(site.id);
   const hasRows = roster !== undefined && roster.rows.length > 0;
   const totals = hasRows ? calculateTotals(roster, editor.edits) : undefined;
+
+  const canEdit = hasRows || query.isPending || editor.editCount > 0;
 
   const columns = useMemo(
     () => listWeekDates(weekStart).map((date) => ({ date, label: formatLongDate(date) })),
@@ -169,11 +175,12 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
       )}
       <WeekHeader
         weekStart={weekStart}
+        siteName={hasSeveralSites ? site.name : undefined}
         onChange={setWeekStart}
         totals={totals}
         selectedValue={editor.selectedValue}
       />
-      <FlashList
+      <RecyclingList
         data={rows}
         keyExtractor={(row) => row.userId}
         renderItem={({ item }) => (
@@ -195,13 +202,11 @@ function RosterGrid({ initialSite }: { initialSite: Site }) {
           </Column>
         }
         ListEmptyComponent={<View style={styles.padded}>{renderEmptyList()}</View>}
-        ListFooterComponent={totals && <GridFooter totals={totals} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={totals && rows?.length ? <GridFooter totals={totals} /> : null}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
-      <EditFooter editor={editor} />
+      {/* Above the keyboard, the palette would cover the rows that the search found. */}
+      {canEdit && !isKeyboardVisible && <EditFooter editor={editor} />}
     </View>
   );
 }
@@ -214,6 +219,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   footerActions: { minHeight: sizes.touchTarget },
   search: { paddingHorizontal: spacing.lg },
-  filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -22,17 +22,27 @@ function ShiftCount({ totals, shift }: { totals: RosterTotals; shift: CellValue 
   const { formatLongDate } = useFormatters();
   const color = shift ? SHIFT_TONES[shift] : 'secondary';
   const count = shift ? totals[shift] : totals.A + totals.B + totals.C;
-  const hasIcon = shift === null || shift === 'off';
   return (
     <Row
       accessible
       aria-label={t('roster.dayTotals', { ...totals, date: formatLongDate(totals.date) })}
-      gap="none"
+      gap="xs"
       justify="center"
     >
-      {hasIcon && <Icon name={shift ? 'bed-outline' : 'people'} size={12} color={color} />}
-      <Text variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit>
-        {hasIcon ? ` ${count}` : `${shift} ${count}`}
+      {shift === null || shift === 'off' ? (
+        <Icon name={shift ? 'bed-outline' : 'people'} size={12} color={color} />
+      ) : (
+        <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {shift}
+        </Text>
+      )}
+      <Text
+        variant="badge"
+        color={count > 0 ? 'text' : 'secondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {count}
       </Text>
     </Row>
   );
@@ -40,6 +50,7 @@ function ShiftCount({ totals, shift }: { totals: RosterTotals; shift: CellValue 
 
 interface WeekHeaderProps {
   weekStart: string;
+  siteName: string | undefined;
   onChange: (weekStart: string) => void;
   /** Undefined until the week has loaded. */
   totals: RosterTotals[] | undefined;
@@ -48,7 +59,13 @@ interface WeekHeaderProps {
 }
 
 /** The dates of the columns and their totals. It stays in place while the rows scroll. */
-export function WeekHeader({ weekStart, onChange, totals, selectedValue }: WeekHeaderProps) {
+export function WeekHeader({
+  weekStart,
+  siteName,
+  onChange,
+  totals,
+  selectedValue,
+}: WeekHeaderProps) {
   const styles = useStyles();
   const { formatDateRange, formatDateWithPattern, getToday } = useFormatters();
   const paddingHorizontal = useScreenWeekPadding();
@@ -87,6 +104,7 @@ export function WeekHeader({ weekStart, onChange, totals, selectedValue }: WeekH
       <View style={styles.stepper}>
         <PeriodStepper
           title={formatDateRange(weekStart, addDaysToDate(weekStart, DAYS_IN_WEEK - 1))}
+          subtitle={siteName}
           unit="week"
           onStep={(step) => onChange(addDaysToDate(weekStart, step * DAYS_IN_WEEK))}
         />
@@ -99,7 +117,7 @@ export function WeekHeader({ weekStart, onChange, totals, selectedValue }: WeekH
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  header: { paddingBottom: DAY_INSET, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  header: { paddingBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
   stepper: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   column: { flex: 1, gap: DAY_INSET, paddingHorizontal: DAY_INSET },
   date: { alignItems: 'center', paddingVertical: DAY_INSET, borderRadius: radii.input },
