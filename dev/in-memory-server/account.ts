@@ -137,6 +137,7 @@ export function createAccountHandlers(user: Profile, password: string): Handlers
     getHome: () => createHome(user, { attendance }),
     getDirectory: () => ({
       users: [{ ...COLLEAGUE, trade: 'Fitter', contractorCompany: null, siteIds: [SITE.id] }],
+      nextCursor: null,
     }),
     registerPushToken: () => ({ isRelayConfigured: false }),
     listNewNotifications: () => ({ unreadCount: 0, items: [] }),

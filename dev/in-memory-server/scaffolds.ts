@@ -29,7 +29,7 @@ export function createScaffold(fields: Partial<ScaffoldDetail> = {}): ScaffoldDe
 
 export function createScaffoldHandlers(scaffold: ScaffoldDetail): Handlers {
   return {
-    listScaffoldOptions: () => ({ items: [scaffold] }),
+    listScaffoldOptions: () => ({ items: [scaffold], nextCursor: null }),
     listScaffolds: () => ({ items: [scaffold], nextCursor: null }),
     getScaffold: () => scaffold,
     inspectScaffold: (_id, { result }) => ({ ...scaffold, tagStatus: result }),

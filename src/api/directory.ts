@@ -1,10 +1,17 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getDirectory } from './generated';
+import type { GetDirectoryParams } from './generated/lanyard.schemas';
+import { fetchAllItems } from './list-query';
+
+async function listDirectoryUsers(params: GetDirectoryParams) {
+  const { users, nextCursor } = await getDirectory(params);
+  return { items: users, nextCursor };
+}
 
 export const directoryQueryOptions = queryOptions({
   queryKey: ['directory'],
-  queryFn: () => getDirectory(),
+  queryFn: async () => ({ users: await fetchAllItems(listDirectoryUsers) }),
   staleTime: 10 * millisecondsInMinute,
 });
 

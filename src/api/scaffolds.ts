@@ -6,11 +6,11 @@ import type {
   ScaffoldEdit,
   ScaffoldOption,
 } from './generated/lanyard.schemas';
-import { createListQueryOptions, type Page } from './list-query';
+import { createListQueryOptions, fetchAllItems, type Page } from './list-query';
 
 export const scaffoldOptionsQueryOptions = queryOptions({
   queryKey: ['scaffolds', 'options'],
-  queryFn: () => listScaffoldOptions(),
+  queryFn: async () => ({ items: await fetchAllItems(listScaffoldOptions) }),
 });
 
 export function useScaffoldOptionsQuery() {

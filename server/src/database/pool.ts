@@ -29,8 +29,9 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize = 10): 
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: 15_000,
-    // JIT compilation takes longer than any query here.
-    options: '-c timezone=UTC -c jit=off',
+    // JIT compilation takes longer than any query here. Starting a parallel worker takes longer
+    // than reading a page, so the higher cost leaves parallel plans to the dashboards.
+    options: '-c timezone=UTC -c jit=off -c parallel_setup_cost=10000',
     types: createTypeParsers(),
   });
   // Without listeners, a dropped connection is an unhandled 'error' event and ends the process.

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { ApiError } from '../errors/api-error.ts';
 
 export const PageQuerySchema = z.object({
@@ -6,6 +7,23 @@ export const PageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(50),
 });
 export type PageQuery = z.infer<typeof PageQuerySchema>;
+
+/** For a list that phones download whole, to use offline. Its pages are larger, and optional. */
+export const DownloadQuerySchema = PageQuerySchema.extend({
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(500)
+    .optional()
+    .openapi({ description: 'Without it, the response holds every row' }),
+});
+export type DownloadQuery = z.infer<typeof DownloadQuerySchema>;
+
+/** The `LIMIT` clause whose rows `createPage` takes. */
+export function buildDownloadLimit({ limit }: DownloadQuery): Sql {
+  return limit === undefined ? empty : sql`LIMIT ${limit + 1}`;
+}
 
 export interface Page<Item> {
   items: Item[];

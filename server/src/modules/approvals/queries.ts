@@ -54,38 +54,47 @@ function buildDecidableQuery(context: RequestContext, source: RegisteredSource):
   `;
 }
 
-/** The actor's inbox, aliased `inbox`. The actor must have at least one decidable source. */
-function buildInbox(context: RequestContext, siteId: string | undefined): Sql {
+export type ApprovalRow = Omit<ApprovalItem, 'summary'>;
+
+/**
+ * A page of the actor's inbox, with its counts from the same pass. `counts` has no item for a kind
+ * without a pending request. The actor must have at least one decidable source.
+ */
+export async function selectApprovalInbox(context: RequestContext, query: ApprovalListQuery) {
+  const sortKey = decodeCursor(query.cursor, z.tuple([TimestampSchema, IdSchema]));
   const queries = listDecidableSources(context).map((source) =>
     buildDecidableQuery(context, source),
   );
-  return sql`(${join(queries, ' UNION ALL ')}) inbox
-    WHERE true ${buildFilter(siteId, (id) => sql`inbox.site_id = ${id}`)}
-  `;
-}
-
-export type ApprovalRow = Omit<ApprovalItem, 'summary'>;
-
-export async function selectApprovalRowPage(context: RequestContext, query: ApprovalListQuery) {
-  const sortKey = decodeCursor(query.cursor, z.tuple([TimestampSchema, IdSchema]));
-  const rows = await context.database.queryRows<ApprovalRow>(sql`
-    SELECT inbox.kind, inbox.id, ${buildUserReference('inbox.requester_id')} AS requester,
-      ${buildSiteReference('inbox.site_id')} AS site, inbox.created_at
-    FROM ${buildInbox(context, query.siteId)}
-      ${query.scope === 'team' ? sql`AND inbox.is_team` : empty}
-      ${buildFilter(query.kind, (kind) => sql`inbox.kind = ${kind}`)}
-      ${buildFilter(sortKey, ([time, id]) => sql`(inbox.created_at, inbox.id) < (${new Date(time)}, ${id})`)}
-    ORDER BY inbox.created_at DESC, inbox.id DESC LIMIT ${query.limit + 1}
+  const { rows, counts } = await context.database.queryRow<{
+    rows: ApprovalRow[];
+    counts: ApprovalCount[];
+  }>(sql`
+    WITH inbox AS (
+      SELECT * FROM (${join(queries, ' UNION ALL ')}) request
+      WHERE true ${buildFilter(query.siteId, (id) => sql`site_id = ${id}`)}
+    )
+    SELECT
+      array_to_json(ARRAY(
+        SELECT json_build_object(
+          'kind', kind, 'id', id, 'requester', ${buildUserReference('inbox.requester_id')},
+          'site', ${buildSiteReference('inbox.site_id')}, 'createdAt', created_at
+        )
+        FROM inbox WHERE true
+          ${query.scope === 'team' ? sql`AND is_team` : empty}
+          ${buildFilter(query.kind, (kind) => sql`kind = ${kind}`)}
+          ${buildFilter(sortKey, ([time, id]) => sql`(created_at, id) < (${new Date(time)}, ${id})`)}
+        ORDER BY created_at DESC, id DESC LIMIT ${query.limit + 1}
+      )) AS rows,
+      array_to_json(ARRAY(
+        SELECT json_build_object(
+          'kind', kind, 'teamCount', count(*) FILTER (WHERE is_team), 'siteCount', count(*)
+        )
+        FROM inbox GROUP BY kind
+      )) AS counts
   `);
-  return createPage(rows, query.limit, (row) => [row.createdAt, row.id]);
-}
-
-/** Has no row for a kind without a pending request. */
-export function selectApprovalCounts(context: RequestContext, siteId: string | undefined) {
-  return context.database.queryRows<ApprovalCount>(sql`
-    SELECT inbox.kind, count(*) FILTER (WHERE inbox.is_team) AS team_count, count(*) AS site_count
-    FROM ${buildInbox(context, siteId)} GROUP BY inbox.kind
-  `);
+  // PostgreSQL's JSON writes the offset as +00:00.
+  const items = rows.map((row) => ({ ...row, createdAt: new Date(row.createdAt).toISOString() }));
+  return { ...createPage(items, query.limit, (row) => [row.createdAt, row.id]), counts };
 }
 
 /** The kinds that have a request `id`. Clients choose ids, so there can be more than one. */

@@ -7,12 +7,7 @@ import {
   ValidationError,
 } from '../../errors/api-error.ts';
 import type { ApprovalDecision, ApprovalKind } from './approval-source.ts';
-import {
-  selectApprovalCounts,
-  selectApprovalKinds,
-  selectApprovalRowPage,
-  type ApprovalRow,
-} from './queries.ts';
+import { selectApprovalInbox, selectApprovalKinds, type ApprovalRow } from './queries.ts';
 import type {
   ApprovalHomeSummary,
   ApprovalItem,
@@ -44,11 +39,10 @@ export async function listApprovals(
 ): Promise<ApprovalPage> {
   const sources = listDecidableSources(context);
   if (sources.length === 0) return { items: [], nextCursor: null, counts: [] };
-  const page = await selectApprovalRowPage(context, query);
-  const counts = await selectApprovalCounts(context, query.siteId);
+  const { items, nextCursor, counts } = await selectApprovalInbox(context, query);
   return {
-    items: await attachSummaries(context, page.items),
-    nextCursor: page.nextCursor,
+    items: await attachSummaries(context, items),
+    nextCursor,
     counts: sources.map(
       ({ kind }) =>
         counts.find((count) => count.kind === kind) ?? { kind, teamCount: 0, siteCount: 0 },

@@ -5,6 +5,7 @@ import type { UserReference } from '../../http/schemas.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import type { AuditEvent } from '../audit/schemas.ts';
 import type { DateRange } from '../../time/dates.ts';
+import { ShiftSchema, type Organization } from '../organizations/schemas.ts';
 import { APPROVED_LEAVE_JSON, buildShiftPeriodQuery } from '../roster/fragments.ts';
 import type { DaySummary } from './day-schemas.ts';
 import { buildCurrentRecordCondition, buildMissedClockOutCondition } from './visibility.ts';
@@ -53,6 +54,18 @@ function buildDayTotalsQuery({ organization, now }: ServiceContext, userDays: Sq
   `;
 }
 
+/** Every shift from `from` to `to`. OFFSET 0 converts its times once, instead of once a user. */
+function buildShiftPeriodTable(organization: Organization, from: string, to: string): Sql {
+  return sql`
+    SELECT * FROM (
+      SELECT ${from}::date + day_offset AS work_date, shift
+      FROM generate_series(0, ${to}::date - ${from}::date) day_offset,
+        unnest(${ShiftSchema.options}::text[]) shift
+    ) r, LATERAL (${buildShiftPeriodQuery(organization)}) period
+    OFFSET 0
+  `;
+}
+
 /**
  * Selects a `DaySummary` for each `user_id, work_date` row of `userDays`, whose dates lie between
  * `from` and `to`. The calendar, the team's day and the timesheet all read it, so they agree.
@@ -91,7 +104,8 @@ export function buildDaySummaryQuery(
       CASE WHEN lr.id IS NOT NULL THEN ${APPROVED_LEAVE_JSON} END AS leave,
       ${buildLatestRegularization('r')} AS regularization
     FROM (${buildDayTotalsQuery(context, userDays)}) r
-    CROSS JOIN LATERAL (${buildShiftPeriodQuery(organization)}) period
+    LEFT JOIN (${buildShiftPeriodTable(organization, from, to)}) period
+      ON period.work_date = r.work_date AND period.shift = r.shift
     LEFT JOIN leave_requests lr
       ON lr.org_id = ${organization.id} AND lr.user_id = r.user_id AND lr.status = 'approved'
       AND lr.end_date >= ${from} AND lr.start_date <= ${to}

@@ -121,6 +121,19 @@ describe('GET /dashboards/admin/approvals', () => {
 });
 
 describe('GET /dashboards/admin/attendance', () => {
+  it('lists a user who clocked out twice once, with the later record', async () => {
+    const { fixtures, getDashboard } = await setUpDashboard('admin');
+    await fixtures.insertAttendanceRecord({ clock_out: '2027-03-01T07:00:00+05:30' });
+    await fixtures.insertAttendanceRecord({
+      clock_in: '2027-03-01T08:00:00+05:30',
+      clock_out: '2027-03-01T09:00:00+05:30',
+    });
+
+    const { items } = await getDashboard('admin/attendance', { state: 'clocked_out' });
+
+    expect(items).toMatchObject([{ clockOut: '2027-03-01T03:30:00.000Z' }]);
+  });
+
   it('pages by name', async () => {
     const { organization, fixtures, getDashboard } = await setUpDashboard('admin');
     for (const displayName of ['Bea', 'Ana']) {

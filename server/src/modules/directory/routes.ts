@@ -1,5 +1,6 @@
 import { defineOperation } from '../../http/operation.ts';
-import { selectDirectoryUsers } from './queries.ts';
+import { DownloadQuerySchema } from '../../http/pagination.ts';
+import { selectDirectoryPage } from './queries.ts';
 import { DirectorySchema } from './schemas.ts';
 
 export const directoryOperations = [
@@ -7,9 +8,13 @@ export const directoryOperations = [
     operationId: 'getDirectory',
     method: 'get',
     path: '/directory',
-    summary: "Get the enabled users of the caller's sites, unpaged, for offline pickers",
+    summary: "Get the enabled users of the caller's sites, for offline pickers",
     permissions: [],
+    query: DownloadQuerySchema,
     response: DirectorySchema,
-    handler: async (context) => ({ users: await selectDirectoryUsers(context) }),
+    async handler(context, { query }) {
+      const { items, nextCursor } = await selectDirectoryPage(context, query);
+      return { users: items, nextCursor };
+    },
   }),
 ];

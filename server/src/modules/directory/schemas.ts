@@ -13,5 +13,5 @@ const DirectoryUserSchema = z
 export type DirectoryUser = z.infer<typeof DirectoryUserSchema>;
 
 export const DirectorySchema = z
-  .object({ users: z.array(DirectoryUserSchema) })
+  .object({ users: z.array(DirectoryUserSchema), nextCursor: z.string().nullable() })
   .openapi('Directory');

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import type { ServiceContext } from '../../context.ts';
 import { buildFilter, buildSiteReference } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
@@ -22,37 +22,53 @@ interface HeadcountSelection {
   shifts: DatedShift[];
 }
 
-/** Selects the members of every group. A figure and the list behind it both read this query. */
-function buildMemberQuery(context: ServiceContext, { siteIds, shifts }: HeadcountSelection): Sql {
-  const { organization, now, today } = context;
+/** True when the `roster_entries` row aliased `r` is for one of `shifts`. */
+function buildShiftCondition(shifts: DatedShift[]): Sql {
+  const conditions = shifts.map(
+    ({ date, shift }) => sql`(r.work_date = ${date} AND r.shift = ${shift})`,
+  );
+  return sql`(${join([sql`false`, ...conditions], ' OR ')})`;
+}
+
+/** Selects the members of each group. A figure and the list behind it both read these queries. */
+function buildMemberQueries(
+  { organization, now, today }: ServiceContext,
+  { siteIds, shifts }: HeadcountSelection,
+): Record<HeadcountGroup, Sql> {
   const isCurrent = buildCurrentRecordCondition(organization, now);
-  const recordColumns = sql`a.id, a.user_id, a.site_id, a.work_date, a.shift, a.id AS record_id, a.clock_in`;
-  const isAtSites = sql`a.org_id = ${organization.id} AND a.site_id = ANY (${siteIds})`;
-  return sql`
-    SELECT 'on_site'::text AS group_name, ${recordColumns} FROM attendance_records a
-    WHERE ${isAtSites} AND ${isCurrent}
-    UNION ALL
-    SELECT 'missed_clock_out', ${recordColumns} FROM attendance_records a
-    WHERE ${isAtSites} AND ${buildMissedClockOutCondition(organization, now)}
-      AND a.work_date >= ${getOldestRegularizationDate(today)}
-    UNION ALL
-    SELECT 'rostered', r.id, r.user_id, r.site_id, r.work_date, r.shift, a.id, a.clock_in
-    FROM roster_entries r
-    JOIN users rostered_user ON rostered_user.id = r.user_id AND NOT rostered_user.disabled
-    JOIN user_sites us ON us.user_id = r.user_id AND us.site_id = r.site_id
-    LEFT JOIN attendance_records a ON a.user_id = r.user_id AND a.site_id = r.site_id AND ${isCurrent}
-    WHERE r.org_id = ${organization.id} AND r.site_id = ANY (${siteIds})
-      AND r.work_date = ANY (${shifts.map(({ date }) => date)})
-      AND (r.work_date, r.shift) IN (
-        SELECT date, shift FROM json_to_recordset(${JSON.stringify(shifts)}) AS s (date date, shift text)
-      )
-      AND NOT EXISTS (
-        SELECT FROM leave_requests lr
-        WHERE lr.org_id = r.org_id AND lr.user_id = r.user_id AND lr.status = 'approved'
-          AND NOT lr.half_day AND lr.end_date >= ${addDaysToDate(today, -1)}
-          AND r.work_date BETWEEN lr.start_date AND lr.end_date
-      )
+  const records = sql`
+    SELECT a.id, a.user_id, a.site_id, a.work_date, a.shift, a.id AS record_id, a.clock_in
+    FROM attendance_records a WHERE a.org_id = ${organization.id} AND a.site_id = ANY (${siteIds})
   `;
+  // Unlike a join, a subquery in the select list costs nothing in a count.
+  const buildCurrentRecordValue = (column: Sql) => sql`(
+    SELECT ${column} FROM attendance_records a
+    WHERE a.user_id = r.user_id AND a.site_id = r.site_id AND ${isCurrent}
+  )`;
+  return {
+    on_site: sql`${records} AND ${isCurrent}`,
+    missed_clock_out: sql`
+      ${records} AND ${buildMissedClockOutCondition(organization, now)}
+        AND a.work_date >= ${getOldestRegularizationDate(today)}
+    `,
+    rostered: sql`
+      SELECT r.id, r.user_id, r.site_id, r.work_date, r.shift,
+        ${buildCurrentRecordValue(sql`a.id`)} AS record_id,
+        ${buildCurrentRecordValue(sql`a.clock_in`)} AS clock_in
+      FROM roster_entries r
+      WHERE r.org_id = ${organization.id} AND r.site_id = ANY (${siteIds})
+        AND ${buildShiftCondition(shifts)}
+        AND r.site_id IN (SELECT site_id FROM user_sites WHERE user_id = r.user_id)
+        AND NOT EXISTS (SELECT FROM users WHERE org_id = r.org_id AND id = r.user_id AND disabled)
+        AND NOT EXISTS (
+          SELECT FROM leave_requests lr
+          WHERE lr.org_id = r.org_id AND lr.user_id = r.user_id AND lr.status = 'approved'
+            AND NOT lr.half_day
+            AND lr.end_date >= ${addDaysToDate(today, -1)} AND lr.start_date <= ${today}
+            AND r.work_date BETWEEN lr.start_date AND lr.end_date
+        )
+    `,
+  };
 }
 
 export interface MemberCount extends Pick<HeadcountUser, 'shift' | 'type'> {
@@ -62,6 +78,10 @@ export interface MemberCount extends Pick<HeadcountUser, 'shift' | 'type'> {
 
 /** Each site with its counts. A disabled site is listed only while it has members. */
 export function selectMemberCounts(context: ServiceContext, selection: HeadcountSelection) {
+  const members = Object.entries(buildMemberQueries(context, selection)).map(
+    ([group, query]) =>
+      sql`SELECT ${group}::text AS group_name, site_id, shift, user_id FROM (${query}) m`,
+  );
   return context.database.queryRows<SiteReference & { counts: MemberCount[] }>(sql`
     SELECT s.id, s.name,
       coalesce(json_agg(json_build_object(
@@ -69,7 +89,7 @@ export function selectMemberCounts(context: ServiceContext, selection: Headcount
       )) FILTER (WHERE c.site_id IS NOT NULL), '[]') AS counts
     FROM sites s LEFT JOIN (
       SELECT m.site_id, m.group_name, m.shift, u.type, count(*)
-      FROM (${buildMemberQuery(context, selection)}) m JOIN users u ON u.id = m.user_id
+      FROM (${join(members, ' UNION ALL ')}) m JOIN users u ON u.id = m.user_id
       GROUP BY m.site_id, m.group_name, m.shift, u.type
     ) c ON c.site_id = s.id
     WHERE s.org_id = ${context.organization.id} AND s.id = ANY (${selection.siteIds})
@@ -86,8 +106,9 @@ export async function selectMemberPage(
   const rows = await context.database.queryRows<HeadcountUser>(sql`
     SELECT m.id, m.user_id, u.display_name, u.type, u.contractor_company, u.trade, u.phone,
       ${buildSiteReference('m.site_id')} AS site, m.work_date AS date, m.shift, m.record_id, m.clock_in
-    FROM (${buildMemberQuery(context, selection)}) m JOIN users u ON u.id = m.user_id
-    WHERE m.group_name = ${query.group ?? 'on_site'}
+    FROM (${buildMemberQueries(context, selection)[query.group ?? 'on_site']}) m
+    JOIN users u ON u.id = m.user_id
+    WHERE u.org_id = ${context.organization.id}
       ${buildFilter(query.shift, (shift) => sql`m.shift = ${shift}`)}
       ${buildFilter(query.type, (type) => sql`u.type = ${type}`)}
       ${buildFilter(query.search, (search) => buildSearchCondition('u', search))}

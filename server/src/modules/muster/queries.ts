@@ -11,7 +11,6 @@ import {
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
-import { buildAuditEventList } from '../audit/queries.ts';
 import { buildPermitActiveCondition } from '../permits/visibility.ts';
 import { buildRollCallQuery } from './roll-call-queries.ts';
 import type { Muster, MusterFilters, MusterSummary, NewMuster } from './schemas.ts';
@@ -30,6 +29,7 @@ const SUMMARY_COLUMNS = sql`
 
 function buildCountsJoin(context: RequestContext): Sql {
   const isAccountedFor = sql`status IN ('confirmed', 'off_site')`;
+  // OFFSET 0 computes each entry's status once, instead of once for each count.
   return sql`CROSS JOIN LATERAL (
     SELECT count(*) AS total_count,
       count(*) FILTER (WHERE status = 'missing') AS missing_count,
@@ -39,7 +39,7 @@ function buildCountsJoin(context: RequestContext): Sql {
       count(*) FILTER (WHERE status = 'off_site') AS off_site_count,
       count(*) FILTER (WHERE NOT ${isAccountedFor}) AS unaccounted_count,
       CASE WHEN bool_and(${isAccountedFor}) THEN max(checked_in_at) END AS all_clear_at
-    FROM (${buildRollCallQuery(context)}) entry
+    FROM (${buildRollCallQuery(context)} OFFSET 0) entry
   ) counts`;
 }
 
@@ -70,7 +70,10 @@ export async function selectMusterPage(
 
 export async function selectMuster(context: RequestContext, id: string) {
   const { database, actor, now } = context;
-  type MusterRow = Omit<Muster, 'ownEntry' | 'entries' | 'allowedActions'> & { isVisible: boolean };
+  type MusterRow = Omit<
+    Muster,
+    'ownEntry' | 'entries' | 'rollCallCursor' | 'auditEvents' | 'allowedActions'
+  > & { isVisible: boolean };
   const row = await database.queryOptionalRow<MusterRow>(sql`
     SELECT ${SUMMARY_COLUMNS}, ${buildUserReference('m.ender_id')} AS ender, m.end_comment,
       m.suspended_permit_count,
@@ -79,9 +82,6 @@ export async function selectMuster(context: RequestContext, id: string) {
         WHERE m.ended_at IS NULL AND p.org_id = m.org_id AND p.site_id = m.site_id
           AND ${buildPermitActiveCondition(now)} AND p.suspended_at IS NULL
       ) AS unsuspended_permit_count,
-      CASE WHEN m.site_id = ANY (${listRollCallSiteIds(actor)})
-        THEN ${buildAuditEventList('muster', 'm.id')} ELSE '[]'
-      END AS audit_events,
       ${buildMusterVisibilityCondition(actor)} AS is_visible
     FROM musters m ${buildCountsJoin(context)}
     WHERE m.org_id = ${actor.orgId} AND m.id = ${id}

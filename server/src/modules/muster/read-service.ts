@@ -32,7 +32,7 @@ async function getRollCall(
   personIds?: string[],
 ): Promise<RollCall> {
   const { actor } = context;
-  const { auditEvents: _auditEvents, ...muster } = await selectMuster(context, id);
+  const muster = await selectMuster(context, id);
   const canReadRollCall = listRollCallSiteIds(actor).includes(muster.siteId);
   const isComplete = canReadRollCall && !personIds;
   // The cursor is read first, so that a change between the two reads is repeated and never lost.

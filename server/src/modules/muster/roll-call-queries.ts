@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { ServiceContext } from '../../context.ts';
 
 /** When the server received the clock-in of the `attendance_records` row aliased `a`. */
-const CLOCK_IN_RECEIVED_AT = sql`(a.in_evidence ->> 'receivedAt')::timestamptz`;
+const CLOCK_IN_RECEIVED_AT = sql`get_evidence_received_at(a.in_evidence)`;
 
 /**
  * What the reports on the `muster_entries` row aliased `e` say, or NULL if it has none. "Off site"

@@ -13,8 +13,11 @@ export function selectCustomRoles({ database, organization }: ServiceContext) {
 
 export async function selectUserCountsByRoleId({ database, organization }: ServiceContext) {
   const rows = await database.queryRows<{ roleId: string; userCount: number }>(sql`
-    SELECT role_id, count(*) AS user_count FROM users u, unnest(u.roles) role_id
-    WHERE u.org_id = ${organization.id} GROUP BY role_id
+    SELECT role_id, sum(user_count) AS user_count FROM (
+      SELECT roles, count(*) AS user_count FROM users
+      WHERE org_id = ${organization.id} GROUP BY roles
+    ) role_sets, unnest(roles) role_id
+    GROUP BY role_id
   `);
   return new Map(rows.map((row) => [row.roleId, row.userCount]));
 }

@@ -19,8 +19,12 @@ function calculateTotals(rows: RosterRow[], date: string, dateIndex: number): Ro
 export async function getRoster(context: RequestContext, query: RosterQuery): Promise<Roster> {
   const siteIds = await resolveSiteIds(context, 'roster.edit', query.siteId);
   const scope = query.scope ?? (await selectDefaultScope(context, siteIds));
-  const rows = await selectRosterRows(context, { ...query, scope });
   const dates = listDates(query.from, query.to);
+  const storedRows = await selectRosterRows(context, { ...query, scope });
+  const rows = storedRows.map(({ shiftsByDateIndex, ...row }) => ({
+    ...row,
+    shifts: dates.map((_date, dateIndex) => shiftsByDateIndex[dateIndex] ?? null),
+  }));
   const totals = dates.map((date, dateIndex) => calculateTotals(rows, date, dateIndex));
   return { scope, dates, rows, totals };
 }

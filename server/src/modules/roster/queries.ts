@@ -20,22 +20,27 @@ function buildOtherSiteCondition(siteId: string) {
   ))`;
 }
 
+interface StoredRosterRow extends Omit<RosterRow, 'shifts'> {
+  /** Keyed by the days since `from`. A date without an entry has no key. */
+  shiftsByDateIndex: Partial<Record<number, RosterShift>>;
+}
+
 export function selectRosterRows(
   { database, actor }: RequestContext,
   { siteId, from, to, search, scope }: RosterQuery & { scope: TeamScope },
 ) {
-  return database.queryRows<RosterRow>(sql`
+  return database.queryRows<StoredRosterRow>(sql`
     SELECT u.id AS user_id, u.display_name, u.trade, u.contractor_company, cells.*, leave.*
     FROM users u JOIN user_sites us ON us.user_id = u.id
     CROSS JOIN LATERAL (
-      SELECT json_agg(r.shift ORDER BY day_offset) AS shifts,
+      SELECT coalesce(json_object_agg(r.work_date - ${from}::date, r.shift), '{}') AS shifts_by_date_index,
         coalesce(
-          json_agg(r.work_date ORDER BY day_offset) FILTER (WHERE ${buildOtherSiteCondition(siteId)}),
-          '[]'
+          json_agg(r.work_date) FILTER (WHERE ${buildOtherSiteCondition(siteId)}), '[]'
         ) AS other_site_dates
-      FROM generate_series(0, ${to}::date - ${from}::date) day_offset
-      LEFT JOIN roster_entries r ON r.user_id = u.id AND r.work_date BETWEEN ${from} AND ${to}
-        AND r.work_date - ${from}::date = day_offset
+      FROM (
+        SELECT * FROM roster_entries WHERE user_id = u.id AND work_date BETWEEN ${from} AND ${to}
+        ORDER BY work_date
+      ) r
     ) cells
     CROSS JOIN LATERAL (
       SELECT coalesce(json_agg(day::date) FILTER (WHERE NOT lr.half_day), '[]') AS leave_dates,

@@ -4,7 +4,13 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { RequestContext, ServiceContext } from '../../context.ts';
 import { buildFilter, buildSiteReference, buildUserReference } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
-import { createPage, decodeCursor, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildDownloadLimit,
+  createPage,
+  decodeCursor,
+  type DownloadQuery,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { IdSchema, NameSchema } from '../../http/schemas.ts';
 import type { CaptureTime } from '../../time/capture-time.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
@@ -32,6 +38,17 @@ const DISMANTLED_OPTION_DAYS = 30;
 /** Standing scaffolds come before dismantled ones. */
 const SORT_KEY = sql`sc.tag_status = 'dismantled', sc.tag, sc.id`;
 const SortKeySchema = z.tuple([z.boolean(), NameSchema, IdSchema]);
+
+function getSortKey({ tagStatus, tag, id }: ScaffoldOption) {
+  return [tagStatus === 'dismantled', tag, id];
+}
+
+function buildCursorFilter(cursor: string | undefined): Sql {
+  return buildFilter(
+    decodeCursor(cursor, SortKeySchema),
+    ([isDismantled, tag, id]) => sql`(${SORT_KEY}) > (${isDismantled}, ${tag}, ${id})`,
+  );
+}
 
 function buildOptionColumns({ organization, now }: ServiceContext): Sql {
   return sql`
@@ -78,7 +95,6 @@ export async function selectScaffoldPage(
   query: ScaffoldFilters & PageQuery,
 ) {
   const { database, organization, actor, now } = context;
-  const sortKey = decodeCursor(query.cursor, SortKeySchema);
   const rows = await database.queryRows<Scaffold>(sql`
     SELECT ${buildScaffoldColumns(context)} FROM scaffolds sc
     WHERE sc.org_id = ${organization.id} AND ${buildScaffoldVisibilityCondition(actor)}
@@ -86,22 +102,27 @@ export async function selectScaffoldPage(
       ${buildFilter(query.search, (search) => buildSearchCondition('sc', search))}
       ${buildFilter(query.tagStatus, (tagStatus) => sql`sc.tag_status = ${tagStatus}`)}
       ${buildFilter(query.state, (state) => sql`${buildScaffoldState(organization, now)} = ${state}`)}
-      ${buildFilter(sortKey, ([isDismantled, tag, id]) => sql`(${SORT_KEY}) > (${isDismantled}, ${tag}, ${id})`)}
+      ${buildCursorFilter(query.cursor)}
     ORDER BY ${SORT_KEY} LIMIT ${query.limit + 1}
   `);
-  return createPage(rows, query.limit, (row) => [row.tagStatus === 'dismantled', row.tag, row.id]);
+  return createPage(rows, query.limit, getSortKey);
 }
 
 /** Every standing scaffold, and those dismantled recently enough that a user may look for them. */
-export function selectScaffoldOptions(context: RequestContext, siteId: string | undefined) {
+export async function selectScaffoldOptionPage(
+  context: RequestContext,
+  query: Pick<ScaffoldFilters, 'siteId'> & DownloadQuery,
+) {
   const { database, actor, now } = context;
-  return database.queryRows<ScaffoldOption>(sql`
+  const rows = await database.queryRows<ScaffoldOption>(sql`
     SELECT ${buildOptionColumns(context)} FROM scaffolds sc
     WHERE sc.org_id = ${actor.orgId} AND ${buildScaffoldVisibilityCondition(actor)}
       AND (sc.tag_status <> 'dismantled' OR sc.dismantled_at > ${subDays(now, DISMANTLED_OPTION_DAYS)})
-      ${buildFilter(siteId, (value) => sql`sc.site_id = ${value}`)}
-    ORDER BY ${SORT_KEY}
+      ${buildFilter(query.siteId, (siteId) => sql`sc.site_id = ${siteId}`)}
+      ${buildCursorFilter(query.cursor)}
+    ORDER BY ${SORT_KEY} ${buildDownloadLimit(query)}
   `);
+  return createPage(rows, query.limit ?? Infinity, getSortKey);
 }
 
 export function selectScaffold(context: RequestContext, id: string) {

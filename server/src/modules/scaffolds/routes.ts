@@ -1,11 +1,11 @@
 import type { AccessRules } from '../../http/authentication.ts';
 import { createCsvResponse } from '../../http/csv.ts';
 import { defineFileOperation, defineOperation } from '../../http/operation.ts';
-import { PageQuerySchema } from '../../http/pagination.ts';
+import { DownloadQuerySchema, PageQuerySchema } from '../../http/pagination.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
 import { dismantleScaffold, inspectScaffold } from '../../workflows/tag-scaffold.ts';
 import { SCAFFOLD_CSV_COLUMNS } from './csv-columns.ts';
-import { selectScaffoldOptions, selectScaffoldPage } from './queries.ts';
+import { selectScaffoldOptionPage, selectScaffoldPage } from './queries.ts';
 import {
   NewScaffoldInspectionSchema,
   NewScaffoldSchema,
@@ -54,11 +54,9 @@ export const scaffoldOperations = [
     path: '/scaffolds/options',
     summary: 'List standing scaffolds and those dismantled in the last 30 days, for offline use',
     ...READ_ACCESS,
-    query: ScaffoldFiltersSchema.pick({ siteId: true }),
+    query: DownloadQuerySchema.extend({ siteId: ScaffoldFiltersSchema.shape.siteId }),
     response: ScaffoldOptionListSchema,
-    handler: async (context, { query }) => ({
-      items: await selectScaffoldOptions(context, query.siteId),
-    }),
+    handler: (context, { query }) => selectScaffoldOptionPage(context, query),
   }),
   defineOperation({
     operationId: 'registerScaffold',

@@ -224,6 +224,15 @@ describe('reading scaffolds', () => {
     ]);
   });
 
+  it('pages the picker when limit is given', async () => {
+    const { worker } = await createRegister();
+    const { body } = await worker.get('/scaffolds/options?limit=2');
+
+    const response = await worker.get(`/scaffolds/options?limit=2&cursor=${body.nextCursor}`);
+
+    expect([listTags(response), response.body.nextCursor]).toEqual([['SC-1'], null]);
+  });
+
   it('drops a scaffold from the picker 30 days after dismantling', async () => {
     const { organization, worker } = await createRegister();
     organization.setTime('2027-04-01T00:00:00Z');

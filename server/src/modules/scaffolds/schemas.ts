@@ -81,9 +81,8 @@ const scaffoldOptionFields = {
 const ScaffoldOptionSchema = z.object(scaffoldOptionFields).openapi('ScaffoldOption');
 export type ScaffoldOption = z.infer<typeof ScaffoldOptionSchema>;
 
-export const ScaffoldOptionListSchema = z
-  .object({ items: z.array(ScaffoldOptionSchema) })
-  .openapi('ScaffoldOptionList');
+export const ScaffoldOptionListSchema =
+  createPageSchema(ScaffoldOptionSchema).openapi('ScaffoldOptionList');
 
 const scaffoldFields = {
   ...scaffoldOptionFields,

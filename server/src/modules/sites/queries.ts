@@ -1,19 +1,20 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { ServiceContext } from '../../context.ts';
 import { buildFilter } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import type { NewSite, SiteDetail, SiteListItem, SiteListQuery } from './schemas.ts';
 
-const SITE_COLUMNS = sql`
-  s.id, s.name, s.lat, s.lng, s.radius_m, s.disabled,
-  (
-    SELECT count(*) FROM user_sites us
-    WHERE us.site_id = s.id AND NOT EXISTS (
-      SELECT FROM users u WHERE u.org_id = s.org_id AND u.id = us.user_id AND u.disabled
-    )
-  ) AS user_count
-`;
+function buildSiteColumns(orgId: string): Sql {
+  return sql`
+    s.id, s.name, s.lat, s.lng, s.radius_m, s.disabled,
+    (
+      SELECT count(*) FROM user_sites us
+      WHERE us.site_id = s.id
+        AND us.user_id NOT IN (SELECT id FROM users WHERE org_id = ${orgId} AND disabled)
+    ) AS user_count
+  `;
+}
 
 export function selectSites(
   { database, organization }: ServiceContext,
@@ -21,7 +22,7 @@ export function selectSites(
   after?: [string, string],
 ) {
   return database.queryRows<SiteListItem>(sql`
-    SELECT ${SITE_COLUMNS}
+    SELECT ${buildSiteColumns(organization.id)}
     FROM (SELECT *, normalize_search_text(name) AS search_text FROM sites) s
     WHERE s.org_id = ${organization.id}
       ${buildFilter(search, (text) => buildSearchCondition('s', text))}
@@ -33,7 +34,7 @@ export function selectSites(
 
 export function selectSite({ database, organization }: ServiceContext, id: string) {
   return database.queryOptionalRow<Omit<SiteDetail, 'allowedActions'>>(sql`
-    SELECT ${SITE_COLUMNS}, s.version, ${buildAuditEventList('site', 's.id')} AS audit_events
+    SELECT ${buildSiteColumns(organization.id)}, s.version, ${buildAuditEventList('site', 's.id')} AS audit_events
     FROM sites s WHERE s.org_id = ${organization.id} AND s.id = ${id}
   `);
 }

@@ -3,7 +3,7 @@ import { listPermittedSiteIds, type Actor } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
 import { buildFilter } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
-import type { TaskFilter, TaskScope, TaskState } from './schemas.ts';
+import type { TaskFilter, TaskScope, TaskSource, TaskState } from './schemas.ts';
 import { buildTaskVisibilityCondition } from './visibility.ts';
 
 /** `tasks` holds what the actor can read; `tracker` holds the corrective actions of their sites. */
@@ -22,11 +22,21 @@ function buildScopeCondition(actor: Actor, scope: TaskScope): Sql {
   }[scope];
 }
 
+/** A task with a source record is always corrective. Saying so lets the partial index apply. */
+function buildSourceCondition(source: TaskSource): Sql {
+  return source === 'manual'
+    ? sql`t.source = 'manual'`
+    : sql`t.source = ${source} AND t.corrective`;
+}
+
 /** The part of `state` that the `stage` column does not express. */
 export function buildStateCondition({ actor, today }: RequestContext, state: TaskState): Sql {
   if (state === 'overdue') return sql`t.due_date < ${today}`;
   if (state === 'on_track') return sql`t.due_date >= ${today}`;
-  if (state === 'needs_reassignment') return buildAssigneeCondition(actor, sql`disabled`);
+  if (state === 'needs_reassignment') {
+    // An array is looked up in the assignee index, whereas a join would read every task.
+    return sql`t.assignee_id = ANY (ARRAY(SELECT id FROM users WHERE org_id = ${actor.orgId} AND disabled))`;
+  }
   return sql`true`;
 }
 
@@ -56,7 +66,7 @@ export function buildCollectionCondition(
   return sql`
     t.org_id = ${actor.orgId} AND ${accessCondition}
     ${buildFilter(filter.scope, (scope) => buildScopeCondition(actor, scope))}
-    ${buildFilter(filter.source, (source) => sql`t.source = ${source}`)}
+    ${buildFilter(filter.source, buildSourceCondition)}
     ${buildFilter(filter.priority, (priority) => sql`t.priority = ${priority}`)}
     ${buildFilter(filter.siteId, (siteId) => sql`t.site_id = ${siteId}`)}
     ${buildFilter(filter.assigneeId, (assigneeId) => sql`t.assignee_id = ${assigneeId}`)}

@@ -14,7 +14,7 @@ import {
 import { buildTaskColumns, getWeekEndDate, type TaskRow } from './queries.ts';
 import type { TaskFilter, TaskListItem, TaskState, TaskStatus, TaskSummary } from './schemas.ts';
 import { listAllowedActions } from './task-rules.ts';
-import { canReadOnlyOwnTasks } from './visibility.ts';
+import { buildTaskInvolvementCondition, canReadOnlyOwnTasks } from './visibility.ts';
 
 /** The values of the `stage` column, in list order. */
 const STAGES = ['active', 'done', 'verified'] as const;
@@ -53,7 +53,7 @@ interface StageScan {
   /** Every filter except the search. */
   condition: Sql;
   search: string | undefined;
-  /** True when `condition` leaves only the tasks of one user, one team or one company. */
+  /** True when `condition` leaves only the tasks of one user, team or company, or of disabled users. */
   hasFewUsers: boolean;
   sortKey: SortKey | undefined;
   rowCount: number;
@@ -119,6 +119,7 @@ export async function selectTaskPage<Row extends TaskRow>(
     canReadOnlyOwnTasks(actor) ||
     filter.scope === 'mine' ||
     filter.scope === 'team' ||
+    filter.state === 'needs_reassignment' ||
     filter.assigneeId !== undefined ||
     filter.contractorCompany !== undefined;
   const scan = { condition, search, hasFewUsers, sortKey, rowCount: limit + 1 };
@@ -153,6 +154,15 @@ export async function getTaskSummary(
   filter: TaskFilter,
 ): Promise<TaskSummary> {
   const condition = buildCollectionCondition(actor, collection, filter);
+  // Each half can use one index, whereas their disjunction reads the whole organization.
+  const buildStageRows = (stage: Stage) => sql`(
+    SELECT t.due_date, t.assignee_id FROM tasks t
+    WHERE t.stage = ${stage} AND ${condition} AND t.site_id = ANY (${actor.siteIds})
+    UNION ALL
+    SELECT t.due_date, t.assignee_id FROM tasks t
+    WHERE t.stage = ${stage} AND ${condition} AND t.site_id <> ALL (${actor.siteIds})
+      AND ${buildTaskInvolvementCondition(actor)}
+  ) t`;
   const weekEndDate = getWeekEndDate(today);
   const counts = await database.queryRow<Omit<TaskSummary, 'onTrackCount'>>(sql`
     SELECT count(*) FILTER (WHERE t.due_date < ${today}) AS overdue_count,
@@ -160,8 +170,8 @@ export async function getTaskSummary(
       count(*) FILTER (WHERE t.due_date > ${today} AND t.due_date <= ${weekEndDate}) AS this_week_count,
       count(*) FILTER (WHERE t.due_date > ${weekEndDate}) AS later_count,
       count(*) FILTER (WHERE ${buildAssigneeCondition(actor, sql`disabled`)}) AS needs_reassignment_count,
-      (SELECT count(*) FROM tasks t WHERE t.stage = 'done' AND ${condition}) AS to_verify_count
-    FROM tasks t WHERE t.stage = 'active' AND ${condition}
+      (SELECT count(*) FROM ${buildStageRows('done')}) AS to_verify_count
+    FROM ${buildStageRows('active')}
   `);
   return { ...counts, onTrackCount: counts.todayCount + counts.thisWeekCount + counts.laterCount };
 }

@@ -197,6 +197,16 @@ describe('action tracker', () => {
     });
   });
 
+  it('counts a task that the user created at a site that they have left', async () => {
+    const { supervisor, createTask } = await createTaskFixture();
+    await createTask({ dueDate: '2027-03-01' });
+    await pool.execute(sql`DELETE FROM user_sites WHERE user_id = ${supervisor.id}`);
+
+    const { body } = await supervisor.get('/tasks/summary');
+
+    expect(body.todayCount).toBe(1);
+  });
+
   it('applies the filters of the list to the summary', async () => {
     const { body } = await tracker.supervisor.get('/tasks/summary?search=soon');
 

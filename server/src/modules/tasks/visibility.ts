@@ -13,13 +13,18 @@ export function canReadOnlyOwnTasks(actor: Actor): boolean {
   return !canReadSiteTasks(actor) && !canReadSiteActions(actor);
 }
 
+/** True when `actor` is the assignee or the creator of the `tasks` row aliased `t`. */
+export function buildTaskInvolvementCondition(actor: Actor): Sql {
+  return sql`(t.assignee_id = ${actor.id} OR t.creator_id = ${actor.id})`;
+}
+
 /** True when `actor` may read the `tasks` row aliased `t`. */
 export function buildTaskVisibilityCondition(actor: Actor): Sql {
-  const isInvolved = sql`t.assignee_id = ${actor.id} OR t.creator_id = ${actor.id}`;
+  const isInvolved = buildTaskInvolvementCondition(actor);
   const isAtOwnSite = sql`t.site_id = ANY (${actor.siteIds})`;
   if (canReadSiteTasks(actor)) return sql`(${isAtOwnSite} OR ${isInvolved})`;
   if (canReadSiteActions(actor)) return sql`((t.corrective AND ${isAtOwnSite}) OR ${isInvolved})`;
-  return sql`(${isInvolved})`;
+  return isInvolved;
 }
 
 /** True when the `tasks` row aliased `t` is open or in progress and was due before `today`. */
