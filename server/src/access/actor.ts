@@ -17,13 +17,17 @@ export function hasPermission(actor: Actor, permission: Permission): boolean {
   return actor.permissions.includes(permission);
 }
 
+export function hasAnyPermission(actor: Actor, permissions: Permission[]): boolean {
+  return permissions.some((permission) => hasPermission(actor, permission));
+}
+
 export function hasSitePermission(actor: Actor, permission: Permission, siteId: string): boolean {
   return hasPermission(actor, permission) && actor.siteIds.includes(siteId);
 }
 
-/** The sites at which `actor` holds `permission`. Visibility predicates compare with this list. */
-export function listPermittedSiteIds(actor: Actor, permission: Permission): string[] {
-  return hasPermission(actor, permission) ? actor.siteIds : [];
+/** The sites at which `actor` holds any of `permissions`, for a visibility predicate. */
+export function listPermittedSiteIds(actor: Actor, ...permissions: Permission[]): string[] {
+  return hasAnyPermission(actor, permissions) ? actor.siteIds : [];
 }
 
 export function requireSitePermission(actor: Actor, permission: Permission, siteId: string): void {

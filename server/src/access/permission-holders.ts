@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { ServiceContext } from '../context.ts';
+import type { UserReference } from '../http/schemas.ts';
 import type { Permission } from './permissions.ts';
 import { listBuiltInRoleIds } from './roles.ts';
 
@@ -15,18 +16,27 @@ export function buildHasPermissionCondition(
   )))`;
 }
 
-/** The enabled members of the site `siteId` who hold `permission`. */
-export async function selectPermissionHolderIds(
+/** The enabled members of the site `siteId` who hold `permission`, by name. */
+export function selectPermissionHolders(
   { database, organization }: ServiceContext,
   permission: Permission,
   siteId: string,
-): Promise<string[]> {
-  const rows = await database.queryRows<{ id: string }>(sql`
-    SELECT u.id FROM users u JOIN user_sites us ON us.user_id = u.id
+): Promise<UserReference[]> {
+  return database.queryRows<UserReference>(sql`
+    SELECT u.id, u.display_name FROM users u JOIN user_sites us ON us.user_id = u.id
     WHERE u.org_id = ${organization.id} AND us.site_id = ${siteId}
       AND ${buildHasPermissionCondition('u', organization.id, permission)}
+    ORDER BY u.display_name, u.id
   `);
-  return rows.map((row) => row.id);
+}
+
+export async function selectPermissionHolderIds(
+  context: ServiceContext,
+  permission: Permission,
+  siteId: string,
+): Promise<string[]> {
+  const holders = await selectPermissionHolders(context, permission, siteId);
+  return holders.map((holder) => holder.id);
 }
 
 /**

@@ -7,6 +7,12 @@ export function formatRecordNumber(prefix: RecordNumberPrefix, value: number): s
   return `${prefix}-${String(value).padStart(4, '0')}`;
 }
 
+/** The record number that all of `text` spells: "tsk 142" and "142" are both TSK-0142. */
+export function parseRecordNumber(text: string, prefix: RecordNumberPrefix): string | null {
+  const digits = new RegExp(`^(?:${prefix})?[-# ]*(\\d{1,9})$`, 'i').exec(text.trim())?.[1];
+  return digits ? formatRecordNumber(prefix, Number(digits)) : null;
+}
+
 /** Returns the organization's next number, such as TSK-0142. Locks the counter until commit. */
 export async function allocateRecordNumber(
   { database, organization }: ServiceContext,

@@ -1,5 +1,5 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import { formatRecordNumber, type RecordNumberPrefix } from './record-numbers.ts';
+import { parseRecordNumber, type RecordNumberPrefix } from './record-numbers.ts';
 
 /** Escapes after normalizing, because unaccent maps characters such as U+FF05 to wildcards. */
 function buildContainsPattern(word: string): Sql {
@@ -21,8 +21,7 @@ export function buildSearchCondition(
     words.map((word) => sql`${table}.search_text LIKE ${buildContainsPattern(word)}`),
     ' AND ',
   );
-  const digits = new RegExp(`^(?:${numberPrefix})?[-# ]*(\\d{1,9})$`, 'i').exec(search.trim())?.[1];
-  if (!numberPrefix || !digits) return sql`(${textCondition})`;
-  const recordNumber = formatRecordNumber(numberPrefix, Number(digits));
+  const recordNumber = numberPrefix && parseRecordNumber(search, numberPrefix);
+  if (!recordNumber) return sql`(${textCondition})`;
   return sql`(${table}.number = ${recordNumber} OR (${textCondition}))`;
 }

@@ -1,4 +1,4 @@
-import { hasPermission, isModuleEnabled } from '../access/actor.ts';
+import { hasAnyPermission, isModuleEnabled } from '../access/actor.ts';
 import type { ModuleId, Permission } from '../access/permissions.ts';
 import type { RequestContext } from '../context.ts';
 import { ApiError, ForbiddenError } from '../errors/api-error.ts';
@@ -48,7 +48,7 @@ export async function authenticateRequest(
     throw new ForbiddenError('MODULE_DISABLED', `module (${rules.module}) is disabled`);
   }
   const { permissions } = rules;
-  if (permissions.length > 0 && !permissions.some((name) => hasPermission(actor, name))) {
+  if (permissions.length > 0 && !hasAnyPermission(actor, permissions)) {
     throw new ForbiddenError('NOT_PERMITTED', `One of (${permissions.join(', ')}) is required`);
   }
 

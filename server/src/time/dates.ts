@@ -23,6 +23,11 @@ export function getLocalDate(instant: Date, timezone: string): string {
   return getLocalDateTime(instant, timezone).slice(0, 10);
 }
 
+/** The HH:mm time of `instant` in `timezone`. */
+export function getLocalTime(instant: Date, timezone: string): string {
+  return getLocalDateTime(instant, timezone).slice(11);
+}
+
 const MAX_CACHED_INSTANT_COUNT = 1000;
 
 /** A TZDate costs several Intl calls, and every clock-in asks for the same few shift boundaries. */

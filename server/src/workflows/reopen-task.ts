@@ -1,5 +1,6 @@
 import type { RequestContext } from '../context.ts';
-import { lockIncident, reopenInvestigation } from '../modules/incidents/reopen-service.ts';
+import { reopenInvestigation } from '../modules/incidents/reopen-service.ts';
+import { lockIncident } from '../modules/incidents/write-queries.ts';
 import { returnTaskToAssignee } from '../modules/tasks/progress-service.ts';
 import { getTask } from '../modules/tasks/queries.ts';
 import type { Task } from '../modules/tasks/schemas.ts';

@@ -1,4 +1,4 @@
-import { hasPermission, isModuleEnabled } from '../../access/actor.ts';
+import { hasAnyPermission, isModuleEnabled } from '../../access/actor.ts';
 import type { ModuleId, Permission } from '../../access/permissions.ts';
 import type { RequestContext } from '../../context.ts';
 import { StarterQuestionSchema, type StarterQuestion } from './schemas.ts';
@@ -23,10 +23,7 @@ export function listStarterQuestions({ actor, organization }: RequestContext): S
   return StarterQuestionSchema.options
     .filter((question) => {
       const { module, permissions } = REQUIREMENTS[question];
-      return (
-        isModuleEnabled(organization, module) &&
-        permissions.some((permission) => hasPermission(actor, permission))
-      );
+      return isModuleEnabled(organization, module) && hasAnyPermission(actor, permissions);
     })
     .slice(0, MAX_STARTER_QUESTION_COUNT);
 }

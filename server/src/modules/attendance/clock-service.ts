@@ -1,5 +1,6 @@
 import { differenceInHours, subDays } from 'date-fns';
 import { requireSitePermission } from '../../access/actor.ts';
+import { createSiteDisabledError } from '../../access/enabled-site.ts';
 import type { RequestContext, ServiceContext } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/database.ts';
 import { ConflictError, ValidationError } from '../../errors/api-error.ts';
@@ -48,7 +49,7 @@ async function clockIn(context: RequestContext, action: ClockAction): Promise<At
   const { organization } = context;
   const { userId, time, evidence } = action;
   const { site, rosteredShifts, previousRecord, earlierOpenRecordId, nextRecord } = action.state;
-  if (site.disabled) throw new ValidationError('SITE_DISABLED', `siteId (${site.id}) is disabled`);
+  if (site.disabled) throw createSiteDisabledError(site.id);
 
   // A later record takes an unclosed one out of the index, although it was still open at `time`.
   const isPreviousRecordOpen =

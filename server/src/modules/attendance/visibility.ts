@@ -33,11 +33,12 @@ export function buildMissedClockOutCondition(organization: Organization, time: D
 
 /** True when `actor` may read the `attendance_records` row aliased `a`. */
 export function buildAttendanceVisibilityCondition(actor: Actor): Sql {
-  const siteIds = [
-    ...listPermittedSiteIds(actor, 'attendance.supervise'),
-    ...listPermittedSiteIds(actor, 'regularizations.decide'),
-    ...listPermittedSiteIds(actor, 'headcount.read'),
-  ];
+  const siteIds = listPermittedSiteIds(
+    actor,
+    'attendance.supervise',
+    'regularizations.decide',
+    'headcount.read',
+  );
   return sql`(a.user_id = ${actor.id} OR a.site_id = ANY (${siteIds}))`;
 }
 

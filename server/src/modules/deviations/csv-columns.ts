@@ -12,7 +12,7 @@ const STATUS_LABELS: Record<DeviationStatus, Record<Language, string>> = {
 
 export const DEVIATION_CSV_COLUMNS: CsvColumn<Deviation>[] = [
   { heading: { en: 'Number', es: 'Número' }, getValue: (row) => row.number },
-  { heading: { en: 'Site', es: 'Sitio' }, getValue: (row) => row.site.name },
+  { heading: { en: 'Site', es: 'Centro' }, getValue: (row) => row.site.name },
   { heading: { en: 'Standard', es: 'Norma' }, getValue: (row) => row.standard },
   { heading: { en: 'Justification', es: 'Justificación' }, getValue: (row) => row.justification },
   {

@@ -1,4 +1,4 @@
-import { hasPermission, isModuleEnabled } from '../../access/actor.ts';
+import { hasAnyPermission, hasPermission, isModuleEnabled } from '../../access/actor.ts';
 import type { ModuleId, Permission } from '../../access/permissions.ts';
 import type { RequestContext } from '../../context.ts';
 import { prepareStatements } from '../../database/database.ts';
@@ -28,8 +28,7 @@ export async function getHome(requestContext: RequestContext): Promise<Home> {
     module: ModuleId,
     permissions: Permission[] = [],
   ): Promise<Part | null> {
-    const isPermitted =
-      permissions.length === 0 || permissions.some((name) => hasPermission(actor, name));
+    const isPermitted = permissions.length === 0 || hasAnyPermission(actor, permissions);
     return isPermitted && isModuleEnabled(organization, module) ? getPart(context) : null;
   }
 

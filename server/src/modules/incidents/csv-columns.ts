@@ -15,7 +15,7 @@ export const INCIDENT_CSV_COLUMNS: CsvColumn<IncidentSummary>[] = [
     heading: { en: 'Occurred', es: 'Fecha y hora' },
     getValue: (row, context) => formatCsvTime(row.occurredAt, context),
   },
-  { heading: { en: 'Site', es: 'Planta' }, getValue: (row) => row.site.name },
+  { heading: { en: 'Site', es: 'Centro' }, getValue: (row) => row.site.name },
   {
     heading: { en: 'Type', es: 'Tipo' },
     getValue: (row, { actor }) => INCIDENT_TYPE_LABELS[row.type][actor.language],

@@ -1,7 +1,8 @@
 import { hasSitePermission, requireVisibleRow, type Actor } from '../../access/actor.ts';
+import { selectPermissionHolders } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import { ConflictError } from '../../errors/api-error.ts';
-import { selectIncident, selectInvestigators, type IncidentRow } from './read-queries.ts';
+import { selectIncident, type IncidentRow } from './read-queries.ts';
 import type { Incident, IncidentAction } from './schemas.ts';
 import { redactInjuredPersons } from './visibility.ts';
 
@@ -32,7 +33,7 @@ export async function getIncident(context: RequestContext, id: string): Promise<
     deletedTaskEvents: incident.auditEvents.filter((event) => event.action === 'actionDeleted'),
     closureBlockers: getClosureBlockers(incident),
     investigatorCandidates: allowedActions.includes('assignInvestigator')
-      ? await selectInvestigators(context, incident.site.id)
+      ? await selectPermissionHolders(context, 'incidents.investigate', incident.site.id)
       : [],
     allowedActions,
   };

@@ -14,7 +14,7 @@ import {
   createInvestigationStartedText,
 } from './messages.ts';
 import { isSeriousSeverity, selectIncidentRecipientIds } from './recipients.ts';
-import { lockIncident, reopenInvestigation } from './reopen-service.ts';
+import { reopenInvestigation } from './reopen-service.ts';
 import { resolveOccurrenceTime, storeInjuredPersons } from './report-service.ts';
 import type {
   Incident,
@@ -23,6 +23,7 @@ import type {
   CorrectiveActionInput,
 } from './schemas.ts';
 import {
+  lockIncident,
   updateIncidentFindings,
   updateIncidentInvestigator,
   updateIncidentToClosed,

@@ -1,7 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import sql, { type Sql } from 'sql-template-tag';
 import { listPermittedSiteIds, type Actor } from '../../access/actor.ts';
-import { buildHasPermissionCondition } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
 import {
   buildFilter,
@@ -11,7 +10,7 @@ import {
 } from '../../database/fragments.ts';
 import { buildSearchCondition } from '../../database/search.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
-import { IdSchema, TimestampSchema, type UserReference } from '../../http/schemas.ts';
+import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
 import { buildAuditEventList } from '../audit/queries.ts';
 import { buildSourceTaskList } from '../tasks/source-tasks.ts';
 import { buildPhotoIdList } from '../uploads/record-photos.ts';
@@ -38,10 +37,7 @@ const SUMMARY_COLUMNS = sql`
 
 /** A match reveals an outcome, so it counts only the injuries that `actor` reads or sees rates of. */
 function buildHasInjuryCondition(actor: Actor, injuryClass: InjuryClass): Sql {
-  const siteIds = [
-    ...listPermittedSiteIds(actor, 'incidents.investigate'),
-    ...listPermittedSiteIds(actor, 'dashboards.read'),
-  ];
+  const siteIds = listPermittedSiteIds(actor, 'incidents.investigate', 'dashboards.read');
   return sql`EXISTS (
     SELECT FROM injured_persons ip
     WHERE ip.org_id = i.org_id AND ip.incident_id = i.id AND ${buildInjuryClassCondition(injuryClass)}
@@ -95,15 +91,6 @@ export function selectIncident({ database, actor, today }: RequestContext, id: s
       ${buildAuditEventList('incident', 'i.id')} AS audit_events,
       ${buildIncidentVisibilityCondition(actor)} AS is_visible
     FROM incidents i WHERE i.org_id = ${actor.orgId} AND i.id = ${id}
-  `);
-}
-
-export function selectInvestigators({ database, actor }: RequestContext, siteId: string) {
-  return database.queryRows<UserReference>(sql`
-    SELECT u.id, u.display_name FROM users u JOIN user_sites us ON us.user_id = u.id
-    WHERE u.org_id = ${actor.orgId} AND us.site_id = ${siteId}
-      AND ${buildHasPermissionCondition('u', actor.orgId, 'incidents.investigate')}
-    ORDER BY u.display_name, u.id
   `);
 }
 

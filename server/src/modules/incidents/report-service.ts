@@ -11,9 +11,8 @@ import { notifyOfIncident, recordIncidentEvent } from './events.ts';
 import { createCommentText, createReportedText } from './messages.ts';
 import { selectKnownUserIds } from './read-queries.ts';
 import { isSeriousSeverity, selectIncidentRecipientIds } from './recipients.ts';
-import { lockIncident } from './reopen-service.ts';
 import type { Incident, InjuredPersonEdit, NewIncident } from './schemas.ts';
-import { insertIncident, replaceInjuredPersons } from './write-queries.ts';
+import { insertIncident, lockIncident, replaceInjuredPersons } from './write-queries.ts';
 
 const FUTURE_TOLERANCE_MINUTES = 5;
 

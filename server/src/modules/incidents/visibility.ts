@@ -1,12 +1,9 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { listPermittedSiteIds, type Actor } from '../../access/actor.ts';
+import { hasSitePermission, listPermittedSiteIds, type Actor } from '../../access/actor.ts';
 
 /** True when `actor` may read the `incidents` row aliased `i`. */
 export function buildIncidentVisibilityCondition(actor: Actor): Sql {
-  const siteIds = [
-    ...listPermittedSiteIds(actor, 'safetyRecords.read'),
-    ...listPermittedSiteIds(actor, 'incidents.investigate'),
-  ];
+  const siteIds = listPermittedSiteIds(actor, 'safetyRecords.read', 'incidents.investigate');
   return sql`(
     i.site_id = ANY (${siteIds})
     OR i.reporter_id = ${actor.id}
@@ -22,9 +19,7 @@ export function redactInjuredPersons<Person extends { user: { id: string } | nul
   actor: Actor,
   incident: { site: { id: string }; reporter: { id: string }; injured: Person[] },
 ): Person[] {
-  const isInvestigator = listPermittedSiteIds(actor, 'incidents.investigate').includes(
-    incident.site.id,
-  );
+  const isInvestigator = hasSitePermission(actor, 'incidents.investigate', incident.site.id);
   if (isInvestigator || incident.reporter.id === actor.id) return incident.injured;
   return incident.injured.filter((person) => person.user?.id === actor.id);
 }

@@ -1,6 +1,13 @@
 import sql from 'sql-template-tag';
-import type { RequestContext } from '../../context.ts';
+import type { RequestContext, ServiceContext } from '../../context.ts';
 import type { Incident, InjuredPersonEdit, NewIncident } from './schemas.ts';
+
+/** Serializes closing with every change to the incident's tasks. Call it before locking a task. */
+export async function lockIncident(context: ServiceContext, id: string): Promise<void> {
+  await context.database.execute(sql`
+    SELECT FROM incidents WHERE org_id = ${context.organization.id} AND id = ${id} FOR UPDATE
+  `);
+}
 
 export async function insertIncident(
   { database, actor, now }: RequestContext,
@@ -75,5 +82,17 @@ export async function updateIncidentToClosed(
   await database.execute(sql`
     UPDATE incidents SET status = 'closed', closed_at = ${now}
     WHERE org_id = ${actor.orgId} AND id = ${id} AND status = 'investigating'
+  `);
+}
+
+/** Returns nothing unless the incident was closed. */
+export function updateIncidentReopening(context: ServiceContext, id: string) {
+  return context.database.queryOptionalRow<{
+    number: string;
+    investigatorId: string;
+  }>(sql`
+    UPDATE incidents SET status = 'investigating', closed_at = NULL
+    WHERE org_id = ${context.organization.id} AND id = ${id} AND status = 'closed'
+    RETURNING number, investigator_id
   `);
 }

@@ -15,7 +15,7 @@ export const INSPECTION_CSV_COLUMNS: CsvColumn<Inspection>[] = [
     heading: { en: 'Checklist', es: 'Lista de verificación' },
     getValue: (row) => row.templateName,
   },
-  { heading: { en: 'Site', es: 'Sitio' }, getValue: (row) => row.site.name },
+  { heading: { en: 'Site', es: 'Centro' }, getValue: (row) => row.site.name },
   { heading: { en: 'Location', es: 'Ubicación' }, getValue: (row) => row.location },
   {
     heading: { en: 'Submitted', es: 'Enviada' },

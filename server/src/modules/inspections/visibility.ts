@@ -3,9 +3,8 @@ import { listPermittedSiteIds, type Actor } from '../../access/actor.ts';
 
 /** True when `actor` may read the `inspections` row aliased `ins`. */
 export function buildInspectionVisibilityCondition(actor: Actor): Sql {
-  const permissions = ['safetyRecords.read', 'inspections.review'] as const;
-  const siteIds = new Set(permissions.flatMap((name) => listPermittedSiteIds(actor, name)));
-  return sql`(ins.site_id = ANY (${[...siteIds]}) OR ins.inspector_id = ${actor.id})`;
+  const siteIds = listPermittedSiteIds(actor, 'safetyRecords.read', 'inspections.review');
+  return sql`(ins.site_id = ANY (${siteIds}) OR ins.inspector_id = ${actor.id})`;
 }
 
 /** pass / (pass + fail) x 100 for the row aliased `ins`, to one decimal. NULL when all are N/A. */

@@ -9,7 +9,7 @@ const STATUS_LABELS = {
 export const JHA_CSV_COLUMNS: CsvColumn<JhaSummary>[] = [
   { heading: { en: 'Number', es: 'Número' }, getValue: (jha) => jha.number },
   { heading: { en: 'Job', es: 'Trabajo' }, getValue: (jha) => jha.job },
-  { heading: { en: 'Site', es: 'Planta' }, getValue: (jha) => jha.site.name },
+  { heading: { en: 'Site', es: 'Centro' }, getValue: (jha) => jha.site.name },
   {
     heading: { en: 'Status', es: 'Estado' },
     getValue: (jha, { actor }) => STATUS_LABELS[jha.status][actor.language],

@@ -5,9 +5,9 @@ import {
   requireVisibleRow,
   type Actor,
 } from '../../access/actor.ts';
+import { createSiteDisabledError } from '../../access/enabled-site.ts';
 import { selectApproverIds } from '../../access/permission-holders.ts';
 import type { RequestContext } from '../../context.ts';
-import { mapConstraintErrors } from '../../database/database.ts';
 import { lockUsers } from '../../database/user-locks.ts';
 import { ConflictError, ForbiddenError, ValidationError } from '../../errors/api-error.ts';
 import type { ApprovalDecision } from '../approvals/approval-source.ts';
@@ -73,7 +73,7 @@ async function resolveSiteId(context: RequestContext, input: NewLeaveRequest): P
   const site = await selectRequestSite(context, input);
   if (site) return site.id;
   throw input.siteId
-    ? new ValidationError('SITE_DISABLED', `siteId (${input.siteId}) is disabled`)
+    ? createSiteDisabledError(input.siteId)
     : new ValidationError(
         'LEAVE_SITE_REQUIRED',
         `userId (${context.actor.id}) has no enabled site`,
@@ -98,9 +98,7 @@ export async function createLeaveRequest(
   }
   requireDeductibleDays(days, remainingDays);
 
-  await mapConstraintErrors(insertLeaveRequest(context, { ...input, id, siteId, days }), {
-    leave_requests_pkey: () => new ConflictError('DUPLICATE_ID', `id (${id}) is already in use`),
-  });
+  await insertLeaveRequest(context, { ...input, id, siteId, days });
   const record = { recordType: 'leaveRequest', recordId: id } as const;
   await insertAuditEvents(context, [
     { ...record, action: 'requested', changes: [{ field: 'days', to: days }, { field: 'reason' }] },

@@ -4,10 +4,7 @@ import type { LeaveRequest } from './schemas.ts';
 
 /** True when `actor` may read the `leave_requests` row aliased `l`. */
 export function buildLeaveRequestVisibilityCondition(actor: Actor): Sql {
-  const siteIds = [
-    ...listPermittedSiteIds(actor, 'leave.decide'),
-    ...listPermittedSiteIds(actor, 'admin.manage'),
-  ];
+  const siteIds = listPermittedSiteIds(actor, 'leave.decide', 'admin.manage');
   return sql`(l.user_id = ${actor.id} OR l.site_id = ANY (${siteIds}))`;
 }
 

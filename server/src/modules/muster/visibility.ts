@@ -10,8 +10,5 @@ export function buildMusterVisibilityCondition(actor: Actor): Sql {
 
 /** The sites whose roll calls, with their names and phone numbers, `actor` may read. */
 export function listRollCallSiteIds(actor: Actor): string[] {
-  return [
-    ...listPermittedSiteIds(actor, 'muster.run'),
-    ...listPermittedSiteIds(actor, 'headcount.read'),
-  ];
+  return listPermittedSiteIds(actor, 'muster.run', 'headcount.read');
 }

@@ -1,5 +1,5 @@
 import type { CsvColumn } from '../../http/csv.ts';
-import { getLocalDateTime } from '../../time/dates.ts';
+import { getLocalTime } from '../../time/dates.ts';
 import { CATEGORY_LABELS } from './messages.ts';
 import type { ObservationSummary } from './schemas.ts';
 
@@ -14,9 +14,9 @@ export const OBSERVATION_CSV_COLUMNS: CsvColumn<ObservationSummary>[] = [
   {
     heading: { en: 'Time', es: 'Hora' },
     getValue: ({ observedAt }, { organization }) =>
-      observedAt && getLocalDateTime(new Date(observedAt), organization.timezone).slice(-5),
+      observedAt && getLocalTime(new Date(observedAt), organization.timezone),
   },
-  { heading: { en: 'Site', es: 'Planta' }, getValue: (row) => row.site.name },
+  { heading: { en: 'Site', es: 'Centro' }, getValue: (row) => row.site.name },
   {
     heading: { en: 'Safe or unsafe', es: 'Segura o insegura' },
     getValue: (row, { actor }) => KIND_LABELS[row.kind][actor.language],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requireSitePermission } from '../../access/actor.ts';
+import { createSiteDisabledError } from '../../access/enabled-site.ts';
 import { selectApproverIds } from '../../access/permission-holders.ts';
 import { requireSiteMembers } from '../../access/site-members.ts';
 import type { RequestContext } from '../../context.ts';
@@ -62,7 +63,7 @@ export async function createPermit(context: RequestContext, input: NewPermit) {
   requireSitePermission(actor, 'permits.request', siteId);
   requireValidPeriod(context, input.start, input.end);
   const { isSiteDisabled, isJhaAvailable } = await selectRequestState(context, input);
-  if (isSiteDisabled) throw new ValidationError('SITE_DISABLED', `siteId (${siteId}) is disabled`);
+  if (isSiteDisabled) throw createSiteDisabledError(siteId);
   if (jhaId && !isJhaAvailable) {
     const message = `jhaId (${jhaId}) must be a visible JHA of siteId (${siteId})`;
     throw new ValidationError('PERMIT_JHA_UNAVAILABLE', message, { field: 'jhaId' });

@@ -4,7 +4,7 @@ import { IdParamsSchema } from '../../http/schemas.ts';
 import { NewGasTestSchema, NewHeightCheckSchema } from './check-schemas.ts';
 import { amendPermit, assignStandby } from './amendment-service.ts';
 import { recordGasTest, recordHeightCheck } from './check-service.ts';
-import { exportPermits } from './csv.ts';
+import { exportPermits } from './export-service.ts';
 import { selectPermitPage } from './list-queries.ts';
 import { getPermit } from './permit-service.ts';
 import { createPermit } from './request-service.ts';

@@ -17,8 +17,11 @@ export function buildPermitParticipantCondition(userId: string): Sql {
 
 /** True when `actor` may read the `permits` row aliased `p`. */
 export function buildPermitVisibilityCondition(actor: Actor): Sql {
-  const siteIds = (['safetyRecords.read', 'permits.decide', 'permits.run'] as const).flatMap(
-    (permission) => listPermittedSiteIds(actor, permission),
+  const siteIds = listPermittedSiteIds(
+    actor,
+    'safetyRecords.read',
+    'permits.decide',
+    'permits.run',
   );
   return sql`(p.site_id = ANY (${siteIds}::uuid[]) OR ${buildPermitParticipantCondition(actor.id)})`;
 }

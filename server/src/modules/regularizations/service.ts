@@ -77,7 +77,6 @@ export async function createRegularization(
   // The site that holds the record decides its correction.
   const siteId = replacedRecords[0]?.siteId ?? requestedSiteId;
   await mapConstraintErrors(insertRegularization(context, { ...day, id, siteId, reason }), {
-    regularization_requests_pkey: () => new ConflictError('DUPLICATE_ID', `id (${id}) is in use`),
     regularization_requests_one_pending: () =>
       new ConflictError('REGULARIZATION_ALREADY_PENDING', `date (${date}) has a pending request`, {
         field: 'date',

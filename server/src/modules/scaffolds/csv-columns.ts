@@ -12,7 +12,7 @@ const STATE_LABELS: Record<ScaffoldState, Record<Language, string>> = {
 
 export const SCAFFOLD_CSV_COLUMNS: CsvColumn<Scaffold>[] = [
   { heading: { en: 'Tag', es: 'Tarjeta' }, getValue: (row) => row.tag },
-  { heading: { en: 'Site', es: 'Sitio' }, getValue: (row) => row.site.name },
+  { heading: { en: 'Site', es: 'Centro' }, getValue: (row) => row.site.name },
   { heading: { en: 'Location', es: 'Ubicación' }, getValue: (row) => row.location },
   {
     heading: { en: 'Status', es: 'Estado' },

@@ -5,9 +5,13 @@ import type { Organization } from '../organizations/schemas.ts';
 
 /** True when `actor` may read the `scaffolds` row aliased `sc`. */
 export function buildScaffoldVisibilityCondition(actor: Actor): Sql {
-  const permissions = ['scaffolds.read', 'scaffolds.inspect', 'safetyRecords.read'] as const;
-  const siteIds = new Set(permissions.flatMap((name) => listPermittedSiteIds(actor, name)));
-  return sql`(sc.site_id = ANY (${[...siteIds]}))`;
+  const siteIds = listPermittedSiteIds(
+    actor,
+    'scaffolds.read',
+    'scaffolds.inspect',
+    'safetyRecords.read',
+  );
+  return sql`(sc.site_id = ANY (${siteIds}))`;
 }
 
 function getValidityHours(organization: Organization): number {

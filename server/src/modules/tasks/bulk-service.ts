@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
 import { insertAuditEvents } from '../audit/queries.ts';
 import { createAssigneeChange, requireAssignee } from './edit-service.ts';
@@ -8,6 +7,7 @@ import { lockTasks, type LockedTask } from './queries.ts';
 import type { TaskAction, TaskBulkResult, TaskReassignment } from './schemas.ts';
 import { notifyTaskUsers } from './task-events.ts';
 import { listAllowedActions } from './task-rules.ts';
+import { updateAssignee } from './write-queries.ts';
 
 /** The tasks among `taskIds` that allow `action`, most urgent first. */
 async function lockEligibleTasks(context: RequestContext, taskIds: string[], action: TaskAction) {
@@ -29,7 +29,6 @@ export async function reassignTasks(
   context: RequestContext,
   { taskIds, assigneeId }: TaskReassignment,
 ): Promise<TaskBulkResult> {
-  const { database, actor, now } = context;
   const eligibleTasks = await lockEligibleTasks(context, taskIds, 'reassign');
   const result = createBulkResult(taskIds, eligibleTasks);
   const tasks = eligibleTasks.filter((task) => task.assignee.id !== assigneeId);
@@ -41,10 +40,11 @@ export async function reassignTasks(
     assigneeId,
     tasks.map((task) => task.site.id),
   );
-  await database.execute(sql`
-    UPDATE tasks SET assignee_id = ${assigneeId}, version = version + 1, updated_at = ${now}
-    WHERE org_id = ${actor.orgId} AND id = ANY (${tasks.map((task) => task.id)})
-  `);
+  await updateAssignee(
+    context,
+    tasks.map((task) => task.id),
+    assigneeId,
+  );
   await insertAuditEvents(
     context,
     tasks.map((task) => ({
@@ -54,7 +54,7 @@ export async function reassignTasks(
       changes: [createAssigneeChange(task, assignee)],
     })),
   );
-  const text = createAssignedText(actor.displayName, tasks);
+  const text = createAssignedText(context.actor.displayName, tasks);
   await notifyTaskUsers(context, { taskId: firstTask.id, userIds: [assigneeId], text });
   return result;
 }

@@ -1,8 +1,8 @@
-import sql from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
-import { attachPhotos, buildPhotoIdList, linkPhotos } from '../uploads/record-photos.ts';
-import { storeTask, type NewTask } from './create-service.ts';
+import { attachPhotos, linkPhotos } from '../uploads/record-photos.ts';
+import { storeTask } from './create-service.ts';
 import type { TaskSource } from './schemas.ts';
+import { selectSourcePhotoIds, type NewTask } from './write-queries.ts';
 
 interface NewCorrectiveAction extends Omit<NewTask, 'corrective'> {
   source: Exclude<TaskSource, 'manual'>;
@@ -22,10 +22,7 @@ export async function createCorrectiveAction(
   const task = await storeTask(context, { ...action, corrective: true });
   if (photoIds.length === 0) return task;
 
-  const { sourcePhotoIds } = await context.database.queryRow<{ sourcePhotoIds: string[] }>(sql`
-    SELECT ${buildPhotoIdList(action.source, 't.source_id')} AS source_photo_ids FROM tasks t
-    WHERE t.org_id = ${context.actor.orgId} AND t.id = ${task.id}
-  `);
+  const sourcePhotoIds = await selectSourcePhotoIds(context, task.id, action.source);
   const record = { recordType: 'task', recordId: task.id } as const;
   const sharedIds = photoIds.filter((id) => sourcePhotoIds.includes(id));
   const uploadedIds = photoIds.filter((id) => !sourcePhotoIds.includes(id));

@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { requireSiteMembers } from '../../access/site-members.ts';
 import type { RequestContext } from '../../context.ts';
 import { ConflictError, ValidationError } from '../../errors/api-error.ts';
@@ -12,6 +11,7 @@ import { getEditedTask, getTask, lockTask, selectDisplayName, type LockedTask } 
 import type { Task, TaskEdit } from './schemas.ts';
 import { notifyTaskEvent, notifyTaskUsers, recordTaskEvent } from './task-events.ts';
 import { requireTaskAction } from './task-rules.ts';
+import { deleteTaskRow, updateTask } from './write-queries.ts';
 
 /** Each increment of a task's version writes exactly one audit event with one of these actions. */
 const EDIT_ACTIONS = ['edited', 'reassigned'];
@@ -59,7 +59,7 @@ export function createAssigneeChange(task: LockedTask, assignee: UserReference):
 }
 
 export async function editTask(context: RequestContext, id: string, edit: TaskEdit): Promise<Task> {
-  const { database, actor, now } = context;
+  const { actor } = context;
   const task = await lockTask(context, id);
   const {
     title = task.title,
@@ -85,18 +85,14 @@ export async function editTask(context: RequestContext, id: string, edit: TaskEd
   if (hasFieldChanges) requireTaskAction(actor, task, 'edit');
   if (isReassigned) requireTaskAction(actor, task, 'reassign');
   await requireCurrentTaskVersion(context, task, edit.version);
-  if (isDueDateMoved && task.corrective)
+  if (isDueDateMoved && task.corrective) {
     requireReason(edit.reason, "move a corrective action's dueDate");
+  }
   const assigneeChanges = isReassigned
     ? [createAssigneeChange(task, await requireAssignee(context, assigneeId, [task.site.id]))]
     : [];
 
-  await database.execute(sql`
-    UPDATE tasks SET title = ${title}, description = ${description}, priority = ${priority},
-      due_date = ${dueDate}, assignee_id = ${assigneeId}, version = version + 1, updated_at = ${now},
-      follow_up_level = CASE WHEN ${isDueDateMoved} THEN 0 ELSE follow_up_level END
-    WHERE org_id = ${actor.orgId} AND id = ${id}
-  `);
+  await updateTask(context, id, { title, description, priority, dueDate, assigneeId });
   await recordTaskEvent(context, {
     recordId: id,
     action: hasFieldChanges ? 'edited' : 'reassigned',
@@ -119,12 +115,11 @@ export async function deleteTask(
   id: string,
   reason: string | undefined,
 ): Promise<void> {
-  const { database, actor } = context;
   const task = await lockTask(context, id);
-  requireTaskAction(actor, task, 'delete');
+  requireTaskAction(context.actor, task, 'delete');
   if (task.corrective) requireReason(reason, 'delete a corrective action');
 
-  await database.execute(sql`DELETE FROM tasks WHERE org_id = ${actor.orgId} AND id = ${id}`);
+  await deleteTaskRow(context, id);
   await detachPhotos(context, 'task', id);
 
   const deletion = {

@@ -53,7 +53,7 @@ const COLUMNS: CsvColumn<ExportRow>[] = [
     heading: { en: 'Priority', es: 'Prioridad' },
     getValue: (row, context) => getLabel(row.priority, context),
   },
-  { heading: { en: 'Site', es: 'Planta' }, getValue: (row) => row.site.name },
+  { heading: { en: 'Site', es: 'Centro' }, getValue: (row) => row.site.name },
   { heading: { en: 'Assignee', es: 'Responsable' }, getValue: (row) => row.assignee.displayName },
   {
     heading: { en: 'Contractor company', es: 'Empresa contratista' },

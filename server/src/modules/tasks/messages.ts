@@ -79,7 +79,7 @@ export function createFollowUpText(counts: FollowUpCounts, tasks: TaskLabel[]): 
     {
       count: escalatedCount,
       en: 'at your site overdue by 3 days or more',
-      es: 'de tu planta con 3 días de retraso o más',
+      es: 'de tu centro con 3 días de retraso o más',
     },
   ].filter(({ count }) => count > 0);
   return createText(tasks, {

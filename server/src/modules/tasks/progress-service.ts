@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import type { RequestContext } from '../../context.ts';
 import type { CaptureTime } from '../../time/capture-time.ts';
 import type { FieldChange } from '../audit/schemas.ts';
@@ -14,6 +13,7 @@ import type {
 } from './schemas.ts';
 import { notifyTaskEvent, recordTaskEvent, resolveEventTime } from './task-events.ts';
 import { requireTaskAction } from './task-rules.ts';
+import { touchTask, updateTaskStatus } from './write-queries.ts';
 
 interface StatusChange {
   status: TaskStatus;
@@ -30,15 +30,8 @@ async function lockTaskForAction(context: RequestContext, id: string, action: Ta
 }
 
 async function changeStatus(context: RequestContext, task: LockedTask, change: StatusChange) {
-  const { database, actor, now } = context;
   const { status, action, comment, captureTime, changes = [] } = change;
-  await database.execute(sql`
-    UPDATE tasks SET status = ${status}, updated_at = ${now},
-      completed_at = CASE ${status}::text
-        WHEN 'done' THEN ${captureTime?.time ?? now} WHEN 'verified' THEN completed_at
-      END
-    WHERE org_id = ${actor.orgId} AND id = ${task.id}
-  `);
+  await updateTaskStatus(context, task.id, status, captureTime?.time ?? context.now);
   await recordTaskEvent(
     context,
     {
@@ -59,12 +52,6 @@ async function attachEvidence(
 ): Promise<FieldChange[]> {
   await attachPhotos(context, { recordType: 'task', recordId: id, uploadIds });
   return uploadIds.length === 0 ? [] : [{ field: 'photoCount', to: new Set(uploadIds).size }];
-}
-
-async function touchTask({ database, actor, now }: RequestContext, id: string) {
-  await database.execute(sql`
-    UPDATE tasks SET updated_at = ${now} WHERE org_id = ${actor.orgId} AND id = ${id}
-  `);
 }
 
 export async function startTask(

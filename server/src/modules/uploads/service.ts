@@ -1,10 +1,9 @@
-import sql from 'sql-template-tag';
 import { requireVisibleRow } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
 import { ApiError, ConflictError } from '../../errors/api-error.ts';
 import { encodePhotoFiles, getPhotoKey, writePhotoFiles, type PhotoSize } from './photo-files.ts';
+import { hasUpload, insertUpload, selectUploadVisibility } from './queries.ts';
 import { MAX_PHOTO_BYTES, type PhotoUpload } from './schemas.ts';
-import { buildUploadVisibilityCondition } from './visibility.ts';
 
 /**
  * Stores a photo under the client's `id`, once. `uploaderId` is null for an anonymous upload.
@@ -15,7 +14,6 @@ export async function storePhoto(
   { id, file }: PhotoUpload,
   uploaderId: string | null,
 ): Promise<{ id: string }> {
-  const { organization, today, dependencies } = context;
   if (file.size > MAX_PHOTO_BYTES) {
     throw new ApiError(
       413,
@@ -29,20 +27,15 @@ export async function storePhoto(
   }
   const files = await encodePhotoFiles(Buffer.from(await file.arrayBuffer()));
 
-  await dependencies.pool.runTransaction(async (database) => {
-    const insertedRowCount = await database.execute(sql`
-      INSERT INTO uploads (id, org_id, uploader_id, created_on)
-      VALUES (${id}, ${organization.id}, ${uploaderId}, ${today})
-      ON CONFLICT DO NOTHING
-    `);
+  await context.dependencies.pool.runTransaction(async (database) => {
+    const transactionContext = { ...context, database };
     // The row commits after its files are written, so a stored row always has them.
-    if (insertedRowCount > 0) return writePhotoFiles(context, id, files);
-
-    const ownUpload = await database.queryOptionalRow(sql`
-      SELECT id FROM uploads
-      WHERE org_id = ${organization.id} AND id = ${id} AND uploader_id IS NOT DISTINCT FROM ${uploaderId}
-    `);
-    if (!ownUpload) throw new ConflictError('DUPLICATE_ID', `id (${id}) is used by another upload`);
+    if (await insertUpload(transactionContext, id, uploaderId)) {
+      return writePhotoFiles(context, id, files);
+    }
+    if (!(await hasUpload(transactionContext, id, uploaderId))) {
+      throw new ConflictError('DUPLICATE_ID', `id (${id}) is used by another upload`);
+    }
   });
   return { id };
 }
@@ -52,12 +45,8 @@ export async function getPhoto(
   id: string,
   size: PhotoSize = 'full',
 ): Promise<Response> {
-  const { database, organization, actor, dependencies } = context;
-  const row = await database.queryOptionalRow<{ isVisible: boolean }>(sql`
-    SELECT ${buildUploadVisibilityCondition(actor, organization)} AS is_visible
-    FROM uploads upload WHERE upload.org_id = ${organization.id} AND upload.id = ${id}
-  `);
-  requireVisibleRow(row, 'upload', id);
+  const { organization, dependencies } = context;
+  requireVisibleRow(await selectUploadVisibility(context, id), 'upload', id);
   const content = await dependencies.integrations.photoStorage.readFile(
     getPhotoKey(organization.id, id, size),
   );

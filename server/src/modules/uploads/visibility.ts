@@ -2,13 +2,10 @@ import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { isModuleEnabled, type Actor } from '../../access/actor.ts';
 import type { ModuleId } from '../../access/permissions.ts';
 import type { RecordType } from '../../http/schemas.ts';
-import { buildDeviationVisibilityCondition } from '../deviations/visibility.ts';
 import { buildIncidentVisibilityCondition } from '../incidents/visibility.ts';
 import { buildInspectionVisibilityCondition } from '../inspections/visibility.ts';
-import { buildJhaVisibilityCondition } from '../jhas/visibility.ts';
 import { buildObservationVisibilityCondition } from '../observations/visibility.ts';
 import type { Organization } from '../organizations/schemas.ts';
-import { buildPermitVisibilityCondition } from '../permits/visibility.ts';
 import { buildScaffoldVisibilityCondition } from '../scaffolds/visibility.ts';
 import { buildTaskVisibilityCondition } from '../tasks/visibility.ts';
 
@@ -45,24 +42,11 @@ const PHOTO_OWNERS: PhotoOwner[] = [
     alias: 'ins',
     buildCondition: buildInspectionVisibilityCondition,
   },
-  { recordType: 'jha', moduleId: 'jhas', alias: 'j', buildCondition: buildJhaVisibilityCondition },
   {
     recordType: 'scaffold',
     moduleId: 'scaffolds',
     alias: 'sc',
     buildCondition: buildScaffoldVisibilityCondition,
-  },
-  {
-    recordType: 'deviation',
-    moduleId: 'deviations',
-    alias: 'd',
-    buildCondition: buildDeviationVisibilityCondition,
-  },
-  {
-    recordType: 'permit',
-    moduleId: 'permits',
-    alias: 'p',
-    buildCondition: buildPermitVisibilityCondition,
   },
 ];
 
