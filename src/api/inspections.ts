@@ -82,8 +82,11 @@ export function useEditChecklistMutation() {
   });
 }
 
-export function useSchedulesQuery() {
-  return useQuery({ queryKey: ['inspectionSchedules'], queryFn: () => listInspectionSchedules() });
+export function useSchedulesQuery(siteId: string | undefined) {
+  return useQuery({
+    queryKey: ['inspectionSchedules', { siteId }],
+    queryFn: () => listInspectionSchedules({ siteId }),
+  });
 }
 
 export function useInspectorsQuery(siteId: string) {

@@ -5,27 +5,42 @@ import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { Formatters } from '../../i18n/formatters';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { PdfSection } from '../export/pdf-document';
+import { UnsentRows } from '../outbox/UnsentRows';
 import { SourceTaskRows } from '../tasks/SourceTaskRows';
 
+/** The corrective actions that the user has added to the record `sourceId` and that are unsent. */
+export function useUnsentActionItems(sourceId: string) {
+  return useOperationItems(['addIncidentAction', 'addObservationAction'], sourceId);
+}
+
 interface CorrectiveActionSectionProps {
-  tasks: SourceTask[];
+  source: { id: string; tasks: SourceTask[] };
   /** Undefined for a user who may not add one. */
   onAdd?: () => void;
 }
 
-export function CorrectiveActionSection({ tasks, onAdd }: CorrectiveActionSectionProps) {
+export function CorrectiveActionSection({
+  source: { id, tasks },
+  onAdd,
+}: CorrectiveActionSectionProps) {
   const { t } = useTranslation();
-  const hasTasks = tasks.length > 0;
-  if (!hasTasks && !onAdd) return null;
+  const unsentItems = useUnsentActionItems(id);
+  const drafts = useDrafts(`correctiveAction.${id}`);
+  const hasActions = tasks.length + unsentItems.length + drafts.length > 0;
+  if (!hasActions && !onAdd) return null;
   return (
     <Section
       title={t('safetyRecords.correctiveActions.title')}
-      action={onAdd && hasTasks ? { label: t('common.add'), onPress: onAdd } : undefined}
+      action={onAdd && hasActions ? { label: t('common.add'), onPress: onAdd } : undefined}
     >
-      {hasTasks ? (
-        <SourceTaskRows tasks={tasks} />
-      ) : (
+      <SourceTaskRows tasks={tasks} />
+      <UnsentRows
+        items={unsentItems.map((item) => ({ ...item, title: item.args[1].title }))}
+        drafts={drafts}
+      />
+      {!hasActions && (
         <RowGroup>
           <ListRow
             icon="flag-outline"

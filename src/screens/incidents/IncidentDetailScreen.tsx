@@ -30,11 +30,8 @@ function IncidentContent({ incident, isStored }: { incident: Incident; isStored:
   const formatters = useFormatters();
   const { exportPdf, isExporting } = useExport();
   const { actions, isAssigning } = useIncidentActions(incident);
-  const unsentItems = useOperationItems(
-    ['editIncident', 'addIncidentAction', 'addIncidentPhotos'],
-    incident.id,
-  );
-  const drafts = useDrafts().filter(({ key }) => key.endsWith(incident.id));
+  const unsentItems = useOperationItems(['editIncident', 'addIncidentPhotos'], incident.id);
+  const drafts = useDrafts(`incident.findings.${incident.id}`);
   return (
     <>
       <HeaderActions title={incident.number || t('incidents.title')}>
@@ -56,7 +53,7 @@ function IncidentContent({ incident, isStored }: { incident: Incident; isStored:
       <IncidentPeople incident={incident} onAssign={actions.assign?.onPress} />
       <InjuredSection incident={incident} />
       <FindingsSection incident={incident} onEdit={actions.recordFindings?.onPress} />
-      <CorrectiveActionSection tasks={incident.tasks} onAdd={actions.addAction?.onPress} />
+      <CorrectiveActionSection source={incident} onAdd={actions.addAction?.onPress} />
       <IncidentPhotos incident={incident} />
       <Section title={t('location.title')}>
         <LocationCard siteId={incident.site.id} lat={incident.lat} lng={incident.lng} />

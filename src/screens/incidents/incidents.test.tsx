@@ -128,6 +128,19 @@ describe('the investigation', () => {
     expect(await screen.findByText('No guard')).toBeOnTheScreen();
   });
 
+  it('lists an action that was added offline by its title', async () => {
+    const { server } = await openIncident();
+    await pressButton(/No actions yet/);
+    await typeText('What must be done?', 'Fit a guard');
+    await pressButton(/^Who does it/);
+    await pressButton(/You/, 'radio');
+    server.isReachable = false;
+
+    await pressButton('Add action');
+
+    expect(await screen.findByRole('button', { name: /Fit a guard.*Pending/ })).toBeOnTheScreen();
+  });
+
   it('refetches the blockers when the closing screen opens', async () => {
     const { server } = await openIncident();
     await pressButton('More actions');

@@ -131,7 +131,7 @@ function AnswerRow({ item }: { item: AnsweredItem }) {
 
 function InspectionBody({ inspection }: { inspection: InspectionDetail }) {
   const { t } = useTranslation();
-  const { inspector, reviewer, tasks } = inspection;
+  const { inspector, reviewer } = inspection;
   return (
     <>
       <ComplianceCard inspection={inspection} />
@@ -139,7 +139,7 @@ function InspectionBody({ inspection }: { inspection: InspectionDetail }) {
         <PersonRow user={inspector} part={t('inspections.inspector')} />
         {reviewer && <PersonRow user={reviewer} part={t('inspections.reviewer')} />}
       </RowGroup>
-      <CorrectiveActionSection tasks={tasks} />
+      <CorrectiveActionSection source={inspection} />
       <ItemSections
         items={listAnsweredItems(inspection)}
         defaultTitle={t('inspections.answers')}

@@ -16,7 +16,7 @@ import { FormScreen } from '../../features/forms/FormScreen';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { QueryGate } from '../../features/queries/QueryScreen';
 import { SiteGate } from '../../features/sites/SiteGate';
-import { useDrafts } from '../../outbox/use-outbox-items';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 
 const StartSchema = z.object({
@@ -35,6 +35,10 @@ function StartForm({ templates, siteId, templateId = '' }: StartFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const drafts = useDrafts(`inspection.new.${templateId}`);
+  // Its schedule stays due until the inspection is sent, which would invite a second one.
+  const unsentItems = useOperationItems(['submitInspection']).filter(
+    ({ args: [inspection] }) => inspection.templateId === templateId,
+  );
   const form = useForm({
     resolver: zodResolver(StartSchema),
     defaultValues: { templateId, siteId, location: '' },
@@ -67,6 +71,10 @@ function StartForm({ templates, siteId, templateId = '' }: StartFormProps) {
       submitLabel={t('inspections.start')}
       submitIcon="play"
     >
+      <UnsentRows
+        items={unsentItems}
+        onOpenItem={({ recordId }) => navigation.navigate('InspectionDetail', { id: recordId })}
+      />
       {drafts.length > 0 && (
         <Section title={t('inspections.inProgress')}>
           <UnsentRows items={[]} drafts={drafts} />

@@ -204,6 +204,20 @@ describe('the inspection detail', () => {
     expect(await screen.findByText('Offline – try later')).toBeOnTheScreen();
   });
 
+  it('shows corrections that were resubmitted offline', async () => {
+    const { server } = await renderDetail(
+      createInspection(['fail'], { status: 'returned', allowedActions: ['resubmit'] }),
+    );
+    await pressButton('Correct and resubmit');
+    await answerItem(1, 'Pass');
+    server.isReachable = false;
+
+    await pressButton('Resubmit for review');
+
+    await screen.findByText('Pending');
+    expect(screen.getByText('100% compliance')).toBeOnTheScreen();
+  });
+
   it('words a changed answer in the timeline', async () => {
     const changes = [{ field: 'item.12', from: 'fail', to: 'na' }];
     const event = {

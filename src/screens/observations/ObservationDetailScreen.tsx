@@ -10,15 +10,16 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useExport } from '../../features/export/use-export';
 import { LocationCard } from '../../features/location/SiteMap';
-import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
-import { CorrectiveActionSection } from '../../features/safety-records/CorrectiveActions';
+import {
+  CorrectiveActionSection,
+  useUnsentActionItems,
+} from '../../features/safety-records/CorrectiveActions';
 import { PersonRow } from '../../features/safety-records/PersonRow';
 import { CommentTimeline, RecordFooter } from '../../features/safety-records/RecordComments';
 import { UnsentRecordNotice } from '../../features/unsent-records/UnsentRecordNotice';
 import { useFormatters } from '../../features/use-formatters';
-import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { getObservationName, listTimedEvents } from './observation-labels';
 import { buildObservationPdf } from './observation-pdf';
@@ -68,8 +69,7 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
   const formatters = useFormatters();
   const { exportPdf, isExporting } = useExport();
   const { query, creation } = useObservation(id);
-  const unsentItems = useOperationItems(['addObservationAction'], id);
-  const drafts = useDrafts(`correctiveAction.${id}`);
+  const unsentItems = useUnsentActionItems(id);
   const canAddAction = query.data?.allowedActions.includes('addCorrectiveAction');
   const openActionForm = () => navigation.navigate('ObservationActionForm', { id });
 
@@ -110,7 +110,6 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
           </HeaderActions>
           <UnsentRecordNotice creation={creation} />
           <ObservationSummaryCard observation={observation} />
-          <UnsentRows items={unsentItems} drafts={drafts} />
           <RowGroup>
             <ReporterRow reporter={observation.reporter} />
           </RowGroup>
@@ -120,7 +119,7 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
             </Section>
           )}
           <CorrectiveActionSection
-            tasks={observation.tasks}
+            source={observation}
             onAdd={canAddAction ? openActionForm : undefined}
           />
           <Section title={t('location.title')}>

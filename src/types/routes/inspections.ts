@@ -16,5 +16,6 @@ export type InspectionRoutes = {
   /** Edits the checklist `id`, or starts a new one from it when `isCopy` is set. */
   ChecklistForm: { id: string; isCopy?: boolean } | undefined;
   InspectionScheduleList: undefined;
-  InspectionScheduleForm: { templateId?: string; schedule?: InspectionSchedule } | undefined;
+  InspectionScheduleForm:
+    { templateId?: string; siteId?: string; schedule?: InspectionSchedule } | undefined;
 };

@@ -15,6 +15,7 @@ import { RowGroup } from '../../../components/Card';
 import { HeaderActions } from '../../../components/HeaderActions';
 import { ListRow } from '../../../components/ListRow';
 import { useHasPermission } from '../../../features/access';
+import { createChoiceSchema } from '../../../features/forms/choice-schema';
 import { FormDateField } from '../../../features/forms/DateFields';
 import { FormChipField, FormSelectField, FormSiteField } from '../../../features/forms/FormFields';
 import { FormScreen } from '../../../features/forms/FormScreen';
@@ -27,9 +28,9 @@ import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
 
 const ScheduleSchema = z.object({
-  templateId: z.string().min(1),
+  templateId: createChoiceSchema(z.string()),
   siteId: z.string(),
-  inspectorId: z.string().min(1),
+  inspectorId: createChoiceSchema(z.string()),
   frequency: z.enum(InspectionFrequency),
   startDate: z.string(),
 });
@@ -40,7 +41,7 @@ interface ScheduleFormProps {
   schedule?: InspectionSchedule;
 }
 
-function ScheduleForm({ defaultSiteId, templateId = '', schedule }: ScheduleFormProps) {
+function ScheduleForm({ defaultSiteId, templateId, schedule }: ScheduleFormProps) {
   const { t } = useTranslation();
   const { getToday } = useFormatters();
   const user = useUser();
@@ -50,9 +51,9 @@ function ScheduleForm({ defaultSiteId, templateId = '', schedule }: ScheduleForm
   const controller = useOnlineForm({
     schema: ScheduleSchema,
     defaultValues: {
-      templateId: schedule?.templateId ?? templateId,
+      templateId: schedule?.templateId ?? templateId ?? null,
       siteId: schedule?.site.id ?? defaultSiteId,
-      inspectorId: schedule?.inspector.id ?? (canInspect ? user.id : ''),
+      inspectorId: schedule?.inspector.id ?? (canInspect ? user.id : null),
       frequency: schedule?.frequency ?? 'weekly',
       startDate: schedule?.startDate ?? getToday(),
     },
@@ -128,6 +129,8 @@ function ScheduleForm({ defaultSiteId, templateId = '', schedule }: ScheduleForm
 
 export function ScheduleFormScreen({ route }: ScreenProps<'InspectionScheduleForm'>) {
   return (
-    <SiteGate>{(site) => <ScheduleForm defaultSiteId={site.id} {...route.params} />}</SiteGate>
+    <SiteGate>
+      {(site) => <ScheduleForm {...route.params} defaultSiteId={route.params?.siteId ?? site.id} />}
+    </SiteGate>
   );
 }

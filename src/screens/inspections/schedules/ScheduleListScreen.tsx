@@ -1,21 +1,29 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InspectionSchedule } from '../../../api/generated/lanyard.schemas';
 import { useSchedulesQuery } from '../../../api/inspections';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
+import { PillRow } from '../../../components/Pill';
 import { Section } from '../../../components/Section';
 import { StateMessage } from '../../../components/StateMessage';
 import { useHasPermission } from '../../../features/access';
 import { QueryScreen } from '../../../features/queries/QueryScreen';
-import { useUser } from '../../../store/session-store';
+import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
+import { useActiveSite, useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
 import { ScheduleRow } from './ScheduleRow';
 
 const STATES_BY_URGENCY = ['overdue', 'due', 'upcoming'] as const;
 
-function ScheduleSections({ schedules }: { schedules: InspectionSchedule[] }) {
+function ScheduleSections({
+  schedules,
+  showsSite,
+}: {
+  schedules: InspectionSchedule[];
+  showsSite: boolean;
+}) {
   const { t } = useTranslation();
-  const hasSeveralSites = useUser().sites.length > 1;
   if (schedules.length === 0) {
     return (
       <StateMessage
@@ -33,9 +41,7 @@ function ScheduleSections({ schedules }: { schedules: InspectionSchedule[] }) {
           key={schedule.id}
           schedule={schedule}
           title={
-            hasSeveralSites
-              ? `${schedule.templateName} · ${schedule.site.name}`
-              : schedule.templateName
+            showsSite ? `${schedule.templateName} · ${schedule.site.name}` : schedule.templateName
           }
         />
       ));
@@ -55,21 +61,30 @@ function ScheduleSections({ schedules }: { schedules: InspectionSchedule[] }) {
 export function ScheduleListScreen({ navigation }: ScreenProps<'InspectionScheduleList'>) {
   const { t } = useTranslation();
   const canEdit = useHasPermission('checklists.edit');
-  const query = useSchedulesQuery();
+  const hasSeveralSites = useUser().sites.length > 1;
+  const [siteId, setSiteId] = useState(useActiveSite()?.id);
+  const query = useSchedulesQuery(siteId);
   return (
     <QueryScreen
       query={query}
+      header={
+        hasSeveralSites && (
+          <PillRow>
+            <SiteFilterPill siteId={siteId} onChange={setSiteId} />
+          </PillRow>
+        )
+      }
       renderFooter={() =>
         canEdit && (
           <Button
             icon="add"
             label={t('inspections.schedules.new')}
-            onPress={() => navigation.navigate('InspectionScheduleForm')}
+            onPress={() => navigation.navigate('InspectionScheduleForm', { siteId })}
           />
         )
       }
     >
-      {({ items }) => <ScheduleSections schedules={items} />}
+      {({ items }) => <ScheduleSections schedules={items} showsSite={siteId === undefined} />}
     </QueryScreen>
   );
 }
