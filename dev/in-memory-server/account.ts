@@ -140,6 +140,7 @@ export function createAccountHandlers(user: Profile, password: string): Handlers
       nextCursor: null,
     }),
     registerPushToken: () => ({ isRelayConfigured: false }),
+    listNotifications: () => ({ unreadCount: 0, items: [], nextCursor: null }),
     listNewNotifications: () => ({ unreadCount: 0, items: [] }),
     uploadPhoto: () => ({ id: 'upload-1' }),
     uploadAnonymousPhoto: () => ({ id: 'upload-1' }),

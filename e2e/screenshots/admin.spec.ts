@@ -47,7 +47,7 @@ test('one-time password', async ({ page, t, openAs, capture }) => {
   const [{ id }] = (await admin.get('/users?search=ravi.kumar')).items;
   const json = {
     ...(await admin.get(`/users/${id}`)),
-    oneTimePassword: 'k7mp-x4tq-9wzd',
+    oneTimePassword: 'k7mp-x4tq-9wzd-mw8h',
     oneTimePasswordExpiresAt: new Date().toISOString(),
   };
   await page.route('**/reset-password', (route) => route.fulfill({ json }));

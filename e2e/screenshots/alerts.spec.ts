@@ -20,8 +20,8 @@ test('no alerts', async ({ page, t, openAs, capture }) => {
   await openAlerts(page, t);
   await capture('alerts-empty');
 
-  await openAs('worker');
   await setOffline(page, true);
+  await openAs('worker');
   await openAlerts(page, t);
   await expect(getVisibleText(page, t('common.loadFailed'))).toBeVisible();
   await capture('alerts-error');

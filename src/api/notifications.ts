@@ -2,9 +2,18 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { listNotifications, markAllNotificationsRead, markNotificationRead } from './generated';
 import type { ListNotificationsParams } from './generated/lanyard.schemas';
 import { createListQueryOptions } from './list-query';
+import { queryClient } from './query-client';
+
+function createNotificationListOptions(params: ListNotificationsParams) {
+  return createListQueryOptions('notifications', listNotifications, params);
+}
 
 export function useNotificationListQuery(params: ListNotificationsParams) {
-  return useInfiniteQuery(createListQueryOptions('notifications', listNotifications, params));
+  return useInfiniteQuery(createNotificationListOptions(params));
+}
+
+export function prefetchNotifications(): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(createNotificationListOptions({}));
 }
 
 export function useMarkNotificationReadMutation() {

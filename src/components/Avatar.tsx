@@ -22,7 +22,7 @@ export function Avatar({ name, size = sizes.iconTile, isPrimary }: AvatarProps) 
   const { colors, tints } = useTheme();
   const backgroundColor = isPrimary ? colors.primary : tints.accent;
   const variant =
-    size > sizes.primaryButton ? 'screenTitle' : size < sizes.iconTile ? 'badge' : 'bodyStrong';
+    size >= sizes.primaryButton ? 'screenTitle' : size < sizes.iconTile ? 'badge' : 'bodyStrong';
   return (
     <Column
       aria-hidden

@@ -106,6 +106,7 @@ export const useInputStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.danger}` },
   invalidBox: { borderColor: colors.danger },
   value: { flex: 1, paddingVertical: spacing.md },
 }));

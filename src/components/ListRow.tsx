@@ -76,6 +76,7 @@ const CHECK_ICONS = {
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
 } as const;
 
+/** A disabled row is not dimmed, because its subtitle may give the reason. */
 export function CheckRow({ role, isChecked, onPress, disabled, ...content }: CheckRowProps) {
   const icon = CHECK_ICONS[role][isChecked ? 'checked' : 'unchecked'];
   return (
@@ -84,10 +85,14 @@ export function CheckRow({ role, isChecked, onPress, disabled, ...content }: Che
       aria-checked={isChecked}
       disabled={disabled}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, styles.opaque]}
     >
       <RowBody {...content} />
-      <Icon name={icon} size={26} color={isChecked ? 'accent' : 'inputBorder'} />
+      <Icon
+        name={disabled && !isChecked ? 'ban' : icon}
+        size={26}
+        color={isChecked ? 'accent' : 'inputBorder'}
+      />
     </Touchable>
   );
 }
@@ -155,6 +160,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.primaryButton,
     paddingVertical: spacing.md,
   },
+  opaque: { opacity: 1 },
   track: { width: 52, padding: 3, borderRadius: radii.pill },
   trackOn: { alignItems: 'flex-end' },
   thumb: {

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, sizes, spacing, type Tone } from '../theme/theme';
 import { useTheme } from '../theme/theme-context';
 import type { IconName } from '../types/icon-name';
@@ -22,6 +22,9 @@ interface ResultButtonsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Three buttons fit an icon beside their label down to this width, at the default text size. */
+const INLINE_ICON_MIN_WIDTH = 380;
+
 /** The outcomes of a check side by side. The chosen one fills with its colour. */
 export function ResultButtons<Value extends string>({
   label,
@@ -30,6 +33,8 @@ export function ResultButtons<Value extends string>({
   onChange,
 }: ResultButtonsProps<Value>) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = options.length > 2 && width / fontScale < INLINE_ICON_MIN_WIDTH;
   return (
     <Row role="radiogroup" aria-label={label} align="stretch">
       {options.map((option) => {
@@ -42,7 +47,11 @@ export function ResultButtons<Value extends string>({
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.button, { backgroundColor: colors[isSelected ? option.tone : 'input'] }]}
+            style={[
+              styles.button,
+              isStacked && styles.stacked,
+              { backgroundColor: colors[isSelected ? option.tone : 'input'] },
+            ]}
           >
             <Icon name={option.icon} size={18} color={color} />
             <Text variant="bodyStrong" color={color} align="center">
@@ -68,4 +77,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.button,
   },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
 });

@@ -10,7 +10,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Two or three views of the same screen, of which one is always shown. */
+/** Two to four short choices that share the width equally. */
 export function SegmentedControl<Value extends string>({
   options,
   value,

@@ -79,7 +79,7 @@ export function SheetScreen({ route, navigation }: ScreenProps<'Sheet' | 'Overla
       style={[{ maxHeight, paddingBottom: bottom }, sheet.size === 'list' && { height: maxHeight }]}
     >
       <Row style={styles.header}>
-        <Text role="heading" variant="screenTitle" style={styles.fill}>
+        <Text role="heading" variant="screenTitle" style={styles.title}>
           {sheet.title}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
@@ -107,5 +107,6 @@ const useStyles = createStyleHook(() => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  title: { flex: 1, paddingVertical: spacing.xs },
   fill: { flex: 1 },
 }));

@@ -52,6 +52,7 @@ export function TextField({
           inputStyles.box,
           isFocused && inputStyles.focusedBox,
           shownError !== undefined && inputStyles.invalidBox,
+          isFocused && shownError !== undefined && inputStyles.focusedInvalidBox,
         ]}
       >
         {icon && <Icon name={icon} />}

@@ -10,7 +10,7 @@ export function Touchable({ role = 'button', style, disabled, ...props }: Toucha
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.6 }, disabled && { opacity: 0.5 }]}
+      style={({ pressed }) => [disabled && { opacity: 0.5 }, style, pressed && { opacity: 0.6 }]}
       {...props}
     />
   );

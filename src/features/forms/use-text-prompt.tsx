@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
 import { useSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -16,6 +18,8 @@ interface TextPrompt {
   message?: string;
   label: string;
   submitLabel: string;
+  /** Common answers, which fill the field with one tap. */
+  suggestions?: string[];
   isOptional?: boolean;
   isDestructive?: boolean;
   /** The sheet stays open with the text and the error when this rejects. */
@@ -58,10 +62,22 @@ function TextPromptForm({ prompt, onDone }: { prompt: TextPrompt; onDone: () => 
   return (
     <>
       {prompt.message !== undefined && <Text color="secondary">{prompt.message}</Text>}
+      {prompt.suggestions && (
+        <Row wrap>
+          {prompt.suggestions.map((suggestion) => (
+            <Pill
+              key={suggestion}
+              label={suggestion}
+              isSelected={text === suggestion}
+              onPress={() => changeText(suggestion)}
+            />
+          ))}
+        </Row>
+      )}
       <TextField
         label={prompt.label}
         multiline
-        autoFocus
+        autoFocus={!prompt.suggestions}
         value={text}
         onChangeText={changeText}
         error={fieldError}

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import type { MapViewProps } from '../../services/map-view';
 import type { Coordinates } from '../../utils/geometry';
 import { parseDecimal } from '../../utils/numbers';
-import { SiteMap } from './SiteMap';
+import { MapCaption, SiteMap } from './SiteMap';
 
 interface PinPickerProps {
   site: MapViewProps['geofence'];
@@ -80,16 +78,11 @@ export function PinPicker({ site, value, onChange }: PinPickerProps) {
       onPress={onChange}
       fallback={fields}
       caption={
-        <Row justify="space-between" gap="none" wrap>
-          <Text variant="caption" color="secondary">
-            {t('location.tapMap')}
-          </Text>
-          <Button
-            variant="link"
-            label={t('location.typeCoordinates')}
-            onPress={() => setIsTyping(true)}
-          />
-        </Row>
+        <MapCaption
+          text={t('location.tapMap')}
+          linkLabel={t('location.typeCoordinates')}
+          onPress={() => setIsTyping(true)}
+        />
       }
     />
   );

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import type { MapPin, MapViewProps } from '../../services/map-view';
 import { useServices } from '../../services/services';
 import { useUser } from '../../store/session-store';
-import { radii, sizes } from '../../theme/theme';
+import { radii, sizes, spacing } from '../../theme/theme';
 import { useTheme } from '../../theme/theme-context';
 import { measureDistanceM, type Coordinates } from '../../utils/geometry';
 import { useShowError } from '../error-messages';
@@ -86,6 +86,24 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
+interface MapCaptionProps {
+  text: string;
+  linkLabel: string;
+  onPress: () => void;
+}
+
+/** The line under a map: a short text and a link. */
+export function MapCaption({ text, linkLabel, onPress }: MapCaptionProps) {
+  return (
+    <Row gap="md" style={{ paddingVertical: spacing.xs }}>
+      <Text variant="caption" color="secondary" selectable style={{ flex: 1 }}>
+        {text}
+      </Text>
+      <Button variant="link" label={linkLabel} onPress={onPress} style={{ maxWidth: '60%' }} />
+    </Row>
+  );
+}
+
 /** A saved pin, with its coordinates and a link to Google Maps. */
 export function LocationCard({ siteId, lat, lng }: Coordinates & { siteId: string }) {
   const { t } = useTranslation();
@@ -101,12 +119,11 @@ export function LocationCard({ siteId, lat, lng }: Coordinates & { siteId: strin
         site={site}
         pins={[{ id: 'pin', lat, lng, tone: 'danger', label: t('location.pin') }]}
       />
-      <Row justify="space-between" gap="none" wrap>
-        <Text variant="caption" color="secondary" selectable>
-          {formatCoordinates({ lat, lng })}
-        </Text>
-        <Button variant="link" label={t('location.openInGoogleMaps')} onPress={openGoogleMaps} />
-      </Row>
+      <MapCaption
+        text={formatCoordinates({ lat, lng })}
+        linkLabel={t('location.openInGoogleMaps')}
+        onPress={openGoogleMaps}
+      />
     </Card>
   );
 }

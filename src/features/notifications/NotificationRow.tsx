@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NotificationKind, UserNotification } from '../../api/generated/lanyard.schemas';
-import { ListRow } from '../../components/ListRow';
+import { IconTile } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { radii, spacing, type Tone } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import type { IconName } from '../../types/icon-name';
@@ -9,12 +12,13 @@ import { getRecordIcon } from '../record-links';
 import { useFormatters } from '../use-formatters';
 import { useOpenNotification } from './use-open-notification';
 
+/** No kind has the success tone, because each also carries refusals and failures. */
 export const NOTIFICATION_KIND_STYLES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
-  approvals: { icon: 'checkmark-done', tone: 'success' },
+  approvals: { icon: 'checkmark-done', tone: 'info' },
   attendance: { icon: 'time', tone: 'info' },
   tasks: { icon: 'checkbox', tone: 'accent' },
   safety: { icon: 'warning', tone: 'warning' },
-  permits: { icon: 'document-text', tone: 'success' },
+  permits: { icon: 'document-text', tone: 'accent' },
   muster: { icon: 'megaphone', tone: 'danger' },
 };
 
@@ -27,28 +31,33 @@ export function NotificationRow({ notification }: { notification: UserNotificati
   // An observation may be anonymous, and then it has no time of day.
   const time = recordType === 'observation' ? formatRelativeDate(getLocalDate(at)) : formatAge(at);
   return (
-    <ListRow
-      icon={isUrgent ? 'hand-left' : getRecordIcon(recordType)}
-      tone={isUrgent ? 'danger' : NOTIFICATION_KIND_STYLES[kind].tone}
-      title={title}
-      subtitle={[isUrgent && t('notifications.urgent'), body, time].filter(Boolean).join(' · ')}
-      subtitleColor={isUrgent ? 'danger' : undefined}
-      trailing={
-        read ? undefined : (
-          <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
-        )
-      }
-      onPress={() => openNotification(notification)}
-    />
+    <Touchable onPress={() => openNotification(notification)} style={styles.row}>
+      <IconTile
+        name={isUrgent ? 'hand-left' : getRecordIcon(recordType)}
+        tone={isUrgent ? 'danger' : NOTIFICATION_KIND_STYLES[kind].tone}
+      />
+      <Column gap="none" fill>
+        <Text variant="bodyStrong">{title}</Text>
+        {body !== '' && (
+          <Text variant="caption" color="secondary">
+            {body}
+          </Text>
+        )}
+        <Row gap="xs" style={styles.time}>
+          {!read && (
+            <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
+          )}
+          <Text variant="badge" color={isUrgent ? 'danger' : read ? 'secondary' : 'accent'}>
+            {isUrgent ? `${t('notifications.urgent')} · ${time}` : time}
+          </Text>
+        </Row>
+      </Column>
+    </Touchable>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  unreadDot: {
-    width: spacing.md,
-    height: spacing.md,
-    marginHorizontal: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  time: { marginTop: spacing.xs },
+  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

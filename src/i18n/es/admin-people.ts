@@ -32,7 +32,7 @@ export const adminPeople: typeof english = {
     statuses: {
       active: 'Activa',
       needsPassword: 'Sin contraseña',
-      awaitingSignIn: 'Contraseña provisional',
+      awaitingSignIn: 'Contraseña inicial',
       disabled: 'Desactivada',
     },
     languageHint: 'La app se abre en este idioma. Puede cambiarlo en Ajustes.',

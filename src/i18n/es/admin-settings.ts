@@ -71,7 +71,7 @@ export const adminSettings: typeof english = {
       people: 'Personal en el centro',
       tasks: 'Tareas y acciones',
       safety: 'Seguridad',
-      controlOfWork: 'Control de trabajos',
+      controlOfWork: 'Control del trabajo',
       other: 'Gestión y herramientas',
     },
   },
@@ -194,7 +194,7 @@ export const adminSettings: typeof english = {
       percentLel: '% LIE',
       ppm: 'ppm',
     },
-    scaffoldValidity: 'Validez de la etiqueta verde',
+    scaffoldValidity: 'Validez de la tarjeta verde',
     scaffoldValidityHint: 'Después, el andamio necesita otra inspección.',
   },
   gasLimits: {

@@ -188,7 +188,7 @@ export const shared: typeof english = {
     Assistant: 'Asistente',
   },
   report: {
-    title: '¿Qué quieres comunicar?',
+    title: '¿De qué quieres informar?',
     incident: {
       label: 'Incidente',
       description: 'Una lesión, un casi accidente, una fuga o un daño',

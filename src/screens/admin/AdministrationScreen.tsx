@@ -49,7 +49,7 @@ const HUB_SECTIONS: HubSection[] = [
     tone: 'info',
     links: [
       { name: 'users', route: 'UserList', icon: 'people' },
-      { name: 'imports', route: 'UserImport', icon: 'document-attach' },
+      { name: 'imports', route: 'UserImport', icon: 'download' },
       { name: 'passwords', route: 'OneTimePasswords', icon: 'key' },
       { name: 'roles', route: 'RoleList', icon: 'shield-checkmark' },
     ],

@@ -10,6 +10,7 @@ import { getRecordTitle } from '../../features/search/record-title';
 import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyleHook } from '../../theme/theme-context';
 import { DraftCard } from './DraftCard';
+import { ReplyText } from './ReplyText';
 
 function CitationChip({ citation }: { citation: AssistantCitation }) {
   const styles = useStyles();
@@ -39,7 +40,7 @@ export function AssistantMessage({ message }: { message: ChatMessage }) {
           {t('tabs.Assistant')}
         </Text>
       </Row>
-      {text !== '' && <Text selectable>{text}</Text>}
+      {text !== '' && <ReplyText text={text} />}
       {citations.length > 0 && (
         <Row wrap>
           {citations.map((citation) => (

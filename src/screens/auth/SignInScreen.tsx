@@ -105,7 +105,7 @@ export function SignInScreen({ expiredUsername }: { expiredUsername: string | nu
             isLoading={formState.isSubmitting}
             onPress={() => submit()}
           />
-          <Text variant="caption" color="secondary" align="center" style={styles.note}>
+          <Text variant="caption" color="secondary" align="center">
             {t('auth.noAccount')}
           </Text>
         </Column>
@@ -120,5 +120,4 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1 },
   brand: { flexGrow: 1, padding: spacing.xl },
   form: { padding: spacing.xl },
-  note: { paddingHorizontal: spacing.xxl },
 });

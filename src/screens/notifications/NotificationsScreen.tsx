@@ -48,7 +48,7 @@ export function NotificationsScreen() {
             onPress={() => setFilters({ ...filters, read: undefined })}
           />
           <Pill
-            label={`${t('notifications.unread')} ${unreadCount}`}
+            label={[t('notifications.unread'), unreadCount].filter(Boolean).join(' ')}
             isSelected={isUnreadOnly}
             onPress={() => setFilters({ ...filters, read: false })}
           />

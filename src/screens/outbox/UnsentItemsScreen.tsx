@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
 import { getRefusalMessage, useShowError } from '../../features/error-messages';
 import { DraftRow, OutboxBadge } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
@@ -18,7 +19,7 @@ import { useFormatters } from '../../features/use-formatters';
 import { retryItem, sendOutbox } from '../../outbox/outbox';
 import { useDrafts, useOutboxItems } from '../../outbox/use-outbox-items';
 import { useServices } from '../../services/services';
-import { useIsOnline } from '../../store/connection-store';
+import { useConnectionStore, useIsOnline } from '../../store/connection-store';
 import { deleteDraft } from '../../store/draft-store';
 import { deleteOutboxItem, type OutboxItem } from '../../store/outbox-store';
 
@@ -126,6 +127,7 @@ export function UnsentItemsScreen() {
     setIsSending(true);
     await sendOutbox(services, { ignoresBackoff: true }).catch(showError);
     setIsSending(false);
+    if (!useConnectionStore.getState().isOnline) showToast(t('common.noAnswer'), 'error');
   }
 
   return (

@@ -25,7 +25,7 @@ export function ImportFileButton({ label, onPreviewed }: ImportFileButtonProps) 
         />
       )}
       <Button
-        icon="document-attach"
+        icon="folder-open"
         label={label}
         isLoading={isUploading}
         onPress={pickAndUploadFile}

@@ -18,6 +18,7 @@ import { QueryScreen } from '../../../features/queries/QueryScreen';
 import { SiteFilterPill } from '../../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../../features/use-formatters';
 import { useServices } from '../../../services/services';
+import { useUser } from '../../../store/session-store';
 import { LabelledProgress } from './LabelledProgress';
 import { usePasswordRun, type PasswordRun } from './use-password-run';
 
@@ -27,6 +28,7 @@ function RunOptions({ onStart }: { onStart: RunController['startRun'] }) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { formatNumber } = useFormatters();
+  const hasSeveralSites = useUser().sites.length > 1;
   const [siteId, setSiteId] = useState<string>();
   const [isReplacing, setIsReplacing] = useState(false);
   const query = useOneTimePasswordSummaryQuery(siteId);
@@ -50,9 +52,11 @@ function RunOptions({ onStart }: { onStart: RunController['startRun'] }) {
     <QueryScreen
       query={query}
       header={
-        <PillRow>
-          <SiteFilterPill siteId={siteId} onChange={setSiteId} />
-        </PillRow>
+        hasSeveralSites && (
+          <PillRow>
+            <SiteFilterPill siteId={siteId} onChange={setSiteId} />
+          </PillRow>
+        )
       }
       renderFooter={() =>
         userCount > 0 && (

@@ -133,7 +133,7 @@ function ImportPreview({ userImport, apply }: { userImport: UserImport; apply: A
       header={
         <>
           <SummaryCard
-            leading={<IconTile name="document-text" tone="info" />}
+            leading={<IconTile name="document-text" tone="info" size={SUMMARY_ICON_SIZE} />}
             title={fileName}
             subtitle={t('admin.imports.rowCount', { count: rowCount })}
           >

@@ -36,7 +36,7 @@ export function UserImportScreen({ navigation }: ScreenProps<'UserImport'>) {
       }
     >
       <SummaryCard
-        leading={<IconTile name="document-attach" tone="info" size={SUMMARY_ICON_SIZE} />}
+        leading={<IconTile name="download" tone="info" size={SUMMARY_ICON_SIZE} />}
         title={t('admin.imports.heading')}
         subtitle={t('admin.imports.formats')}
       >

@@ -9,7 +9,6 @@ import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/Section';
-import { SUMMARY_ICON_SIZE, SummaryCard } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { BalanceEntryRow } from '../../../features/leave/BalanceEntryRow';
 import { QueryGate } from '../../../features/queries/QueryScreen';
@@ -23,11 +22,10 @@ function BalanceSummary({ overview }: { overview: LeaveOverview }) {
   const { displayName } = overview.user;
   return (
     <>
-      <SummaryCard
-        leading={<Avatar name={displayName} size={SUMMARY_ICON_SIZE} />}
-        title={displayName}
-        subtitle={t('admin.balances.daysLeft')}
-      />
+      <RowGroup>
+        <ListRow leading={<Avatar name={displayName} />} title={displayName} />
+      </RowGroup>
+      <SectionHeader title={t('admin.balances.daysLeft')} />
       <RowGroup>
         {overview.balances.map(({ leaveType, remainingDays, pendingDays, takenDays }) => (
           <ListRow

@@ -7,7 +7,7 @@ import { useOrganizationQuery } from '../../../api/organization';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { SectionHeader } from '../../../components/Section';
+import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { FormDateField } from '../../../features/forms/DateFields';
 import { FormTextField } from '../../../features/forms/FormFields';
@@ -92,15 +92,18 @@ function ShiftForm({ organization }: { organization: Organization }) {
           ))}
         </Card>
       ))}
-      <SectionHeader title={t('admin.shifts.missedClockOuts')} />
-      <FormTextField
-        control={control}
-        name="openRecordHours"
-        label={t('admin.shifts.openRecordHours')}
-        hint={t('admin.shifts.openRecordHoursHint')}
-        unit="h"
-        keyboardType="number-pad"
-      />
+      <Section title={t('admin.shifts.missedClockOuts')}>
+        <Card>
+          <FormTextField
+            control={control}
+            name="openRecordHours"
+            label={t('admin.shifts.openRecordHours')}
+            hint={t('admin.shifts.openRecordHoursHint')}
+            unit="h"
+            keyboardType="number-pad"
+          />
+        </Card>
+      </Section>
     </FormScreen>
   );
 }

@@ -45,10 +45,14 @@ const GROUP_BY_PERMISSION: Record<Permission, (typeof GROUP_NAMES)[number]> = {
   'admin.manage': 'other',
 };
 
+const ORDERED_PERMISSIONS = Object.keys(GROUP_BY_PERMISSION) as Permission[];
+
 /** Splits `permissions` into the groups that hold at least one of them. */
 export function groupPermissions(permissions: Permission[]) {
   return GROUP_NAMES.map((name) => ({
     name,
-    permissions: permissions.filter((permission) => GROUP_BY_PERMISSION[permission] === name),
+    permissions: ORDERED_PERMISSIONS.filter(
+      (permission) => GROUP_BY_PERMISSION[permission] === name && permissions.includes(permission),
+    ),
   })).filter((group) => group.permissions.length > 0);
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { SiteDetail } from '../../../api/generated/lanyard.schemas';
 import { useCreateSiteMutation, useEditSiteMutation, useSiteQuery } from '../../../api/sites';
 import { HeaderActions } from '../../../components/HeaderActions';
-import { Pill, PillRow } from '../../../components/Pill';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { pickChangedFields } from '../../../features/forms/changed-fields';
 import { CoordinatesSchema, NameSchema } from '../../../features/forms/field-schemas';
 import { FormTextField } from '../../../features/forms/FormFields';
@@ -77,18 +77,16 @@ function SiteForm({ site, save }: SiteFormProps) {
         unit="m"
         keyboardType="number-pad"
       />
-      <PillRow>
-        {RADIUS_PRESETS_M.map((presetM) => (
-          <Pill
-            key={presetM}
-            label={formatDistance(presetM)}
-            isSelected={presetM === radiusM}
-            onPress={() =>
-              setValue('radiusM', String(presetM), { shouldDirty: true, shouldValidate: true })
-            }
-          />
-        ))}
-      </PillRow>
+      <SegmentedControl
+        options={RADIUS_PRESETS_M.map((presetM) => ({
+          value: String(presetM),
+          label: formatDistance(presetM),
+        }))}
+        value={String(radiusM)}
+        onChange={(value) =>
+          setValue('radiusM', value, { shouldDirty: true, shouldValidate: true })
+        }
+      />
     </FormScreen>
   );
 }

@@ -34,7 +34,7 @@ function UserCard({ user, onPress }: { user: UserListItem; onPress: () => void }
             <Text variant="cardTitle" numberOfLines={2}>
               {user.displayName}
             </Text>
-            <Text variant="caption" color="secondary" numberOfLines={1}>
+            <Text variant="caption" color="secondary" numberOfLines={2}>
               {[user.username, user.trade, user.contractorCompany].filter(Boolean).join(' · ')}
             </Text>
           </Column>
@@ -66,7 +66,7 @@ export function UserListScreen({ navigation, route }: ScreenProps<'UserList'>) {
     <>
       <HeaderActions>
         <IconButton
-          icon="document-attach-outline"
+          icon="download-outline"
           label={t('admin.imports.title')}
           onPress={() => navigation.navigate('UserImport')}
         />

@@ -39,7 +39,7 @@ function PasswordPanel({ user, onDone }: { user: UserWithPassword; onDone: () =>
         <Divider />
         <Text
           testID="one-time-password"
-          variant="pageTitle"
+          variant="screenTitle"
           color="accent"
           align="center"
           selectable
