@@ -2,7 +2,6 @@ import { z } from '@hono/zod-openapi';
 import pg from 'pg';
 import { ApiError, ConflictError } from '../errors/api-error.ts';
 import { ERROR_CODES } from '../errors/catalogue.ts';
-import { createJsonResponse } from './compression.ts';
 import type { HonoContext } from './hono-environment.ts';
 
 const UNIQUE_VIOLATION = '23505';
@@ -35,5 +34,5 @@ function convertToApiError(error: Error, c: HonoContext): ApiError {
 export function handleError(error: Error, c: HonoContext): Response {
   const { status, code, message, details } = convertToApiError(error, c);
   if (status === 429) c.header('Retry-After', String(details.retryAfterSeconds));
-  return createJsonResponse(c, { code, message, details }, status);
+  return c.json({ code, message, details }, status);
 }

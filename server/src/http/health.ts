@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
 import sql from 'sql-template-tag';
-import { createJsonResponse } from './compression.ts';
 import type { Operation } from './operation.ts';
 
 export const healthOperation: Operation = {
@@ -12,6 +11,6 @@ export const healthOperation: Operation = {
   access: null,
   async handleRequest(c) {
     await c.var.dependencies.pool.execute(sql`SELECT 1`);
-    return createJsonResponse(c, { status: 'ok' });
+    return c.json({ status: 'ok' });
   },
 };
