@@ -9,7 +9,7 @@ import { createTestOrganization } from '../../test/test-organization.ts';
 import { operations } from '../../test/test-server.ts';
 import { createApp } from '../app.ts';
 import { createLogger } from '../logger.ts';
-import { compressResponse } from './compression.ts';
+import { compressCsvResponse } from './compression.ts';
 import { createCsvResponse } from './csv.ts';
 
 /** Returns the response with its body still encoded. */
@@ -113,7 +113,7 @@ describe.each(['gzip', 'identity'])('a CSV export over a socket with %s', (encod
     const context = { actor: { language: 'en' }, logger: createLogger('silent') };
     const columns = [{ heading: { en: 'Id' }, getValue: () => randomUUID() }];
     const firstPage = { items: Array(rowCount).fill({}), nextCursor: 'second' };
-    const app = new Hono().get('/', compressResponse, () =>
+    const app = new Hono().get('/', compressCsvResponse, () =>
       createCsvResponse(context, columns, ({ cursor }) => (cursor ? loadSecondPage() : firstPage)),
     );
     const server = serve({

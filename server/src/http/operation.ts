@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import type { RequestContext } from '../context.ts';
 import { authenticateRequest, type AccessRules } from './authentication.ts';
-import { createJsonResponse } from './compression.ts';
+import { createCompressedJsonResponse } from './compression.ts';
 import type { HonoContext } from './hono-environment.ts';
 import { runIdempotently } from './idempotency.ts';
 import { parseInput, readBody } from './input.ts';
@@ -106,7 +106,10 @@ export function defineOperation<Params, Query, Body, Result>(
   return {
     ...definition,
     access: definition,
-    handleRequest: async (c) => createJsonResponse(c, await runHandler(c)),
+    async handleRequest(c) {
+      const body = await runHandler(c);
+      return definition.hasSecretResponse ? c.json(body) : createCompressedJsonResponse(c, body);
+    },
   };
 }
 

@@ -1,7 +1,7 @@
 import { OpenAPIHono, z, type RouteConfig } from '@hono/zod-openapi';
 import { bodyLimit } from 'hono/body-limit';
 import { ApiError } from '../errors/api-error.ts';
-import { compressResponse } from './compression.ts';
+import { compressCsvResponse } from './compression.ts';
 import { ErrorResponseSchema } from './error-handler.ts';
 import type { HonoEnvironment } from './hono-environment.ts';
 import type { Operation } from './operation.ts';
@@ -69,7 +69,8 @@ export function createRouter(operationsByTag: Record<string, Operation[]>) {
         const maxBytes = operation.maxMultipartBytes ?? MAX_JSON_BYTES;
         router.on(operation.method, honoPath, limitBodySize(maxBytes));
       }
-      if (!operation.hasSecretResponse) router.on(operation.method, honoPath, compressResponse);
+      if (operation.response === 'text/csv')
+        router.on(operation.method, honoPath, compressCsvResponse);
       router.on(operation.method, honoPath, operation.handleRequest);
     }
   }
