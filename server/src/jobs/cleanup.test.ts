@@ -1,7 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { pool } from '../../test/test-server.ts';
-import { createImportFixture } from '../../test/test-user-import.ts';
+import { createImportFixture } from '../../test/user-import-fixtures.ts';
 import { cleanupJob } from './cleanup.ts';
 
 /** On 1 March 2027, creates one session, idempotency record and previewed import row. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTaskFixture } from '../../test/task-fixture.ts';
+import { createTaskFixture } from '../../test/task-fixtures.ts';
 
 async function createClosableIncident() {
   const { worker, supervisor, createIncidentAction } = await createTaskFixture();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { getTimestamp } from '../../../test/test-attendance.ts';
+import { getTimestamp } from '../../../test/attendance-fixtures.ts';
 import { createTestOrganization } from '../../../test/test-organization.ts';
 import { pool } from '../../../test/test-server.ts';
 

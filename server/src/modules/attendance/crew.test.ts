@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAttendanceOrganization, getTimestamp } from '../../../test/test-attendance.ts';
+import { createAttendanceOrganization, getTimestamp } from '../../../test/attendance-fixtures.ts';
 
 async function createCrew() {
   const organization = await createAttendanceOrganization();

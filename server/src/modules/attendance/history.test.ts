@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { createAttendanceOrganization, getTimestamp } from '../../../test/test-attendance.ts';
+import { createAttendanceOrganization, getTimestamp } from '../../../test/attendance-fixtures.ts';
 import { pool } from '../../../test/test-server.ts';
 
 const OFFSITE_FIELDS = { lat: 10.009, offsiteReason: 'Jetty' };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
-import { createAttendanceOrganization, getTimestamp } from '../../../test/test-attendance.ts';
+import { createAttendanceOrganization, getTimestamp } from '../../../test/attendance-fixtures.ts';
 
 const getTeamDay = async (user, query = '') => (await user.get(`/attendance/team?${query}`)).body;
 const listNames = ({ items }) => items.map((item) => item.user.displayName);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdministeredOrganization } from '../../../test/test-administrator.ts';
+import { createAdministeredOrganization } from '../../../test/administration-fixtures.ts';
 
 /** A site is created at 23:30 on 1 March, and a user is disabled at 00:30 on 2 March. */
 async function createAuditFixture() {

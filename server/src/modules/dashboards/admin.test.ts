@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { setUpDashboard } from '../../../test/dashboard-setup.ts';
+import { setUpDashboard } from '../../../test/dashboard-fixtures.ts';
 
 const FUTURE_END = '2027-04-01T00:00:00Z';
 

@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { setUpDashboard } from '../../../test/dashboard-setup.ts';
+import { setUpDashboard } from '../../../test/dashboard-fixtures.ts';
 
 /** Local times on both sides of the boundaries of the default period, and within it. */
 const TIMES = [

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { setUpDashboard } from '../../../test/dashboard-setup.ts';
+import { setUpDashboard } from '../../../test/dashboard-fixtures.ts';
 import { insertRecordOfEachType } from '../../../test/record-fixtures.ts';
 import { addDaysToDate } from '../../time/dates.ts';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAttendanceOrganization } from '../../../test/test-attendance.ts';
+import { createAttendanceOrganization } from '../../../test/attendance-fixtures.ts';
 
 const getSiteHeadcount = async (user) => (await user.get('/headcount')).body.sites[0];
 const listUsers = async (user, query) => (await user.get(`/headcount/users?${query}`)).body.items;

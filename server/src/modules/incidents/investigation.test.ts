@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createIncidentScenario } from '../../../test/safety-team.ts';
+import { createIncidentScenario } from '../../../test/safety-fixtures.ts';
 
 const RACE_REPETITION_COUNT = 5;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createIncidentScenario } from '../../../test/safety-team.ts';
+import { createIncidentScenario } from '../../../test/safety-fixtures.ts';
 import { createTestOrganization } from '../../../test/test-organization.ts';
 
 describe('POST /incidents', () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createSafetyTeam } from '../../../test/safety-team.ts';
+import { createSafetyTeam } from '../../../test/safety-fixtures.ts';
 
 const STEP = {
   text: 'Break the flange',

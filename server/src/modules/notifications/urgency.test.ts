@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createMusterFixtures } from '../../../test/muster-fixtures.ts';
 import { insertNotification } from '../../../test/notification-fixtures.ts';
 import { createPermitFixtures } from '../../../test/permit-fixtures.ts';
-import { createIncidentScenario } from '../../../test/safety-team.ts';
+import { createIncidentScenario } from '../../../test/safety-fixtures.ts';
 import { createTestOrganization } from '../../../test/test-organization.ts';
 
 async function listUrgentTitles(user) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import sql, { raw } from 'sql-template-tag';
 import { describe, expect, it, vi } from 'vitest';
-import { createObservationScenario } from '../../../test/safety-team.ts';
+import { createObservationScenario } from '../../../test/safety-fixtures.ts';
 import { createTestOrganization } from '../../../test/test-organization.ts';
 import { pool } from '../../../test/test-server.ts';
 import { pushRelayJob } from '../notifications/jobs.ts';

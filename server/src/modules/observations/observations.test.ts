@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createObservationScenario } from '../../../test/safety-team.ts';
+import { createObservationScenario } from '../../../test/safety-fixtures.ts';
 
 describe('POST /observations', () => {
   it('stores the reporter, time and photo', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdministeredOrganization } from '../../../test/test-administrator.ts';
+import { createAdministeredOrganization } from '../../../test/administration-fixtures.ts';
 import { getSetupHomeSummary } from './home.ts';
 
 async function createSettingsFixture() {

@@ -16,23 +16,23 @@ const postAction = (user, permit, path, body = {}) =>
 
 /** Each action, sent by a user who has the permission for it. */
 const SEND_ACTION = {
-  decide: (site, permit) => site.decidePermit(permit),
-  amend: (site, { id, status, version }) =>
-    (status === 'requested' ? site.requester : site.supervisor).patch(`/permits/${id}`, {
+  decide: (fixture, permit) => fixture.decidePermit(permit),
+  amend: (fixture, { id, status, version }) =>
+    (status === 'requested' ? fixture.requester : fixture.supervisor).patch(`/permits/${id}`, {
       version,
       end: getTimestamp('20:00'),
     }),
-  assignStandby: (site, permit) =>
-    postAction(site.supervisor, permit, 'assign-standby', { fireWatchId: site.officer.id }),
-  withdraw: (site, permit) => postAction(site.requester, permit, 'withdraw'),
-  activate: (site, permit) => site.activatePermit(permit),
-  suspend: (site, permit) => site.suspendPermit(permit),
-  resume: (site, permit) => site.resumePermit(permit),
-  close: (site, permit) => postAction(site.requester, permit, 'close', CLOSURE_CONFIRMATION),
-  confirmClosure: (site, permit) =>
-    postAction(site.crewMember, permit, 'confirm-closure', CLOSURE_CONFIRMATION),
-  recordGasTest: (site, permit) => site.recordGasTest(permit),
-  recordHeightCheck: (site, permit) => site.recordHeightCheck(permit),
+  assignStandby: (fixture, permit) =>
+    postAction(fixture.supervisor, permit, 'assign-standby', { fireWatchId: fixture.officer.id }),
+  withdraw: (fixture, permit) => postAction(fixture.requester, permit, 'withdraw'),
+  activate: (fixture, permit) => fixture.activatePermit(permit),
+  suspend: (fixture, permit) => fixture.suspendPermit(permit),
+  resume: (fixture, permit) => fixture.resumePermit(permit),
+  close: (fixture, permit) => postAction(fixture.requester, permit, 'close', CLOSURE_CONFIRMATION),
+  confirmClosure: (fixture, permit) =>
+    postAction(fixture.crewMember, permit, 'confirm-closure', CLOSURE_CONFIRMATION),
+  recordGasTest: (fixture, permit) => fixture.recordGasTest(permit),
+  recordHeightCheck: (fixture, permit) => fixture.recordHeightCheck(permit),
 };
 
 const PHASES = [
@@ -69,15 +69,16 @@ const PHASES = [
 
 const SEND_STEP = {
   ...SEND_ACTION,
-  reject: (site, permit) => site.decidePermit(permit, { decision: 'reject', comment: 'Not today' }),
+  reject: (fixture, permit) =>
+    fixture.decidePermit(permit, { decision: 'reject', comment: 'Not today' }),
 };
 
 async function createPermitInPhase({ steps, time = '09:30' }) {
-  const site = await createPermitFixtures();
-  const permit = await site.createRequestedPermit(HEIGHT);
-  for (const step of steps) await requireSuccess(SEND_STEP[step](site, permit));
-  site.setTime(time);
-  return { site, permit: await site.getPermit(permit) };
+  const fixture = await createPermitFixtures();
+  const permit = await fixture.createRequestedPermit(HEIGHT);
+  for (const step of steps) await requireSuccess(SEND_STEP[step](fixture, permit));
+  fixture.setTime(time);
+  return { fixture, permit: await fixture.getPermit(permit) };
 }
 
 describe.each(PHASES)('a permit that is $name', (phase) => {
@@ -88,15 +89,15 @@ describe.each(PHASES)('a permit that is $name', (phase) => {
   ]);
 
   it.each(cases)('answers %i to %s', async (expectedStatus, action) => {
-    const { site, permit } = await createPermitInPhase(phase);
+    const { fixture, permit } = await createPermitInPhase(phase);
 
-    expect((await SEND_ACTION[action](site, permit)).status).toBe(expectedStatus);
+    expect((await SEND_ACTION[action](fixture, permit)).status).toBe(expectedStatus);
   });
 
   it('lists its actions in allowedActions', async () => {
-    const { site, permit } = await createPermitInPhase(phase);
+    const { fixture, permit } = await createPermitInPhase(phase);
 
-    const requesterView = await site.getPermit(permit, site.requester);
+    const requesterView = await fixture.getPermit(permit, fixture.requester);
 
     expect(new Set([...permit.allowedActions, ...requesterView.allowedActions])).toEqual(
       new Set(phase.allowed),
@@ -106,20 +107,20 @@ describe.each(PHASES)('a permit that is $name', (phase) => {
 
 describe('access to a permit', () => {
   it('returns 403 to a worker who is not on it', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit();
-    const otherWorker = await site.organization.createUser();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit();
+    const otherWorker = await fixture.organization.createUser();
 
     expect((await otherWorker.get(`/permits/${permit.id}`)).status).toBe(403);
   });
 
   it('returns 403 to a supervisor of another site', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit();
-    const sites = [await site.organization.createSite()];
-    const otherSupervisor = await site.organization.createUser({ roles: ['supervisor'], sites });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit();
+    const sites = [await fixture.organization.createSite()];
+    const otherSupervisor = await fixture.organization.createUser({ roles: ['supervisor'], sites });
 
-    expect((await site.suspendPermit(permit, {}, otherSupervisor)).status).toBe(403);
+    expect((await fixture.suspendPermit(permit, {}, otherSupervisor)).status).toBe(403);
   });
 
   it('returns 404 to another organization', async () => {
@@ -133,34 +134,36 @@ describe('access to a permit', () => {
     ['crewMember', ['suspend', 'close', 'recordHeightCheck']],
     ['officer', ['assignStandby', 'suspend', 'close', ...CHECK_ACTIONS]],
   ])('gives the %s of an active permit %j', async (role, expectedActions) => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit(HEIGHT);
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit(HEIGHT);
 
-    expect((await site.getPermit(permit, site[role])).allowedActions).toEqual(expectedActions);
+    expect((await fixture.getPermit(permit, fixture[role])).allowedActions).toEqual(
+      expectedActions,
+    );
   });
 
   it('lets a manager read but not record a height check', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit(HEIGHT);
-    const manager = await site.organization.createUser({ roles: ['manager'] });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit(HEIGHT);
+    const manager = await fixture.organization.createUser({ roles: ['manager'] });
 
-    expect((await site.getPermit(permit, manager)).allowedActions).toEqual([]);
-    expect((await site.recordHeightCheck(permit, {}, manager)).status).toBe(403);
+    expect((await fixture.getPermit(permit, manager)).allowedActions).toEqual([]);
+    expect((await fixture.recordHeightCheck(permit, {}, manager)).status).toBe(403);
   });
 
   it('does not let the crew resume', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit();
-    await site.suspendPermit(permit);
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit();
+    await fixture.suspendPermit(permit);
 
-    expect((await site.resumePermit(permit, site.requester)).status).toBe(403);
+    expect((await fixture.resumePermit(permit, fixture.requester)).status).toBe(403);
   });
 
   it('refuses height checks while module workAtHeight is disabled', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit(HEIGHT);
-    await site.organization.disableModule('workAtHeight');
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit(HEIGHT);
+    await fixture.organization.disableModule('workAtHeight');
 
-    expect((await site.recordHeightCheck(permit)).body.code).toBe('MODULE_DISABLED');
+    expect((await fixture.recordHeightCheck(permit)).body.code).toBe('MODULE_DISABLED');
   });
 });

@@ -1,27 +1,31 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createPermitFixtures, getTimestamp } from '../../../test/permit-fixtures.ts';
 
-let site;
+let fixture;
 
-const listTitles = async (path, user = site.supervisor) =>
+const listTitles = async (path, user = fixture.supervisor) =>
   (await user.get(path)).body.items.map((permit) => permit.title);
 
 beforeAll(async () => {
-  site = await createPermitFixtures();
+  fixture = await createPermitFixtures();
   const createFields = (title, start, fields) => ({ title, start: getTimestamp(start), ...fields });
-  await site.createActivePermit(createFields('Ended', '00:10', { end: getTimestamp('10:00') }));
-  await site.createActivePermit(
+  await fixture.createActivePermit(createFields('Ended', '00:10', { end: getTimestamp('10:00') }));
+  await fixture.createActivePermit(
     createFields('Soldadura válvula', '06:00', {
       type: 'work_at_height',
       additionalTypes: ['hot_work'],
     }),
   );
-  await site.suspendPermit(
-    await site.createActivePermit(createFields('Stopped', '07:00', { end: getTimestamp('14:00') })),
+  await fixture.suspendPermit(
+    await fixture.createActivePermit(
+      createFields('Stopped', '07:00', { end: getTimestamp('14:00') }),
+    ),
   );
-  await site.createApprovedPermit(createFields('Unchecked', '08:00', { type: 'work_at_height' }));
-  await site.requestPermit(createFields('=1+1', '09:00'), site.officer);
-  site.setTime('11:00');
+  await fixture.createApprovedPermit(
+    createFields('Unchecked', '08:00', { type: 'work_at_height' }),
+  );
+  await fixture.requestPermit(createFields('=1+1', '09:00'), fixture.officer);
+  fixture.setTime('11:00');
 });
 
 describe('GET /permits', () => {
@@ -46,19 +50,19 @@ describe('GET /permits', () => {
     ['limit=3', ['Soldadura válvula', 'Ended']],
     ['limit=1&state=live', ['Soldadura válvula']],
   ])('continues %s from nextCursor', async (query, expectedTitles) => {
-    const { body } = await site.supervisor.get(`/permits?${query}`);
+    const { body } = await fixture.supervisor.get(`/permits?${query}`);
 
     expect(await listTitles(`/permits?${query}&cursor=${body.nextCursor}`)).toEqual(expectedTitles);
   });
 
   it('shows a worker only their own permits', async () => {
-    expect(await listTitles('/permits', site.requester)).not.toContain('=1+1');
+    expect(await listTitles('/permits', fixture.requester)).not.toContain('=1+1');
   });
 });
 
 describe('GET /height-permits', () => {
   it('lists height permits with their check state', async () => {
-    const { body } = await site.officer.get('/height-permits');
+    const { body } = await fixture.officer.get('/height-permits');
 
     expect(body.items.map((permit) => permit.heightCheckState)).toEqual(['missing', 'passed']);
   });
@@ -70,7 +74,7 @@ describe('GET /height-permits', () => {
 
 describe('GET /permits/export', () => {
   it('writes the filtered rows with local times', async () => {
-    const { text } = await site.supervisor.get('/permits/export?status=closed');
+    const { text } = await fixture.supervisor.get('/permits/export?status=closed');
 
     expect(text.trim().split('\r\n').slice(1)).toEqual([
       'PTW-0001,Ended,General,Closed,Awaiting hand-back,Main site,Pipe rack 4,2027-03-01 00:10,2027-03-01 10:00,Ravi,1,',
@@ -80,7 +84,7 @@ describe('GET /permits/export', () => {
 
 describe('the permit summary of Home', () => {
   it("counts a worker's permits and puts a suspended one first", async () => {
-    const { body } = await site.requester.get('/home');
+    const { body } = await fixture.requester.get('/home');
 
     expect(body.permits).toMatchObject({
       liveCount: 2,

@@ -10,10 +10,10 @@ const getStates = ({ readiness }) =>
 
 describe('activation', () => {
   it('is refused with the unmet items that the detail shows', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ type: 'hot_work' });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit({ type: 'hot_work' });
 
-    expect(await site.activatePermit(permit)).toMatchObject({
+    expect(await fixture.activatePermit(permit)).toMatchObject({
       status: 422,
       body: {
         code: 'PERMIT_NOT_READY',
@@ -23,18 +23,18 @@ describe('activation', () => {
   });
 
   it('is refused before the start', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ start: getTimestamp('09:16') });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit({ start: getTimestamp('09:16') });
 
-    const { body } = await site.activatePermit(permit);
+    const { body } = await fixture.activatePermit(permit);
 
     expect(getStates(body.details)).toEqual({ time_window: 'not_started' });
   });
 
   it('needs the checks of every type', async () => {
-    const site = await createPermitFixtures();
+    const fixture = await createPermitFixtures();
 
-    const permit = await site.createApprovedPermit({
+    const permit = await fixture.createApprovedPermit({
       type: 'hot_work',
       additionalTypes: ['confined_space', 'work_at_height'],
     });
@@ -50,39 +50,44 @@ describe('activation', () => {
   });
 
   it('is refused while the JHA is unsigned', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ jhaId: await site.createJha('draft') });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit({ jhaId: await fixture.createJha('draft') });
 
-    const { body } = await site.activatePermit(permit);
+    const { body } = await fixture.activatePermit(permit);
 
     expect(getStates(body.details)).toEqual({ jha: 'unsigned' });
   });
 
   it('is refused once a scaffold is overdue', async () => {
-    const site = await createPermitFixtures();
-    const scaffoldId = await site.createScaffold({ last_inspected_at: '2027-02-22T10:00+05:30' });
-    const permit = await site.createApprovedPermit({ scaffoldIds: [scaffoldId] });
-    site.setTime('10:00');
+    const fixture = await createPermitFixtures();
+    const scaffoldId = await fixture.createScaffold({
+      last_inspected_at: '2027-02-22T10:00+05:30',
+    });
+    const permit = await fixture.createApprovedPermit({ scaffoldIds: [scaffoldId] });
+    fixture.setTime('10:00');
 
-    const { body } = await site.activatePermit(permit);
+    const { body } = await fixture.activatePermit(permit);
 
     expect(getStates(body.details)).toEqual({ scaffold: 'overdue' });
   });
 
   it('accepts hot work without a gas test when the approver waived it', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ type: 'hot_work' }, { gasTestWaived: true });
-    await site.requester.post(`/permits/${permit.id}/assign-standby`, {
-      fireWatchId: site.crewMember.id,
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit(
+      { type: 'hot_work' },
+      { gasTestWaived: true },
+    );
+    await fixture.requester.post(`/permits/${permit.id}/assign-standby`, {
+      fireWatchId: fixture.crewMember.id,
     });
 
-    expect((await site.activatePermit(permit)).body.status).toBe('active');
+    expect((await fixture.activatePermit(permit)).body.status).toBe('active');
   });
 
   it('ignores a waiver for hot work in a confined space', async () => {
-    const site = await createPermitFixtures();
+    const fixture = await createPermitFixtures();
 
-    const permit = await site.createApprovedPermit(
+    const permit = await fixture.createApprovedPermit(
       { type: 'hot_work', additionalTypes: ['confined_space'] },
       { gasTestWaived: true },
     );
@@ -105,43 +110,43 @@ describe('gas tests', () => {
     ['hot_work', 'flammablesPercentLel', 1, 'failed'],
     ['general', 'hydrogenSulphidePpm', 40, 'failed'],
   ])('for %s, %s of %d is %s', async (type, reading, value, expectedState) => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ type });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit({ type });
 
-    const { body } = await site.recordGasTest(permit, { [reading]: value });
+    const { body } = await fixture.recordGasTest(permit, { [reading]: value });
 
     expect(getStates(body).gas_test).toBe(expectedState);
   });
 
   it('lapse two hours after their capture time', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ type: 'confined_space' });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit({ type: 'confined_space' });
 
-    const { body } = await site.recordGasTest(permit, { capturedAt: getTimestamp('07:15') });
+    const { body } = await fixture.recordGasTest(permit, { capturedAt: getTimestamp('07:15') });
 
     expect(getStates(body).gas_test).toBe('overdue');
   });
 
   it('are measured against limits that were tightened afterwards', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ type: 'confined_space' });
-    await site.recordGasTest(permit, { hydrogenSulphidePpm: 6 });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit({ type: 'confined_space' });
+    await fixture.recordGasTest(permit, { hydrogenSulphidePpm: 6 });
 
     await pool.execute(sql`
       UPDATE organizations SET gas_limits = gas_limits || '{"hydrogenSulphideMaxPpm": 5}'
-      WHERE id = ${site.organization.orgId}
+      WHERE id = ${fixture.organization.orgId}
     `);
 
-    expect(getStates(await site.getPermit(permit)).gas_test).toBe('failed');
+    expect(getStates(await fixture.getPermit(permit)).gas_test).toBe('failed');
   });
 
   it('let a failure win a tie', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit({ type: 'confined_space' });
-    await site.recordGasTest(permit, { oxygenPercent: 17 });
-    site.setTime('09:30');
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit({ type: 'confined_space' });
+    await fixture.recordGasTest(permit, { oxygenPercent: 17 });
+    fixture.setTime('09:30');
 
-    const { body } = await site.recordGasTest(permit, { capturedAt: getTimestamp('09:15') });
+    const { body } = await fixture.recordGasTest(permit, { capturedAt: getTimestamp('09:15') });
 
     expect(getStates(body).gas_test).toBe('failed');
   });
@@ -149,31 +154,31 @@ describe('gas tests', () => {
 
 describe('height checks', () => {
   async function createFailedPermit() {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit(HEIGHT);
-    await site.recordHeightCheck(permit, { failedLabel: 'harness' });
-    site.setTime('09:30');
-    return { site, permit };
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit(HEIGHT);
+    await fixture.recordHeightCheck(permit, { failedLabel: 'harness' });
+    fixture.setTime('09:30');
+    return { fixture, permit };
   }
 
   it('block activation with one failed item', async () => {
-    const { site, permit } = await createFailedPermit();
+    const { fixture, permit } = await createFailedPermit();
 
-    const { body } = await site.activatePermit(permit);
+    const { body } = await fixture.activatePermit(permit);
 
     expect(getStates(body.details)).toEqual({ height_check: 'failed' });
   });
 
   it('keep a failure in force after a later pass by the same user', async () => {
-    const { site, permit } = await createFailedPermit();
+    const { fixture, permit } = await createFailedPermit();
 
-    expect((await site.recordHeightCheck(permit)).body.heightCheckState).toBe('failed');
+    expect((await fixture.recordHeightCheck(permit)).body.heightCheckState).toBe('failed');
   });
 
   it('keep a failure in the history when a later pass by another user supersedes it', async () => {
-    const { site, permit } = await createFailedPermit();
+    const { fixture, permit } = await createFailedPermit();
 
-    const { body } = await site.recordHeightCheck(permit, {}, site.officer);
+    const { body } = await fixture.recordHeightCheck(permit, {}, fixture.officer);
 
     expect(body).toMatchObject({
       heightCheckState: 'passed',
@@ -182,10 +187,10 @@ describe('height checks', () => {
   });
 
   it.each(['09:00', '09:15'])('ignore a delayed pass captured at %s', async (time) => {
-    const { site, permit } = await createFailedPermit();
+    const { fixture, permit } = await createFailedPermit();
 
     const capturedAt = getTimestamp(time);
-    const { body } = await site.recordHeightCheck(permit, { capturedAt }, site.officer);
+    const { body } = await fixture.recordHeightCheck(permit, { capturedAt }, fixture.officer);
 
     expect(body.heightCheckState).toBe('failed');
   });
@@ -197,55 +202,58 @@ describe('height checks', () => {
     [['not_climbing', 'not_climbing'], 'missing', 'fitness_missing'],
     [['fit', 'unfit'], 'failed', 'failed'],
   ])('with declarations %j for two, leave fitness %s', async (values, state, checkState) => {
-    const site = await createPermitFixtures();
-    const crewIds = [site.crewMember.id, site.requester.id];
-    const permit = await site.createApprovedPermit({ ...HEIGHT, crewIds });
+    const fixture = await createPermitFixtures();
+    const crewIds = [fixture.crewMember.id, fixture.requester.id];
+    const permit = await fixture.createApprovedPermit({ ...HEIGHT, crewIds });
     const declarations = values.map((fitness, index) => ({ userId: crewIds[index], fitness }));
 
-    const { body } = await site.recordHeightCheck(permit, { declarations });
+    const { body } = await fixture.recordHeightCheck(permit, { declarations });
 
     expect([getStates(body).fitness, body.heightCheckState]).toEqual([state, checkState]);
   });
 
   it('name a crew member who was added after the check', async () => {
-    const site = await createPermitFixtures();
-    const { id, version } = await site.createActivePermit(HEIGHT);
+    const fixture = await createPermitFixtures();
+    const { id, version } = await fixture.createActivePermit(HEIGHT);
 
-    const crewIds = [site.crewMember.id, site.requester.id];
-    const { body } = await site.supervisor.patch(`/permits/${id}`, { version, crewIds });
+    const crewIds = [fixture.crewMember.id, fixture.requester.id];
+    const { body } = await fixture.supervisor.patch(`/permits/${id}`, { version, crewIds });
 
-    expect(body.crewWithoutFitness).toMatchObject([{ id: site.requester.id }]);
+    expect(body.crewWithoutFitness).toMatchObject([{ id: fixture.requester.id }]);
   });
 
   it('are refused on a permit of another type', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit();
 
-    expect((await site.recordHeightCheck(permit)).body.code).toBe('PERMIT_NOT_WORK_AT_HEIGHT');
+    expect((await fixture.recordHeightCheck(permit)).body.code).toBe('PERMIT_NOT_WORK_AT_HEIGHT');
   });
 });
 
 describe('warnings', () => {
   it('name the crew who are not clocked in', async () => {
-    const site = await createPermitFixtures();
-    const { id: siteId, lat, lng } = site.organization.site;
-    await site.requester.post('/attendance/clock', { direction: 'in', siteId, lat, lng });
+    const fixture = await createPermitFixtures();
+    const { id: siteId, lat, lng } = fixture.organization.site;
+    await fixture.requester.post('/attendance/clock', { direction: 'in', siteId, lat, lng });
 
-    const permit = await site.createActivePermit({
-      crewIds: [site.crewMember.id, site.requester.id],
+    const permit = await fixture.createActivePermit({
+      crewIds: [fixture.crewMember.id, fixture.requester.id],
     });
 
-    expect(permit.crewNotClockedIn).toMatchObject([{ id: site.crewMember.id }]);
+    expect(permit.crewNotClockedIn).toMatchObject([{ id: fixture.crewMember.id }]);
   });
 
   it('list approved permits within 50 m at overlapping times', async () => {
-    const site = await createPermitFixtures();
-    await site.createApprovedPermit({ title: 'Nearby', lat: 10.0004 });
-    await site.createApprovedPermit({ title: 'Too far', lat: 10.0005 });
-    await site.createRequestedPermit({ title: 'Not approved' });
-    await site.createApprovedPermit({ start: getTimestamp('16:00'), end: getTimestamp('18:00') });
+    const fixture = await createPermitFixtures();
+    await fixture.createApprovedPermit({ title: 'Nearby', lat: 10.0004 });
+    await fixture.createApprovedPermit({ title: 'Too far', lat: 10.0005 });
+    await fixture.createRequestedPermit({ title: 'Not approved' });
+    await fixture.createApprovedPermit({
+      start: getTimestamp('16:00'),
+      end: getTimestamp('18:00'),
+    });
 
-    const permit = await site.createActivePermit();
+    const permit = await fixture.createActivePermit();
 
     expect(permit.nearbyPermits).toMatchObject([{ title: 'Nearby', distanceM: 44 }]);
   });

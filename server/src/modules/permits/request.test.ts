@@ -4,29 +4,29 @@ import { createPermitFixtures, getTimestamp } from '../../../test/permit-fixture
 
 describe('POST /permits', () => {
   it('numbers the request and notifies the approver', async () => {
-    const site = await createPermitFixtures();
+    const fixture = await createPermitFixtures();
 
-    const { body } = await site.requestPermit();
+    const { body } = await fixture.requestPermit();
 
     expect(body).toMatchObject({ number: 'PTW-0001', status: 'requested', hasApprover: true });
-    expect(await site.listTitles(site.supervisor)).toEqual(['PTW-0001 needs your approval']);
+    expect(await fixture.listTitles(fixture.supervisor)).toEqual(['PTW-0001 needs your approval']);
   });
 
   it('saves a request that nobody else can decide, and says so', async () => {
-    const site = await createPermitFixtures();
+    const fixture = await createPermitFixtures();
 
-    const { body } = await site.requestPermit({}, site.supervisor);
+    const { body } = await fixture.requestPermit({}, fixture.supervisor);
 
     expect(body).toMatchObject({ status: 'requested', hasApprover: false });
   });
 
   it('ignores repeated values in its lists', async () => {
-    const site = await createPermitFixtures();
-    const scaffoldId = await site.createScaffold();
+    const fixture = await createPermitFixtures();
+    const scaffoldId = await fixture.createScaffold();
 
-    const { body } = await site.requestPermit({
+    const { body } = await fixture.requestPermit({
       additionalTypes: ['general', 'hot_work', 'hot_work'],
-      crewIds: [site.crewMember.id, site.crewMember.id],
+      crewIds: [fixture.crewMember.id, fixture.crewMember.id],
       scaffoldIds: [scaffoldId, scaffoldId],
     });
 
@@ -45,9 +45,9 @@ describe('POST /permits', () => {
     ['PERMIT_JHA_UNAVAILABLE', { jhaId: randomUUID() }],
     ['PERMIT_SCAFFOLD_UNAVAILABLE', { scaffoldIds: [randomUUID()] }],
   ])('returns 422 %s for invalid input (case %#)', async (code, fields) => {
-    const site = await createPermitFixtures();
+    const fixture = await createPermitFixtures();
 
-    expect(await site.requestPermit(fields)).toMatchObject({ status: 422, body: { code } });
+    expect(await fixture.requestPermit(fields)).toMatchObject({ status: 422, body: { code } });
   });
 
   it.each([
@@ -55,10 +55,10 @@ describe('POST /permits', () => {
     ['dismantled', { tag_status: 'dismantled' }],
     ['overdue', { last_inspected_at: '2027-02-21T09:00:00+05:30' }],
   ])('refuses a scaffold that is %s', async (state, columns) => {
-    const site = await createPermitFixtures();
-    const scaffoldId = await site.createScaffold(columns);
+    const fixture = await createPermitFixtures();
+    const scaffoldId = await fixture.createScaffold(columns);
 
-    const response = await site.requestPermit({ scaffoldIds: [scaffoldId] });
+    const response = await fixture.requestPermit({ scaffoldIds: [scaffoldId] });
 
     expect(response).toMatchObject({ status: 422, body: { details: { scaffoldId, state } } });
   });
@@ -66,31 +66,34 @@ describe('POST /permits', () => {
 
 describe('deciding a permit', () => {
   it("returns 403 for the approver's own request", async () => {
-    const site = await createPermitFixtures();
-    const { body: permit } = await site.requestPermit({}, site.supervisor);
+    const fixture = await createPermitFixtures();
+    const { body: permit } = await fixture.requestPermit({}, fixture.supervisor);
 
-    expect(await site.decidePermit(permit)).toMatchObject({
+    expect(await fixture.decidePermit(permit)).toMatchObject({
       status: 403,
       body: { code: 'OWN_RECORD' },
     });
   });
 
   it('applies one of two concurrent decisions', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createRequestedPermit();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createRequestedPermit();
 
-    const responses = await Promise.all([site.decidePermit(permit), site.decidePermit(permit)]);
+    const responses = await Promise.all([
+      fixture.decidePermit(permit),
+      fixture.decidePermit(permit),
+    ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
-    expect(await site.listTitles(site.requester)).toEqual(['PTW-0001 was approved']);
+    expect(await fixture.listTitles(fixture.requester)).toEqual(['PTW-0001 was approved']);
   });
 
   it('shows the approver the hazards, the JHA and nearby permits', async () => {
-    const site = await createPermitFixtures();
-    await site.createActivePermit();
-    await site.createRequestedPermit({ jhaId: await site.createJha() });
+    const fixture = await createPermitFixtures();
+    await fixture.createActivePermit();
+    await fixture.createRequestedPermit({ jhaId: await fixture.createJha() });
 
-    const { body } = await site.supervisor.get('/approvals');
+    const { body } = await fixture.supervisor.get('/approvals');
 
     expect(body.items).toMatchObject([
       {
@@ -104,11 +107,11 @@ describe('deciding a permit', () => {
   });
 
   it('drops a request from the inbox at its end', async () => {
-    const site = await createPermitFixtures();
-    await site.createRequestedPermit();
-    site.setTime('16:00');
+    const fixture = await createPermitFixtures();
+    await fixture.createRequestedPermit();
+    fixture.setTime('16:00');
 
-    expect((await site.supervisor.get('/approvals')).body.items).toEqual([]);
+    expect((await fixture.supervisor.get('/approvals')).body.items).toEqual([]);
   });
 });
 
@@ -117,12 +120,12 @@ describe('PATCH /permits/{id}', () => {
     user.patch(`/permits/${id}`, { version, ...fields });
 
   it('records an extension and a crew change by an approver', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit();
 
-    const { body } = await amendPermit(site.supervisor, permit, {
+    const { body } = await amendPermit(fixture.supervisor, permit, {
       end: getTimestamp('18:00'),
-      crewIds: [site.requester.id],
+      crewIds: [fixture.requester.id],
     });
 
     expect(body.auditEvents.at(-1).changes).toEqual([
@@ -132,29 +135,29 @@ describe('PATCH /permits/{id}', () => {
   });
 
   it.each(['requester', 'officer'])('returns 403 to the %s after approval', async (role) => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit();
 
-    const response = await amendPermit(site[role], permit, { end: getTimestamp('18:00') });
+    const response = await amendPermit(fixture[role], permit, { end: getTimestamp('18:00') });
 
     expect(response.status).toBe(403);
   });
 
   it('refuses to shorten an approved permit', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit();
 
-    const { body } = await amendPermit(site.supervisor, permit, { end: getTimestamp('12:00') });
+    const { body } = await amendPermit(fixture.supervisor, permit, { end: getTimestamp('12:00') });
 
     expect(body.code).toBe('PERMIT_END_NOT_EXTENDED');
   });
 
   it('returns 409 for a stale version', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createApprovedPermit();
-    await amendPermit(site.supervisor, permit, { end: getTimestamp('17:00') });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createApprovedPermit();
+    await amendPermit(fixture.supervisor, permit, { end: getTimestamp('17:00') });
 
-    const { body } = await amendPermit(site.supervisor, permit, { end: getTimestamp('18:00') });
+    const { body } = await amendPermit(fixture.supervisor, permit, { end: getTimestamp('18:00') });
 
     expect(body.code).toBe('STALE_VERSION');
   });
@@ -162,22 +165,22 @@ describe('PATCH /permits/{id}', () => {
 
 describe('a decision with a version', () => {
   it('returns 409 when the requester has since amended the permit', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createRequestedPermit();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createRequestedPermit();
     const { version } = permit;
-    await site.requester.patch(`/permits/${permit.id}`, { version, end: getTimestamp('23:00') });
+    await fixture.requester.patch(`/permits/${permit.id}`, { version, end: getTimestamp('23:00') });
 
-    const { body } = await site.decidePermit(permit, { version });
+    const { body } = await fixture.decidePermit(permit, { version });
 
     expect(body.code).toBe('STALE_VERSION');
   });
 
   it("accepts the version of the inbox's summary", async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createRequestedPermit();
-    const [{ summary }] = (await site.supervisor.get('/approvals?scope=site')).body.items;
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createRequestedPermit();
+    const [{ summary }] = (await fixture.supervisor.get('/approvals?scope=site')).body.items;
 
-    const { body } = await site.decidePermit(permit, { version: summary.version });
+    const { body } = await fixture.decidePermit(permit, { version: summary.version });
 
     expect([summary.version, body.status]).toEqual([permit.version, 'approved']);
   });

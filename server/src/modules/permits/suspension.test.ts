@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { waitForBlockedSessions } from '../../../test/locks.ts';
 import {
   createPermitFixtures,
   getTimestamp,
@@ -11,86 +12,86 @@ const SUSPENDED_TITLE = 'Stop work: PTW-0001 is suspended';
 
 describe('suspending a permit', () => {
   it('keeps the status, stores the reason and notifies the others', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit();
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit();
 
-    const { body } = await site.suspendPermit(permit);
+    const { body } = await fixture.suspendPermit(permit);
 
     expect(body).toMatchObject({
       status: 'active',
       suspendedAt: getTimestamp('09:15'),
       suspensionReason: 'Smell of gas',
-      suspender: { id: site.crewMember.id },
+      suspender: { id: fixture.crewMember.id },
     });
-    expect(await site.listTitles(site.requester)).toContain(SUSPENDED_TITLE);
+    expect(await fixture.listTitles(fixture.requester)).toContain(SUSPENDED_TITLE);
   });
 
   it('follows a failed gas test', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit({ type: 'confined_space' });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit({ type: 'confined_space' });
 
-    const { body } = await site.recordGasTest(permit, { hydrogenSulphidePpm: 14 });
+    const { body } = await fixture.recordGasTest(permit, { hydrogenSulphidePpm: 14 });
 
     expect(body.suspensionCause).toBe('gas_test');
   });
 
   it('follows a failed height check', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit({ type: 'work_at_height' });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit({ type: 'work_at_height' });
 
-    const { body } = await site.recordHeightCheck(permit, { failedLabel: 'weather' });
+    const { body } = await fixture.recordHeightCheck(permit, { failedLabel: 'weather' });
 
     expect(body.suspensionCause).toBe('height_check');
   });
 
   it('follows a red tag on its scaffold', async () => {
-    const site = await createPermitFixtures();
-    const scaffoldId = await site.createScaffold();
-    const permit = await site.createActivePermit({ scaffoldIds: [scaffoldId] });
+    const fixture = await createPermitFixtures();
+    const scaffoldId = await fixture.createScaffold();
+    const permit = await fixture.createActivePermit({ scaffoldIds: [scaffoldId] });
 
-    await site.tagScaffoldRed(scaffoldId);
+    await fixture.tagScaffoldRed(scaffoldId);
 
-    expect((await site.getPermit(permit)).suspensionCause).toBe('scaffold');
-    expect(await site.listTitles(site.crewMember)).toContain(SUSPENDED_TITLE);
+    expect((await fixture.getPermit(permit)).suspensionCause).toBe('scaffold');
+    expect(await fixture.listTitles(fixture.crewMember)).toContain(SUSPENDED_TITLE);
   });
 
   it("follows an edit of its JHA's steps", async () => {
-    const site = await createPermitFixtures();
-    const jhaId = await site.createJha();
-    const permit = await site.createActivePermit({ jhaId });
+    const fixture = await createPermitFixtures();
+    const jhaId = await fixture.createJha();
+    const permit = await fixture.createActivePermit({ jhaId });
     const step = { text: 'Lift', hazard: 'Load', control: 'Tag line', controlLevel: 'engineering' };
 
     await requireSuccess(
-      site.requester.patch(`/jhas/${jhaId}`, {
+      fixture.requester.patch(`/jhas/${jhaId}`, {
         version: 1,
         steps: [{ ...step, riskBefore: null, riskAfter: null }],
       }),
     );
 
-    expect((await site.getPermit(permit)).suspensionCause).toBe('jha');
+    expect((await fixture.getPermit(permit)).suspensionCause).toBe('jha');
   });
 });
 
 describe('a suspension by a person', () => {
   it('keeps its reason when a muster suspends the site', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit();
-    await site.suspendPermit(permit);
-    site.setTime('09:30');
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit();
+    await fixture.suspendPermit(permit);
+    fixture.setTime('09:30');
 
     const muster = { siteId: permit.siteId, kind: 'drill', suspendPermits: true };
-    await requireSuccess(site.supervisor.post('/musters', muster));
+    await requireSuccess(fixture.supervisor.post('/musters', muster));
 
-    expect((await site.getPermit(permit)).suspensionReason).toBe('Smell of gas');
+    expect((await fixture.getPermit(permit)).suspensionReason).toBe('Smell of gas');
   });
 
   it('replaces a later automatic suspension when it arrives late', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit({ type: 'confined_space' });
-    site.setTime('09:30');
-    await site.recordGasTest(permit, { hydrogenSulphidePpm: 14 });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit({ type: 'confined_space' });
+    fixture.setTime('09:30');
+    await fixture.recordGasTest(permit, { hydrogenSulphidePpm: 14 });
 
-    const { body } = await site.suspendPermit(permit, { capturedAt: getTimestamp('09:20') });
+    const { body } = await fixture.suspendPermit(permit, { capturedAt: getTimestamp('09:20') });
 
     expect(body.suspensionReason).toBe('Smell of gas');
   });
@@ -98,27 +99,27 @@ describe('a suspension by a person', () => {
 
 describe('an active work-at-height permit', () => {
   async function createHeightPermit() {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit({ type: 'work_at_height' });
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit({ type: 'work_at_height' });
     const amendPermit = (fields) =>
-      site.supervisor.patch(`/permits/${permit.id}`, { version: permit.version, ...fields });
-    site.setTime('09:30');
-    return { site, permit, amendPermit };
+      fixture.supervisor.patch(`/permits/${permit.id}`, { version: permit.version, ...fields });
+    fixture.setTime('09:30');
+    return { fixture, permit, amendPermit };
   }
 
   it('is suspended when a user without a fitness declaration joins the crew', async () => {
-    const { site, amendPermit } = await createHeightPermit();
+    const { fixture, amendPermit } = await createHeightPermit();
 
-    const { body } = await amendPermit({ crewIds: [site.crewMember.id, site.requester.id] });
+    const { body } = await amendPermit({ crewIds: [fixture.crewMember.id, fixture.requester.id] });
 
     expect(body).toMatchObject({ suspensionCause: 'height_check' });
-    expect(await site.listTitles(site.crewMember)).toContain(SUSPENDED_TITLE);
+    expect(await fixture.listTitles(fixture.crewMember)).toContain(SUSPENDED_TITLE);
   });
 
   it('is suspended by a check that omits a crew member', async () => {
-    const { site, permit } = await createHeightPermit();
+    const { fixture, permit } = await createHeightPermit();
 
-    const { body } = await site.recordHeightCheck(permit, { declarations: [] });
+    const { body } = await fixture.recordHeightCheck(permit, { declarations: [] });
 
     expect(body.suspensionCause).toBe('height_check');
   });
@@ -132,24 +133,24 @@ describe('an active work-at-height permit', () => {
   });
 
   it("keeps a failure whose recorder passes it after another user's failure", async () => {
-    const { site, permit } = await createHeightPermit();
-    await site.recordHeightCheck(permit, { failedLabel: 'anchor' });
-    site.setTime('09:40');
-    await site.recordHeightCheck(permit, { failedLabel: 'anchor' }, site.officer);
-    site.setTime('09:50');
+    const { fixture, permit } = await createHeightPermit();
+    await fixture.recordHeightCheck(permit, { failedLabel: 'anchor' });
+    fixture.setTime('09:40');
+    await fixture.recordHeightCheck(permit, { failedLabel: 'anchor' }, fixture.officer);
+    fixture.setTime('09:50');
 
-    const { body } = await site.recordHeightCheck(permit);
+    const { body } = await fixture.recordHeightCheck(permit);
 
     expect(body.heightCheckState).toBe('failed');
   });
 
   it('keeps a failure that the user declared unfit tries to supersede', async () => {
-    const { site, permit } = await createHeightPermit();
-    const declarations = [{ userId: site.crewMember.id, fitness: 'unfit' }];
-    await site.recordHeightCheck(permit, { declarations }, site.officer);
-    site.setTime('09:40');
+    const { fixture, permit } = await createHeightPermit();
+    const declarations = [{ userId: fixture.crewMember.id, fitness: 'unfit' }];
+    await fixture.recordHeightCheck(permit, { declarations }, fixture.officer);
+    fixture.setTime('09:40');
 
-    const { body } = await site.recordHeightCheck(permit, {}, site.crewMember);
+    const { body } = await fixture.recordHeightCheck(permit, {}, fixture.crewMember);
 
     expect(body.heightCheckState).toBe('failed');
   });
@@ -157,23 +158,23 @@ describe('an active work-at-height permit', () => {
 
 describe('resuming a permit', () => {
   it('clears the suspension and notifies the crew', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit();
-    await site.suspendPermit(permit);
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit();
+    await fixture.suspendPermit(permit);
 
-    const { body } = await site.resumePermit(permit, site.officer);
+    const { body } = await fixture.resumePermit(permit, fixture.officer);
 
     expect(body).toMatchObject({ suspendedAt: null, suspensionReason: null });
-    expect(await site.listTitles(site.crewMember)).toContain('PTW-0001 was resumed');
+    expect(await fixture.listTitles(fixture.crewMember)).toContain('PTW-0001 was resumed');
   });
 
   it('repeats the checks', async () => {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit({ type: 'confined_space' });
-    await site.suspendPermit(permit);
-    site.setTime('11:15');
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit({ type: 'confined_space' });
+    await fixture.suspendPermit(permit);
+    fixture.setTime('11:15');
 
-    const { body } = await site.resumePermit(permit);
+    const { body } = await fixture.resumePermit(permit);
 
     expect(body.details.readiness).toMatchObject([{ kind: 'gas_test', state: 'overdue' }]);
   });
@@ -181,113 +182,99 @@ describe('resuming a permit', () => {
 
 describe('a delayed report', () => {
   async function createPermitResumedAtTen() {
-    const site = await createPermitFixtures();
-    const permit = await site.createActivePermit({ type: 'confined_space' });
-    await site.suspendPermit(permit);
-    site.setTime('10:00');
-    await site.resumePermit(permit);
-    site.setTime('10:30');
-    return { site, permit };
+    const fixture = await createPermitFixtures();
+    const permit = await fixture.createActivePermit({ type: 'confined_space' });
+    await fixture.suspendPermit(permit);
+    fixture.setTime('10:00');
+    await fixture.resumePermit(permit);
+    fixture.setTime('10:30');
+    return { fixture, permit };
   }
 
   it('of a suspension that precedes the resumption is recorded without effect', async () => {
-    const { site, permit } = await createPermitResumedAtTen();
+    const { fixture, permit } = await createPermitResumedAtTen();
 
-    const { body } = await site.suspendPermit(permit, { capturedAt: getTimestamp('09:59') });
+    const { body } = await fixture.suspendPermit(permit, { capturedAt: getTimestamp('09:59') });
 
     expect(body.suspendedAt).toBeNull();
     expect(body.auditEvents.at(-1).action).toBe('suspensionSuperseded');
   });
 
   it('of a suspension wins a tie with the resumption', async () => {
-    const { site, permit } = await createPermitResumedAtTen();
+    const { fixture, permit } = await createPermitResumedAtTen();
 
-    const { body } = await site.suspendPermit(permit, { capturedAt: getTimestamp('10:00') });
+    const { body } = await fixture.suspendPermit(permit, { capturedAt: getTimestamp('10:00') });
 
     expect(body.suspendedAt).toBe(getTimestamp('10:00'));
   });
 
   it('of a failed gas test suspends while no later test exists', async () => {
-    const { site, permit } = await createPermitResumedAtTen();
+    const { fixture, permit } = await createPermitResumedAtTen();
 
     const capturedAt = getTimestamp('09:45');
-    const { body } = await site.recordGasTest(permit, { oxygenPercent: 17, capturedAt });
+    const { body } = await fixture.recordGasTest(permit, { oxygenPercent: 17, capturedAt });
 
     expect(body.suspensionCause).toBe('gas_test');
   });
 
   it('of a failed gas test does not override a later pass', async () => {
-    const { site, permit } = await createPermitResumedAtTen();
-    await site.recordGasTest(permit);
+    const { fixture, permit } = await createPermitResumedAtTen();
+    await fixture.recordGasTest(permit);
 
     const capturedAt = getTimestamp('10:15');
-    const { body } = await site.recordGasTest(permit, { oxygenPercent: 17, capturedAt });
+    const { body } = await fixture.recordGasTest(permit, { oxygenPercent: 17, capturedAt });
 
     expect(body.suspendedAt).toBeNull();
   });
 
   it('joins the history of a permit that has since closed', async () => {
-    const { site, permit } = await createPermitResumedAtTen();
-    site.setTime('17:00');
+    const { fixture, permit } = await createPermitResumedAtTen();
+    fixture.setTime('17:00');
 
-    const { body } = await site.recordGasTest(permit, { capturedAt: getTimestamp('15:00') });
+    const { body } = await fixture.recordGasTest(permit, { capturedAt: getTimestamp('15:00') });
 
     expect(body.gasTests[0]).toMatchObject({ recordedOffline: true });
   });
 });
 
 describe('activation against a concurrent red tag', () => {
-  async function createScaffoldPermit(site) {
-    const scaffoldId = await site.createScaffold();
-    return { scaffoldId, permit: await site.createApprovedPermit({ scaffoldIds: [scaffoldId] }) };
-  }
-
-  /** Waits until `count` sessions wait, directly or through one other session, on `pid`. */
-  function waitForBlockedSessions(pid, count) {
-    return vi.waitFor(
-      async () => {
-        const rows = await pool.queryRows(sql`
-          WITH blocked AS (SELECT pid FROM pg_stat_activity WHERE ${pid} = ANY (pg_blocking_pids(pid)))
-          SELECT pid FROM pg_stat_activity
-          WHERE pg_blocking_pids(pid) && (ARRAY(SELECT pid FROM blocked) || ${pid}::integer)
-        `);
-        expect(rows).toHaveLength(count);
-      },
-      { timeout: 30_000 },
-    );
+  async function createScaffoldPermit(fixture) {
+    const scaffoldId = await fixture.createScaffold();
+    return {
+      scaffoldId,
+      permit: await fixture.createApprovedPermit({ scaffoldIds: [scaffoldId] }),
+    };
   }
 
   it('is suspended by a red tag that arrives while it is in progress', async () => {
-    const site = await createPermitFixtures();
-    const { scaffoldId, permit } = await createScaffoldPermit(site);
+    const fixture = await createPermitFixtures();
+    const { scaffoldId, permit } = await createScaffoldPermit(fixture);
 
     const requests = await pool.runTransaction(async (database) => {
-      const { pid } = await database.queryRow(sql`
-        SELECT pg_backend_pid() AS pid FROM permits WHERE id = ${permit.id} FOR UPDATE
-      `);
-      const activation = site.activatePermit(permit);
-      await waitForBlockedSessions(pid, 1);
-      const redTag = site.tagScaffoldRed(scaffoldId);
-      await waitForBlockedSessions(pid, 2);
+      await database.execute(sql`SELECT FROM permits WHERE id = ${permit.id} FOR UPDATE`);
+      const activation = fixture.activatePermit(permit);
+      await waitForBlockedSessions(database, 1);
+      const redTag = fixture.tagScaffoldRed(scaffoldId);
+      await waitForBlockedSessions(database, 2);
       return [activation, redTag];
     });
     await Promise.all(requests.map(requireSuccess));
 
-    expect((await site.getPermit(permit)).suspensionCause).toBe('scaffold');
+    expect((await fixture.getPermit(permit)).suspensionCause).toBe('scaffold');
   });
 
   it('never leaves work running, in either order', async () => {
-    const site = await createPermitFixtures();
+    const fixture = await createPermitFixtures();
 
     for (let round = 0; round < 20; round++) {
-      const { scaffoldId, permit } = await createScaffoldPermit(site);
+      const { scaffoldId, permit } = await createScaffoldPermit(fixture);
       const senders = [
-        () => site.activatePermit(permit),
-        () => requireSuccess(site.tagScaffoldRed(scaffoldId)),
+        () => fixture.activatePermit(permit),
+        () => requireSuccess(fixture.tagScaffoldRed(scaffoldId)),
       ];
       await Promise.all((round % 2 ? senders : senders.toReversed()).map((send) => send()));
 
-      const { status, suspensionCause } = await site.getPermit(permit);
+      const { status, suspensionCause } = await fixture.getPermit(permit);
       expect([
         ['approved', null],
         ['active', 'scaffold'],

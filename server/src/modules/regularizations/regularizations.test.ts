@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { createAttendanceOrganization, getTimestamp } from '../../../test/test-attendance.ts';
+import { createAttendanceOrganization, getTimestamp } from '../../../test/attendance-fixtures.ts';
 import { pool } from '../../../test/test-server.ts';
 
 const PATH = '/regularization-requests';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createAttendanceOrganization, getTimestamp } from '../../../test/test-attendance.ts';
+import { createAttendanceOrganization, getTimestamp } from '../../../test/attendance-fixtures.ts';
 
 async function createRoster() {
   const organization = await createAttendanceOrganization();

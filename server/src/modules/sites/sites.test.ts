@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdministeredOrganization } from '../../../test/test-administrator.ts';
+import { createAdministeredOrganization } from '../../../test/administration-fixtures.ts';
 
 const JETTY = { name: 'Jetty', lat: 10, lng: 76 };
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTaskFixture } from '../../../test/task-fixture.ts';
+import { createTaskFixture } from '../../../test/task-fixtures.ts';
 
 describe('POST /tasks', () => {
   it('needs only a title', async () => {

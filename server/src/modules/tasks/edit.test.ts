@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTaskFixture } from '../../../test/task-fixture.ts';
+import { createTaskFixture } from '../../../test/task-fixtures.ts';
 
 describe('PATCH /tasks/{id}', () => {
   it('keeps the photo and the status when the due date is edited on a stale screen', async () => {

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import sql from 'sql-template-tag';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createTaskFixture, listTitles } from '../../../test/task-fixture.ts';
+import { createTaskFixture, listTitles } from '../../../test/task-fixtures.ts';
 import { pool } from '../../../test/test-server.ts';
 
 const ALL_TITLES = [

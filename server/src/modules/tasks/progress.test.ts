@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTaskFixture } from '../../../test/task-fixture.ts';
+import { createTaskFixture } from '../../../test/task-fixtures.ts';
 
 describe('task progress', () => {
   it('runs an action from creation through offline completion with a photo to verification', async () => {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { describe, expect, inject, it } from 'vitest';
-import { createTaskFixture } from '../../../test/task-fixture.ts';
+import { createTaskFixture } from '../../../test/task-fixtures.ts';
 import { pool } from '../../../test/test-server.ts';
 import { anonymousUploadJob, unclaimedUploadJob } from './jobs.ts';
 import { getPhotoKey } from './photo-files.ts';

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { describe, expect, inject, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, inject, it, onTestFinished } from 'vitest';
+import { waitForBlockedSessions } from '../../../test/locks.ts';
 import { pool } from '../../../test/test-server.ts';
-import { createImportFixture } from '../../../test/test-user-import.ts';
+import { createImportFixture } from '../../../test/user-import-fixtures.ts';
 import { createPool } from '../../database/pool.ts';
 import { createLogger } from '../../logger.ts';
 
@@ -22,14 +23,6 @@ async function listRemainingDays(user) {
     sql`SELECT remaining_days FROM leave_balances WHERE user_id = ${user.id}`,
   );
   return rows.map((row) => row.remainingDays);
-}
-
-/** Resolves once another connection waits for a lock that the transaction `database` holds. */
-function waitUntilBlockingAnother(database) {
-  const blockedLockQuery = sql`
-    SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
-  `;
-  return vi.waitUntil(() => database.queryOptionalRow(blockedLockQuery), { timeout: 30_000 });
 }
 
 describe('POST /user-imports/{id}/apply', () => {
@@ -145,7 +138,7 @@ describe('POST /user-imports/{id}/apply', () => {
     const requests = await pool.runTransaction(async (database) => {
       await lockOrganization(database);
       const importRequest = applyImport(preview);
-      await waitUntilBlockingAnother(database);
+      await waitForBlockedSessions(database, 1);
       return [importRequest, databasePool.runTransaction(lockOrganization)];
     });
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
-import { createImportFixture } from '../../../test/test-user-import.ts';
+import { createImportFixture } from '../../../test/user-import-fixtures.ts';
 
 const readFixture = (fileName) =>
   readFile(new URL(`../../../test/fixtures/${fileName}`, import.meta.url));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createAdministeredOrganization } from '../../../test/test-administrator.ts';
+import { createAdministeredOrganization } from '../../../test/administration-fixtures.ts';
 
 const PASSWORD = 'blue kettle harbour';
 

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { createAdministeredOrganization } from '../../../test/test-administrator.ts';
+import { createAdministeredOrganization } from '../../../test/administration-fixtures.ts';
 import { pool } from '../../../test/test-server.ts';
 
 async function createUserFixture() {

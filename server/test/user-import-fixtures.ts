@@ -1,4 +1,4 @@
-import { createAdministeredOrganization } from './test-administrator.ts';
+import { createAdministeredOrganization } from './administration-fixtures.ts';
 
 /** An organization with import helpers. In a CSV text, `{zoe}` stands for a unique username. */
 export async function createImportFixture(options) {
