@@ -14,6 +14,14 @@ test('process safety dashboard', async ({ openAs, capture }) => {
   await capture('dashboard-process-safety');
 });
 
+test('dashboard that is loading or hidden', async ({ page, openAs, capture }) => {
+  await openAs('worker', 'dashboards/safety');
+  await capture('dashboard-not-permitted');
+  await page.route(`${process.env.E2E_API_URL}/dashboards/**`, () => undefined);
+  await openAs('manager', 'dashboards/safety');
+  await capture('dashboard-loading', { isLoading: true });
+});
+
 test('dashboard without records', async ({ openAs, capture }) => {
   await openAs('otherOrganizationAdmin', 'dashboards/safety');
   await capture('dashboard-empty');

@@ -1,4 +1,4 @@
-import { getVisibleText, setOffline } from '../support/app';
+import { getVisibleText, pressButton, setOffline } from '../support/app';
 import { expect, test } from '../support/screenshot-test';
 
 const STATUS_CYCLE = [
@@ -11,7 +11,7 @@ const STATUS_CYCLE = [
 ];
 
 /** Replays a seeded report as a running muster, because starting one would change the shared data. */
-async function replayAsRunning(page, account, fields) {
+async function replayAsRunning(page, account, getFields) {
   const { id } = (await account.get('/musters?kind=emergency')).items[0];
   const report = await account.get(`/musters/${id}`);
   const [permit] = (await account.get('/permits?state=live')).items;
@@ -37,7 +37,9 @@ async function replayAsRunning(page, account, fields) {
     unaccountedCount: entries.filter(({ status }) => status !== 'confirmed').length,
     unsuspendedPermitCount: 5,
     allowedActions: ['checkIn', 'addVisitor', 'suspendPermits', 'end'],
-    ...fields,
+    // Without a cursor, each poll replaces the whole list.
+    rollCallCursor: null,
+    ...getFields?.(entries),
   };
   await page.route(`${process.env.E2E_API_URL}/musters/${id}/changes*`, (route) =>
     route.fulfill({ json }),
@@ -69,6 +71,7 @@ test('roll call', async ({ page, t, openAs, capture }) => {
   await capture('muster-end');
   await openAs('supervisor', (account) => replayAsRunning(page, account));
   await page.getByRole('button', { name: t('muster.add.title') }).click();
+  await capture('muster-add');
   await page.getByRole('button', { name: t('muster.add.visitor') }).click();
   await capture('muster-visitor');
 });
@@ -80,6 +83,8 @@ test('muster with no connection', async ({ page, t, openAs, capture }) => {
   await page.getByText(t('muster.entry.confirmShort'), { exact: true }).first().click();
   await expect(getVisibleText(page, t('muster.unsentCount', { count: 1 }))).toBeVisible();
   await capture('muster-offline', { maxHeight: 1300 });
+  await pressButton(page, t('muster.end.title'));
+  await capture('muster-end-pending');
 });
 
 test('cached headcount', async ({ page, t, openAs, capture }) => {
@@ -91,13 +96,26 @@ test('cached headcount', async ({ page, t, openAs, capture }) => {
   await capture('muster-headcount', { maxHeight: 932 });
 });
 
-test('own status', async ({ page, openAs, capture }) => {
-  await openAs('supervisor', (account) =>
-    replayAsRunning(page, account, {
-      entries: null,
-      ownEntry: null,
-      allowedActions: ['reportSafe'],
-    }),
-  );
-  await capture('muster-worker');
+const OUTCOME_FIELDS = {
+  'muster-all-clear': (entries) => {
+    const confirmedEntries = entries.filter(({ status }) => status === 'confirmed');
+    const allClearAt = confirmedEntries[0].checkedInAt;
+    return { entries: confirmedEntries, allClearAt, allowedActions: ['checkIn', 'end'] };
+  },
+  'muster-nobody-listed': () => ({ entries: [], allowedActions: ['checkIn', 'end'] }),
+  'muster-worker-reported': (entries) => ({ entries: null, ownEntry: entries[1] }),
+  'muster-worker-confirmed': (entries) => ({ entries: null, ownEntry: entries[2] }),
+  'muster-worker-ended': () => ({ entries: null, status: 'ended', endedAt: new Date() }),
+  'muster-worker': () => ({ entries: null, ownEntry: null, allowedActions: ['reportSafe'] }),
+};
+
+test('outcomes and own status', async ({ page, t, openAs, capture }) => {
+  for (const [name, getFields] of Object.entries(OUTCOME_FIELDS)) {
+    await openAs('supervisor', (account) => replayAsRunning(page, account, getFields));
+    await capture(name, { maxHeight: 932 });
+  }
+  await setOffline(page, true);
+  await pressButton(page, t('muster.own.reportSafe'));
+  await expect(getVisibleText(page, t('outbox.pending'))).toBeVisible();
+  await capture('muster-worker-pending');
 });

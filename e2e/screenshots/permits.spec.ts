@@ -1,4 +1,4 @@
-import { pressButton } from '../support/app';
+import { getVisibleText, pressButton, pressFirstMatchingButton, setOffline } from '../support/app';
 import { expect, test } from '../support/screenshot-test';
 
 /** The deep link of the first permit that matches the query string `filters`. */
@@ -58,4 +58,74 @@ test('live permits', async ({ page, t, openAs, capture }) => {
   await capture('permit-expired');
   await pressButton(page, t('permits.actions.close'));
   await capture('permit-hand-back');
+});
+
+test('finished permits', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', findPermitPath('status=rejected'));
+  await capture('permit-rejected');
+  await openAs('supervisor', async (account) => {
+    const { items } = await account.get('/permits?status=closed&type=work_at_height');
+    return `permits/${items.find(({ closureReason }) => closureReason === 'completed').id}`;
+  });
+  await capture('permit-closed');
+  await pressFirstMatchingButton(page, t('permits.checks.passed'));
+  await capture('height-check-result');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('permits.actions.copy'));
+  await capture('permit-copy', { maxHeight: 932 });
+});
+
+test('sheets of a live permit', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', findPermitPath('state=suspended&type=confined_space'));
+  for (const [name, buttonName] of [
+    ['permit-menu', t('common.moreActions')],
+    ['permit-crew', t('permits.crewOf', { count: '' })],
+    ['gas-test-result', t('permits.checks.passed')],
+    ['permit-resume', t('permits.actions.resume')],
+  ]) {
+    await pressFirstMatchingButton(page, buttonName);
+    await capture(name);
+    await pressButton(page, t('common.close'));
+  }
+});
+
+test('stopping work without a connection', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', findPermitPath('state=live&type=hot_work'));
+  await pressButton(page, t('permits.actions.suspend'));
+  await page.getByRole('textbox').fill('Smell of gas at the flange');
+  await capture('permit-stop');
+  await setOffline(page, true);
+  await pressButton(page, t('permits.suspension.submit'));
+  await expect(getVisibleText(page, t('permits.readiness.unsentStop'))).toBeVisible();
+  await capture('permit-stop-pending', { maxHeight: 1100 });
+});
+
+test('a request without a connection', async ({ page, t, openAs, capture }) => {
+  await openAs('worker', 'permits');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(getVisibleText(page, t('common.noResults'))).toBeVisible();
+  await capture('permits-no-results');
+  await pressButton(page, t('permits.request.title'));
+  await pressFirstMatchingButton(page, t('permits.fields.scaffolds'));
+  await capture('permit-scaffold-picker', { maxHeight: 932 });
+  await pressButton(page, t('common.close'));
+  await setOffline(page, true);
+  await page.getByRole('textbox', { name: t('permits.request.job') }).fill('Replace pump seal');
+  await page.getByRole('textbox', { name: t('permits.request.location') }).fill('Pump house');
+  await page.getByRole('checkbox', { name: t('permits.hazards.noise') }).click();
+  await pressButton(page, t('permits.request.submit'));
+  await expect(getVisibleText(page, t('permits.notices.unsent'))).toBeVisible();
+  await capture('permit-pending');
+});
+
+test('a permit that waits or is hidden', async ({ openAs, capture }) => {
+  const manager = await openAs('manager', findPermitPath('status=requested'));
+  await capture('permit-waiting', { maxHeight: 1100 });
+  await openAs('contractor', async (account) => {
+    const ownIds = (await account.get('/permits?state=live')).items.map(({ id }) => id);
+    const { items } = await manager.get('/permits?state=live');
+    return `permits/${items.find(({ id }) => !ownIds.includes(id)).id}`;
+  });
+  await capture('permit-not-permitted');
 });

@@ -1,4 +1,5 @@
-import { test } from '../support/screenshot-test';
+import { getVisibleText, goBack, pressButton, pressFirstMatchingButton, setOffline } from '../support/app';
+import { expect, test } from '../support/screenshot-test';
 
 const createPathGetter = (state) => async (account) =>
   `scaffolds/${(await account.get(`/scaffolds?state=${state}`)).items[0].id}`;
@@ -24,4 +25,35 @@ test('scaffold tags', async ({ page, t, openAs, capture }) => {
   await page.getByRole('button', { name: t('scaffolds.inspect') }).click();
   await page.getByRole('radio', { name: t('scaffolds.result.red') }).click();
   await capture('scaffold-inspection');
+});
+
+test('changing a scaffold', async ({ page, t, openAs, capture }) => {
+  await openAs('safetyOfficer', createPathGetter('dismantled'));
+  await capture('scaffold-dismantled', { maxHeight: 1200 });
+  await openAs('safetyOfficer', createPathGetter('in_date'));
+  await pressButton(page, t('common.moreActions'));
+  await capture('scaffold-menu');
+  await pressButton(page, t('common.edit'));
+  await capture('scaffold-edit');
+  await goBack(page);
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('scaffolds.dismantle'));
+  await capture('scaffold-dismantle');
+});
+
+test('scaffolds without a connection', async ({ page, t, openAs, capture }) => {
+  await openAs('safetyOfficer', 'scaffolds');
+  await expect(getVisibleText(page, /^SC-/)).toBeVisible();
+  await setOffline(page, true);
+  await pressFirstMatchingButton(page, /SC-/);
+  await capture('scaffold-offline');
+  await goBack(page);
+  await pressButton(page, t('scaffolds.register'));
+  await page.getByRole('textbox', { name: t('scaffolds.tag') }).fill('SC-101');
+  await page.getByRole('textbox', { name: t('scaffolds.location') }).fill('Tank 12, east stair');
+  await pressButton(page, t('scaffolds.registerSubmit'));
+  await expect(getVisibleText(page, t('outbox.pending'))).toBeVisible();
+  await capture('scaffold-pending');
+  await goBack(page);
+  await capture('scaffold-list-pending', { maxHeight: 932 });
 });
