@@ -7,6 +7,9 @@ test('safety dashboard', async ({ page, t, openAs, capture }) => {
   await pressFirstMatchingButton(page, t('dashboards.periods.last6Months'));
   await page.getByRole('radio', { name: t('dashboards.periods.last12Months') }).click();
   await capture('dashboard-safety-year', { maxHeight: 1100 });
+  await pressFirstMatchingButton(page, t('dashboards.periods.last12Months'));
+  await page.getByRole('radio', { name: t('dashboards.periods.last30Days') }).click();
+  await capture('dashboard-safety-comparison');
 });
 
 test('process safety dashboard', async ({ openAs, capture }) => {

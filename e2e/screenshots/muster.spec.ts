@@ -61,6 +61,13 @@ test('muster list and report', async ({ page, t, openAs, capture }) => {
   await capture('muster-timeline', { maxHeight: 932 });
 });
 
+test('no musters', async ({ page, openAs, capture }) => {
+  const json = { items: [], nextCursor: null };
+  await page.route(`${process.env.E2E_API_URL}/musters*`, (route) => route.fulfill({ json }));
+  await openAs('supervisor', 'musters');
+  await capture('musters-empty');
+});
+
 test('roll call', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', (account) => replayAsRunning(page, account));
   await capture('muster-roll-call', { maxHeight: 1500 });

@@ -70,6 +70,11 @@ export function usePermitListQuery(filters: ListPermitsParams, { isPolling = fal
   });
 }
 
+/** The latest permits as last prefetched or listed. It sends no request of its own. */
+export function useCachedPermitListQuery() {
+  return useInfiniteQuery({ ...createPermitListQueryOptions({}), enabled: false });
+}
+
 export function useHeightPermitListQuery(filters: ListPermitsParams) {
   return useInfiniteQuery(createListQueryOptions('heightPermits', listHeightPermits, filters));
 }

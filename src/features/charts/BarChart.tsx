@@ -10,6 +10,8 @@ import { createLengthScale } from './geometry';
 import { LinkedValue, NoteText } from './LegendRow';
 
 const BAR_SHAPE = { height: 10, rx: 5 };
+/** A shorter bar loses its round ends and reads as empty. */
+const MIN_PERCENTAGE = 3;
 
 /** Horizontal bars, which leave room for long labels. */
 export function BarChart({ data }: { data: ChartDatum[] }) {
@@ -35,7 +37,7 @@ export function BarChart({ data }: { data: ChartDatum[] }) {
             <Rect {...BAR_SHAPE} width="100%" fill={colors.input} />
             <Rect
               {...BAR_SHAPE}
-              width={`${getPercentage(datum.value)}%`}
+              width={datum.value > 0 ? `${Math.max(getPercentage(datum.value), MIN_PERCENTAGE)}%` : 0}
               fill={colors[datum.color]}
             />
           </Svg>

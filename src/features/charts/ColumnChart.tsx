@@ -61,7 +61,7 @@ export function ColumnChart({ columns, data }: { columns: ChartColumn[]; data: C
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         style={{ marginHorizontal: -bleedWidth }}
-        contentContainerStyle={styles.columns}
+        contentContainerStyle={[styles.columns, isScrollable && { paddingHorizontal: bleedWidth }]}
       >
         {columns.map((column) => (
           <Touchable

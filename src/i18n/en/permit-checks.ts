@@ -93,7 +93,7 @@ export const permitChecks = {
     fitness: {
       fit: 'Fit',
       unfit: 'Not fit',
-      not_climbing: 'Not going up',
+      not_climbing: 'Stays down',
     },
     ownFailure: 'You recorded the failed check. Only a later check by someone else replaces it.',
     failureTitle: 'Nobody may go up',

@@ -47,6 +47,7 @@ export const permits = {
     resume: 'Resume',
     suspend: 'Stop work',
     close: 'Hand back',
+    requestAgain: 'Request again',
     amend: 'Change crew or end',
     copy: 'Copy to a new request',
     recordGasTest: 'Record gas test',
@@ -63,7 +64,7 @@ export const permits = {
     mine: 'Mine',
     working: 'Working',
     stopped: 'Stopped',
-    endingSoon: 'End within 30 min',
+    endingSoon: 'Ending soon',
     mapCaption: '{{site}} · tap a pin to open its permit',
     closureBacklog_one: '{{count}} permit has ended without a hand-back',
     closureBacklog_other: '{{count}} permits have ended without a hand-back',
@@ -142,6 +143,7 @@ export const permits = {
   },
   readiness: {
     title: 'Before work can start',
+    resumeTitle: 'Before work can resume',
     activeTitle: 'While work goes on',
     progress: '{{metCount}} of {{total}} ready',
     blockedTitle: 'Work cannot start yet',
@@ -192,7 +194,7 @@ export const permits = {
     unsentStopHint: 'It is only on this phone',
   },
   notices: {
-    unsent: 'No approver has seen this request. Do not start the work yet.',
+    unsent: 'Do not start the work until it is approved.',
     awaitingApproval: 'Waiting for approval. Do not start the work yet.',
     noApprover:
       'Your request is saved, but nobody else at this site can approve it. Tell your administrator.',
@@ -205,6 +207,7 @@ export const permits = {
     nearbyApproved: '{{number}} is approved {{distance}} away',
   },
   crew: {
+    namesAndMore: '{{names}} and {{count}} more',
     allClockedIn: 'All clocked in',
     notClockedIn: 'Not clocked in',
     notClockedInNames: 'Not clocked in: {{names}}',

@@ -11,7 +11,7 @@ export const permits: typeof english = {
   details: 'Detalles',
   optionalComment: 'Comentario (opcional)',
   timeLeft: 'Quedan {{duration}}',
-  crewOf: 'Cuadrilla de {{count}}',
+  crewOf: 'Cuadrilla\u00a0de\u00a0{{count}}',
   types: {
     general: 'Trabajo general',
     hot_work: 'Trabajo en caliente',
@@ -48,6 +48,7 @@ export const permits: typeof english = {
     resume: 'Reanudar',
     suspend: 'Parar',
     close: 'Entregar',
+    requestAgain: 'Volver a solicitar',
     amend: 'Cambiar cuadrilla o fin',
     copy: 'Copiar en una solicitud nueva',
     recordGasTest: 'Medir gases',
@@ -64,7 +65,7 @@ export const permits: typeof english = {
     mine: 'Míos',
     working: 'En marcha',
     stopped: 'Parados',
-    endingSoon: 'Acaban en 30 min',
+    endingSoon: 'Por acabar',
     mapCaption: '{{site}} · toca un punto para abrir su permiso',
     closureBacklog_one: '{{count}} permiso ha terminado sin entrega',
     closureBacklog_other: '{{count}} permisos han terminado sin entrega',
@@ -144,6 +145,7 @@ export const permits: typeof english = {
   },
   readiness: {
     title: 'Antes de empezar',
+    resumeTitle: 'Antes de reanudar',
     activeTitle: 'Durante el trabajo',
     progress: '{{metCount}} de {{total}}',
     blockedTitle: 'Aún no se puede empezar',
@@ -194,7 +196,7 @@ export const permits: typeof english = {
     unsentStopHint: 'Solo está en este teléfono',
   },
   notices: {
-    unsent: 'Nadie ha visto esta solicitud. No empieces el trabajo todavía.',
+    unsent: 'No empieces el trabajo hasta que se apruebe.',
     awaitingApproval: 'Pendiente de aprobación. No empieces todavía.',
     noApprover:
       'Tu solicitud está guardada, pero nadie más en este centro puede aprobarla. Avisa a tu administrador.',
@@ -207,6 +209,7 @@ export const permits: typeof english = {
     nearbyApproved: '{{number}} está aprobado a {{distance}}',
   },
   crew: {
+    namesAndMore: '{{names}} y {{count}} más',
     allClockedIn: 'Todos han fichado',
     notClockedIn: 'No ha fichado',
     notClockedInNames: 'Sin fichar: {{names}}',

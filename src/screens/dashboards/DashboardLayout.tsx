@@ -4,8 +4,9 @@ import type { DashboardFilters } from '../../api/dashboards';
 import { DashboardPeriodName, type DashboardDateRange } from '../../api/generated/lanyard.schemas';
 import { IconButton } from '../../components/Button';
 import { HeaderActions } from '../../components/HeaderActions';
+import { Row } from '../../components/Layout';
 import { useOptionPicker } from '../../components/OptionPicker';
-import { Pill, PillRow } from '../../components/Pill';
+import { Pill } from '../../components/Pill';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import { useExport } from '../../features/export/use-export';
@@ -71,6 +72,14 @@ export function DashboardLayout<Dashboard>({
       : t('dashboards.noComparison');
   }
 
+  function renderComparison(loadedContent: DashboardContent) {
+    return (
+      <Text variant="caption" color="secondary">
+        {describeComparison(loadedContent)}
+      </Text>
+    );
+  }
+
   function exportContent(exportedContent: DashboardContent) {
     const { period, generatedAt, blocks } = exportedContent;
     return exportPdf({
@@ -101,7 +110,7 @@ export function DashboardLayout<Dashboard>({
               />
             )}
           </HeaderActions>
-          <PillRow>
+          <Row wrap>
             <SiteFilterPill
               siteId={siteId}
               onChange={(newSiteId) => onFiltersChange({ ...filters, siteId: newSiteId })}
@@ -113,7 +122,7 @@ export function DashboardLayout<Dashboard>({
               isSelected={false}
               onPress={pickPeriod}
             />
-          </PillRow>
+          </Row>
         </>
       }
     >
@@ -126,12 +135,11 @@ export function DashboardLayout<Dashboard>({
           />
         ) : (
           <>
-            <Text variant="caption" color="secondary">
-              {describeComparison(loadedContent)}
-            </Text>
+            {loadedContent.hasPreviousPeriod && renderComparison(loadedContent)}
             {loadedContent.blocks.map((block) => (
               <DashboardBlockView key={`${block.type}:${block.title}`} block={block} />
             ))}
+            {!loadedContent.hasPreviousPeriod && renderComparison(loadedContent)}
           </>
         )
       }

@@ -163,7 +163,7 @@ function describeSuspendedPermits(
     title: t('dashboards.permits.stopped'),
     alerts: [
       {
-        icon: 'pause-circle',
+        icon: 'hand-left',
         tone: 'danger',
         title: t('dashboards.permits.suspended', { count }),
         subtitle: t('dashboards.rightNow'),

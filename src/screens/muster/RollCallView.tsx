@@ -10,7 +10,6 @@ import type {
 import { useMusterTimelineQuery, type RollCall } from '../../api/muster';
 import { Button, IconButton } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
-import { Pill, PillRow } from '../../components/Pill';
 import { useSheet } from '../../components/Sheet';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
@@ -25,10 +24,11 @@ import { EntrySheet } from './EntrySheet';
 import { useMusterReports } from './muster-outbox';
 import { buildMusterPdf } from './muster-pdf';
 import { PersonList } from './PersonList';
-import { countStatuses, ENTRY_STATUSES, type RollCallEntry } from './roll-call';
+import { ENTRY_STATUSES, type RollCallEntry } from './roll-call';
 import { RollCallButtons } from './RollCallButtons';
 import { RollCallRow } from './RollCallRow';
 import { LivePermitsNotice, MusterReportFacts, RollCallSummary } from './RollCallSummary';
+import { StatusPills } from './StatusPills';
 import { usePinnedRows } from './use-pinned-rows';
 import { useMatchingEntries, useRollCall } from './use-roll-call';
 
@@ -55,7 +55,6 @@ export function RollCallView({
 
   const isAllowed = (action: MusterAction) => muster.allowedActions.includes(action);
   const canCheckIn = isAllowed('checkIn');
-  const counts = countStatuses(entries);
   const matchingEntries = useMatchingEntries(serverEntries, entries, search);
   const groups = (statusFilter ? [statusFilter] : ENTRY_STATUSES).map((status) => ({
     title: t(`muster.statuses.${status}`),
@@ -132,22 +131,17 @@ export function RollCallView({
             />
             <LivePermitsNotice muster={muster} />
             <MusterReportFacts muster={muster} />
-            <SearchField {...searchFieldProps} placeholder={t('muster.search')} />
-            <PillRow>
-              <Pill
-                label={`${t('common.all')} ${entries.length}`}
-                isSelected={!statusFilter}
-                onPress={() => setStatusFilter(undefined)}
-              />
-              {ENTRY_STATUSES.map((status) => (
-                <Pill
-                  key={status}
-                  label={`${t(`muster.statuses.${status}`)} ${counts[status]}`}
-                  isSelected={status === statusFilter}
-                  onPress={() => setStatusFilter(status)}
+            {entries.length > 0 && (
+              <>
+                <SearchField {...searchFieldProps} placeholder={t('muster.search')} />
+                <StatusPills
+                  entries={entries}
+                  showsEmpty={muster.status === 'running'}
+                  value={statusFilter}
+                  onChange={setStatusFilter}
                 />
-              ))}
-            </PillRow>
+              </>
+            )}
           </>
         }
         emptyMessage={

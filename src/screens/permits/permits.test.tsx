@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { COLLEAGUE } from '../../../dev/in-memory-server/account';
+import { COLLEAGUE, createProfile } from '../../../dev/in-memory-server/account';
 import { createPermit, createPermitHandlers } from '../../../dev/in-memory-server/permits';
 import {
   advanceTime,
@@ -119,6 +119,22 @@ describe('a permit', () => {
     await renderPermit({ auditEvents: [suspension] });
 
     expect(screen.getByText('Scaffold SC-001 was tagged red or dismantled.')).toBeOnTheScreen();
+  });
+
+  it('offers its requester a new request once it is rejected', async () => {
+    await renderPermit({ status: 'rejected', requester: createProfile(), allowedActions: [] });
+
+    await pressButton('Request again');
+
+    expect(await screen.findByText(/^Copied from PTW-0001/)).toBeOnTheScreen();
+  });
+
+  it('names only the first members of a large crew', async () => {
+    const crew = ['Ana', 'Ben', 'Carla', 'Dev'].map((name) => ({ id: name, displayName: name }));
+
+    await renderPermit({ status: 'requested', crew });
+
+    expect(screen.getByText('Ana, Ben and 2 more')).toBeOnTheScreen();
   });
 
   it('lists its fire watch with the crew', async () => {

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import type { ScaffoldOption } from '../../api/generated/lanyard.schemas';
 import { useScaffoldOptionsQuery } from '../../api/scaffolds';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { Divider } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import { useHasPermission } from '../../features/access';
 import { useExport } from '../../features/export/use-export';
@@ -99,8 +101,15 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
   return (
     <Screen onRefresh={query.refetch} footer={inspectButton}>
       <HeaderActions>
+        {detail && !creation && (
+          <IconButton
+            icon="share-outline"
+            label={t('common.exportPdf')}
+            isLoading={isExporting}
+            onPress={() => exportPdf(buildScaffoldPdf(detail, scaffold, formatters))}
+          />
+        )}
         <MenuButton
-          isLoading={isExporting}
           actions={[
             state !== 'dismantled' && {
               label: t('scaffolds.label'),
@@ -108,12 +117,6 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
               icon: 'qr-code-outline',
               onPress: () => navigation.navigate('ScaffoldLabel', { id, tag, location }),
             },
-            detail !== undefined &&
-              !creation && {
-                label: t('common.exportPdf'),
-                icon: 'share-outline',
-                onPress: () => exportPdf(buildScaffoldPdf(detail, scaffold, formatters)),
-              },
             allowedActions.includes('edit') && {
               label: t('common.edit'),
               icon: 'create-outline',
@@ -146,7 +149,16 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
         )}
       </ScaffoldTag>
       <UnsentRows items={unsentReports} />
-      {detail ? <ScaffoldHistory scaffold={detail} /> : <QueryPlaceholder query={query} />}
+      {detail && <ScaffoldHistory scaffold={detail} />}
+      {!detail && !query.error && <Skeleton />}
+      {!detail && Boolean(query.error) && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={t('scaffolds.cachedTagTitle')}
+          message={t('scaffolds.cachedTagMessage')}
+        />
+      )}
     </Screen>
   );
 }

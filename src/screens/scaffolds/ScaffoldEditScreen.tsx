@@ -9,6 +9,7 @@ import { QueryGate } from '../../features/queries/QueryScreen';
 import type { ScreenProps } from '../../types/routes';
 import { ScaffoldIdentitySchema } from './scaffold-schemas';
 import { IdentityFields } from './ScaffoldFields';
+import { ScaffoldTagRow } from './ScaffoldTag';
 
 function ScaffoldEditForm({ scaffold }: { scaffold: ScaffoldDetail }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ function ScaffoldEditForm({ scaffold }: { scaffold: ScaffoldDetail }) {
   return (
     <FormProvider {...controller.form}>
       <FormScreen controller={controller} submitLabel={t('common.save')}>
+        <ScaffoldTagRow scaffold={scaffold} />
         <IdentityFields />
       </FormScreen>
     </FormProvider>

@@ -1,5 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { ResultButtons } from '../../components/ResultButtons';
 import { useCaptureTime } from '../../features/capture-time/use-capture-time';
@@ -54,7 +55,8 @@ export function InspectionFields() {
   });
   return (
     <>
-      <Field {...fieldProps} hint={value === 'red' ? undefined : greenHint}>
+      <Card>
+<Field {...fieldProps} hint={value === 'red' ? undefined : greenHint}>
         <ResultButtons
           label={label}
           value={value}
@@ -74,7 +76,7 @@ export function InspectionFields() {
             },
           ]}
         />
-      </Field>
+      </Field></Card>
       <FormTextField
         control={control}
         name="reason"

@@ -48,6 +48,8 @@ export function ScaffoldHistory({ scaffold }: { scaffold: ScaffoldDetail }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { permits, inspections } = scaffold;
   const shownInspections = isExpanded ? inspections : inspections.slice(0, RECENT_INSPECTION_COUNT);
+  // The weekly green tags are listed as inspections, and would bury every other event.
+  const notableEvents = scaffold.auditEvents.filter(({ action }) => action !== 'taggedGreen');
   const expandAction = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
   return (
     <>
@@ -76,7 +78,7 @@ export function ScaffoldHistory({ scaffold }: { scaffold: ScaffoldDetail }) {
           </RowGroup>
         </Section>
       )}
-      <Timeline recordType="scaffold" events={scaffold.auditEvents} />
+      <Timeline recordType="scaffold" events={notableEvents} />
     </>
   );
 }

@@ -23,11 +23,10 @@ const TAG_COLORS: Record<ScaffoldState, { fill: ColorName; ink: ColorName }> = {
   dismantled: { fill: 'neutral', ink: 'surface' },
 };
 
-/** The site's name is left out for a user with one site. */
-function useLocationText({ siteId, location }: ScaffoldOption): string {
+/** Undefined for a user with one site. */
+function useSiteName({ siteId }: ScaffoldOption): string | undefined {
   const { sites } = useUser();
-  const siteName = sites.length > 1 && sites.find(({ id }) => id === siteId)?.name;
-  return [location, siteName].filter(Boolean).join(' · ');
+  return sites.length > 1 ? sites.find(({ id }) => id === siteId)?.name : undefined;
 }
 
 /** The reason for a red tag, or the time at which a green one lapses. */
@@ -54,7 +53,7 @@ export function ScaffoldTagRow({
   const { colors } = useTheme();
   const { tone, icon } = SCAFFOLD_STATE_STYLES[scaffold.state];
   const { fill, ink } = TAG_COLORS[scaffold.state];
-  const locationText = useLocationText(scaffold);
+  const siteName = useSiteName(scaffold);
   const details = useStateDetails(scaffold);
   return (
     <Card onPress={onPress} style={styles.row}>
@@ -71,7 +70,14 @@ export function ScaffoldTagRow({
             {t(`scaffolds.state.${scaffold.state}`)}
           </Text>
         </Row>
-        <Text numberOfLines={2}>{locationText}</Text>
+        <Column gap="none">
+<Text numberOfLines={2}>{scaffold.location}</Text>
+        {siteName !== undefined && (
+          <Text variant="caption" color="secondary">
+            {siteName}
+          </Text>
+        )}
+</Column>
         {details !== null && (
           <Text
             variant="caption"
@@ -99,7 +105,7 @@ export function ScaffoldTag({
   const { colors } = useTheme();
   const { tone, icon } = SCAFFOLD_STATE_STYLES[scaffold.state];
   const { fill, ink } = TAG_COLORS[scaffold.state];
-  const locationText = useLocationText(scaffold);
+  const siteName = useSiteName(scaffold);
   const details = useStateDetails(scaffold);
   return (
     <Column align="center" style={[styles.tag, { backgroundColor: colors[fill] }]}>
@@ -121,7 +127,7 @@ export function ScaffoldTag({
             {scaffold.tag}
           </Text>
           <Text color="secondary" align="center">
-            {locationText}
+            {[scaffold.location, siteName].filter(Boolean).join('\n')}
           </Text>
           {details !== null && (
             <Text variant="bodyStrong" color={tone} align="center">

@@ -34,6 +34,8 @@ export function PermitCard({ permit, now, showsHeightCheck }: PermitCardProps) {
   const hasFailedCheck = isOpenPhase(phase) && permit.heightCheckState === 'failed';
 
   function getTime() {
+    if (phase === 'awaitingClosureConfirmation')
+      return { label: t('permits.notices.ended', { time: formatDateTime(permit.end) }) };
     if (!isLivePhase(phase)) return { label: formatDateTime(permit.start) };
     return {
       label: t('permits.timeLeft', { duration: formatDuration(getRemainingMs(permit, now)) }),
@@ -66,6 +68,7 @@ export function PermitCard({ permit, now, showsHeightCheck }: PermitCardProps) {
         ) : (
           listPermitTypes(permit).map((type) => <PermitTypeBadge key={type} type={type} />)
         )}
+        {hasFailedCheck && !heightCheckState && <HeightCheckBadge state="failed" />}
       </Row>
     </RecordCard>
   );

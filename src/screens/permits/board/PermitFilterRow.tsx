@@ -5,6 +5,7 @@ import {
   type ListPermitsParams,
 } from '../../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../../components/FilterPill';
+import { useHasPermission } from '../../../features/access';
 import {
   createPeriodFilter,
   createSiteFilter,
@@ -41,6 +42,7 @@ interface PermitFilterRowProps {
 
 export function PermitFilterRow({ filters, onChange, isHeightList }: PermitFilterRowProps) {
   const { t } = useTranslation();
+  const canReadSite = useHasPermission('safetyRecords.read');
   const { type, heightCheckState } = filters;
   const filterState = { params: filters, changeFilters: onChange };
   const isLive = isLiveFilter(filters) || undefined;
@@ -107,7 +109,7 @@ export function PermitFilterRow({ filters, onChange, isHeightList }: PermitFilte
         />
       ),
     },
-    createToggleFilter(filterState, 'mine', t('permits.board.mine')),
+    ...(canReadSite ? [createToggleFilter(filterState, 'mine', t('permits.board.mine'))] : []),
     createSiteFilter(filterState),
     createPeriodFilter(filterState),
     ...(['jhaId', 'scaffoldId'] as const).map((name) => ({

@@ -79,6 +79,8 @@ function HeightCheckResult({ check }: { check: HeightCheck }) {
 
 interface CheckSectionProps<Check> {
   title: string;
+  /** Names one check, in the title of its sheet. */
+  checkName: string;
   /** The check in force is first. */
   checks: Check[];
   renderResult: (check: Check) => ReactNode;
@@ -86,6 +88,7 @@ interface CheckSectionProps<Check> {
 
 function CheckSection<Check extends GasTest | HeightCheck>({
   title,
+  checkName,
   checks,
   renderResult,
 }: CheckSectionProps<Check>) {
@@ -100,7 +103,7 @@ function CheckSection<Check extends GasTest | HeightCheck>({
     t(check.passed ? 'permits.checks.passed' : 'permits.checks.failed');
 
   function showCheck(check: Check) {
-    return openSheet({ title: formatOutcome(check) }, () => (
+    return openSheet({ title: `${checkName} · ${formatOutcome(check)}` }, () => (
       <>
         <Text color="secondary">{formatByline(check)}</Text>
         {check.recordedOffline && (
@@ -141,11 +144,13 @@ export function CheckHistory({ permit }: { permit: Permit }) {
     <>
       <CheckSection
         title={t('permits.gas.history')}
+ checkName={t('permits.gas.title')}
         checks={permit.gasTests}
         renderResult={(test) => <GasTestResult test={test} />}
       />
       <CheckSection
         title={t('permits.height.history')}
+ checkName={t('permits.height.title')}
         checks={permit.heightChecks}
         renderResult={(check) => <HeightCheckResult check={check} />}
       />

@@ -8,6 +8,7 @@ import { useSheet } from '../../../components/Sheet';
 import { formatUserNames } from '../permit-wording';
 
 const MAX_AVATAR_COUNT = 3;
+const MAX_NAME_COUNT = 2;
 const AVATAR_SIZE = 32;
 
 /** `showsAttendance` is false while clock-ins say nothing about the work, such as after closure. */
@@ -23,10 +24,16 @@ export function CrewCard({
   const absentUsers = showsAttendance ? permit.crewNotClockedIn : [];
   const title = t('permits.crewOf', { count: permit.crew.length });
 
+  function abbreviateNames(users: UserReference[]): string {
+    const names = formatUserNames(users.slice(0, MAX_NAME_COUNT));
+    const count = users.length - MAX_NAME_COUNT;
+    return count > 0 ? t('permits.crew.namesAndMore', { names, count }) : names;
+  }
+
   function getSubtitle(): string {
     if (absentUsers.length > 0)
-      return t('permits.crew.notClockedInNames', { names: formatUserNames(absentUsers) });
-    return showsAttendance ? t('permits.crew.allClockedIn') : formatUserNames(permit.crew);
+      return t('permits.crew.notClockedInNames', { names: abbreviateNames(absentUsers) });
+    return showsAttendance ? t('permits.crew.allClockedIn') : abbreviateNames(permit.crew);
   }
 
   function renderUser({ id, displayName }: UserReference, role?: 'attendant' | 'fireWatch') {

@@ -18,7 +18,7 @@ import type { OutboxItem } from '../../../store/outbox-store';
 import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
 import { applyUnsentClosure, useUnsentReports } from '../permit-outbox';
-import { applyUnsentStop, getPermitPhase, isOpenPhase, listPermitTypes } from '../permit-state';
+import { applyUnsentStop, getPermitPhase, isOpenPhase, listPermitTypes, type PermitPhase } from '../permit-state';
 import { describeSuspensionEvents } from '../permit-wording';
 import { CheckHistory } from './CheckHistory';
 import { CrewCard } from './CrewCard';
@@ -31,6 +31,11 @@ import { listReadinessLines, type ReadinessLine } from './readiness';
 import { ReadinessRows } from './ReadinessRows';
 import { usePermit } from './use-permit';
 import { usePermitActions } from './use-permit-actions';
+
+function getReadinessTitleKey(phase: PermitPhase) {
+  if (phase === 'suspended') return 'resumeTitle';
+  return phase === 'active' ? 'activeTitle' : 'title';
+}
 
 function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Permit> }) {
   const { t } = useTranslation();
@@ -68,7 +73,7 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
         />
       );
     }
-    const buttons = listFooterButtons({ permit, phase, blockers, actions });
+    const buttons = listFooterButtons({ permit, phase, blockers, actions, userId });
     return (
       buttons.length > 0 && (
         <Row wrap>
@@ -90,9 +95,7 @@ function PermitDetail({ permit, query }: { permit: Permit; query: QueryState<Per
       {phase === 'requested' && <HazardSection hazards={permit.hazards} />}
       {isOpen && (
         <Section
-          title={t(
-            phase === 'active' ? 'permits.readiness.activeTitle' : 'permits.readiness.title',
-          )}
+          title={t(`permits.readiness.${getReadinessTitleKey(phase)}`)}
           note={t('permits.readiness.progress', {
             metCount: lines.length - blockers.length,
             total: lines.length,

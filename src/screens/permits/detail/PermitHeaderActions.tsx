@@ -70,7 +70,7 @@ export function PermitHeaderActions({ permit, phase, actions }: PermitHeaderActi
           canRequest && {
             icon: 'copy',
             label: t('permits.actions.copy'),
-            onPress: () => navigation.navigate('PermitForm', { sourcePermitId: id }),
+            onPress: actions.openCopyForm,
           },
           isAllowed('withdraw') && {
             icon: 'close-circle',

@@ -6,6 +6,7 @@ import { Column, Row } from '../../../components/Layout';
 import { StatusStepper } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useCurrentTime, useFormatters } from '../../../features/use-formatters';
+import type { IconName } from '../../../types/icon-name';
 import {
   getRemainingMs,
   isEndingSoon,
@@ -23,6 +24,17 @@ function getStepIndex(permit: Permit, phase: PermitPhase): number | null {
   if (phase === 'requested' || phase === 'approved') return STEPS.indexOf(phase);
   if (!permit.activatedAt) return null;
   return STEPS.indexOf(phase === 'closed' ? 'closed' : 'active');
+}
+
+function IconCaption({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={16} />
+      <Text variant="caption" color="secondary">
+        {text}
+      </Text>
+    </Row>
+  );
 }
 
 interface PermitSummaryCardProps {
@@ -57,10 +69,8 @@ export function PermitSummaryCard({ permit, phase }: PermitSummaryCardProps) {
         <Text role="heading" variant="screenTitle">
           {permit.title}
         </Text>
-        <Text
-          variant="caption"
-          color="secondary"
-        >{`${permit.location} · ${formatPermitPeriod(permit, formatters)}`}</Text>
+        <IconCaption icon="location-outline" text={permit.location} />
+        <IconCaption icon="time-outline" text={formatPermitPeriod(permit, formatters)} />
       </Column>
       {permit.description !== '' && <Text selectable>{permit.description}</Text>}
       {phase && isLivePhase(phase) && (

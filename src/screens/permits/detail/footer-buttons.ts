@@ -10,6 +10,7 @@ interface FooterContext {
   phase: PermitPhase;
   blockers: ReadinessLine[];
   actions: PermitActions;
+  userId: string;
 }
 
 /** Activate or Resume. While it is blocked it explains why, and the first fix is the main button. */
@@ -38,10 +39,14 @@ function listStartButtons(
 
 /** The buttons pinned under a permit, in reading order. */
 export function listFooterButtons(context: FooterContext): ButtonProps[] {
-  const { permit, phase, actions } = context;
+  const { permit, phase, actions, userId } = context;
   const isAllowed = (action: PermitAction) => permit.allowedActions.includes(action);
   if (phase === 'approved' && isAllowed('activate')) return listStartButtons('activate', context);
   if (phase === 'suspended' && isAllowed('resume')) return listStartButtons('resume', context);
+  if (phase === 'rejected' && permit.requester.id === userId) {
+    const label = i18next.t('permits.actions.requestAgain');
+    return [{ label, icon: 'copy', onPress: actions.openCopyForm }];
+  }
 
   const buttons: ButtonProps[] = [];
   if (phase === 'active' && isAllowed('suspend')) {

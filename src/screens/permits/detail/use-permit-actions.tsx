@@ -142,6 +142,7 @@ export function usePermitActions(permit: Permit) {
     resumePermit: () => promptForTransition('resumption', resumption.mutateAsync),
     withdrawPermit: () => promptForTransition('withdrawal', withdrawal.mutateAsync),
     openClosureForm: () => navigation.navigate('PermitClosure', { id }),
+    openCopyForm: () => navigation.navigate('PermitForm', { sourcePermitId: id }),
     applyFix,
     explainBlockers,
     isSaving: activation.isPending || standbyAssignment.isPending,

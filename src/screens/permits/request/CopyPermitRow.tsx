@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { usePermitListQuery } from '../../../api/permits';
+import { useCachedPermitListQuery } from '../../../api/permits';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useOptionPicker } from '../../../components/OptionPicker';
@@ -11,7 +11,7 @@ export function CopyPermitRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickOption } = useOptionPicker();
-  const permits = usePermitListQuery({}).data?.pages.flatMap((page) => page.items) ?? [];
+  const permits = useCachedPermitListQuery().data?.pages.flatMap((page) => page.items) ?? [];
   if (permits.length === 0) return null;
 
   async function pickSourcePermit() {

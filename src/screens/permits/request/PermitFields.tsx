@@ -6,12 +6,12 @@ import { Section } from '../../../components/Section';
 import { hasAccess } from '../../../features/access';
 import { FormDateTimeField } from '../../../features/forms/DateFields';
 import {
-  FormChipField,
   FormMultiSelectField,
   FormSelectField,
   FormSiteField,
   FormTextField,
 } from '../../../features/forms/FormFields';
+import { FormTileField } from '../../../features/forms/FormTileField';
 import { FormLocationField } from '../../../features/location/FormLocationField';
 import { PERMIT_TYPE_ICONS } from '../../../features/permits/permit-type-icons';
 import { useScaffoldOptions } from '../../../features/scaffolds/use-scaffold-options';
@@ -43,19 +43,19 @@ function useSelectedTypes(control: FieldsProps['control']): PermitType[] {
 
 export function WorkFields({ control }: FieldsProps) {
   const { t } = useTranslation();
-  const [mainType] = useSelectedTypes(control);
+  const mainType = useWatch({ control, name: 'type' });
   const typeOptions = Object.values(PermitType).map((type) => ({
     value: type,
     label: t(`permits.types.${type}`),
-    description: t(`permits.request.typeHints.${type}`),
     icon: PERMIT_TYPE_ICONS[type],
   }));
   return (
     <Section title={t('permits.request.work')}>
-      <FormChipField
+      <FormTileField
         control={control}
         name="type"
         label={t('permits.fields.type')}
+ hint={t(`permits.request.typeHints.${mainType}`)}
         options={typeOptions}
       />
       <PillListField
