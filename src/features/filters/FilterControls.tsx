@@ -44,6 +44,11 @@ export function TogglePill({ label, value, onChange }: TogglePillProps) {
   );
 }
 
+/** An applied filter that has no picker, such as one that came with a link. A tap removes it. */
+export function RemovablePill({ label, onRemove }: { label: string; onRemove: () => void }) {
+  return <Pill role="checkbox" icon="close" label={label} isSelected onPress={onRemove} />;
+}
+
 export interface FilterDefinition {
   key: string;
   /** Undefined while the filter is off. */

@@ -13,7 +13,8 @@ import { useTheme } from '../../theme/theme-context';
 import { measureDistanceM, type Coordinates } from '../../utils/geometry';
 import { useShowError } from '../error-messages';
 
-const DEFAULT_RADIUS_M = 300;
+/** The distance that the map shows around a pin that has no site. */
+const DEFAULT_VIEW_RADIUS_M = 300;
 const VIEWPORT_MARGIN = 1.15;
 /** Past this distance from the site, the map shows the pin's surroundings and not the site. */
 const MAX_VIEWPORT_RADIUS_M = 20_000;
@@ -35,7 +36,11 @@ interface SiteMapProps extends Partial<
 
 function fitViewport(site: Area | undefined, pins: MapPin[]): Area {
   const [firstPin] = pins;
-  const pinArea = firstPin && { lat: firstPin.lat, lng: firstPin.lng, radiusM: DEFAULT_RADIUS_M };
+  const pinArea = firstPin && {
+    lat: firstPin.lat,
+    lng: firstPin.lng,
+    radiusM: DEFAULT_VIEW_RADIUS_M,
+  };
   const centre = site ?? pinArea ?? { lat: 20, lng: 0, radiusM: 5_000_000 };
   const radiusM = Math.max(centre.radiusM, ...pins.map((pin) => measureDistanceM(centre, pin)));
   if (pinArea && radiusM > MAX_VIEWPORT_RADIUS_M) return pinArea;

@@ -54,12 +54,12 @@ function useNotificationPolling(): void {
   const reportError = useReportError();
 
   useEffect(() => {
-    async function poll(showsAlerts: boolean) {
+    async function pollNotifications(showsAlerts: boolean) {
       if ((await fetchNewNotifications(services, { showsAlerts })) > 0) await refreshQueries();
     }
-    const pollWithAlerts = () => void poll(true).catch(reportError);
+    const pollWithAlerts = () => void pollNotifications(true).catch(reportError);
     // What arrived while the app was away shows on the bell, and a push may have announced it.
-    const catchUp = () => void poll(false).catch(reportError);
+    const catchUp = () => void pollNotifications(false).catch(reportError);
 
     catchUp();
     const timer = setInterval(pollWithAlerts, POLL_INTERVAL_MS);

@@ -76,6 +76,8 @@ interface TimelineProps {
   recordType: RecordType;
   events: AuditEvent[];
   title?: string;
+  /** Fields whose changes only repeat what the event's sentence or the screen says. */
+  omittedFields?: string[];
   /** Otherwise a long timeline starts with its latest events only. */
   showsAll?: boolean;
   /** Follows the events, for comments that are not sent yet. */
@@ -83,11 +85,22 @@ interface TimelineProps {
 }
 
 /** A record's changes and comments, oldest first. */
-export function Timeline({ recordType, events, title, showsAll = false, children }: TimelineProps) {
+export function Timeline({
+  recordType,
+  events,
+  title,
+  omittedFields = [],
+  showsAll = false,
+  children,
+}: TimelineProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(showsAll);
   if (events.length === 0 && !children) return null;
   const shownEvents = isExpanded ? events : events.slice(-COLLAPSED_EVENT_COUNT);
+  const omitFields = (event: AuditEvent) => ({
+    ...event,
+    changes: event.changes.filter(({ field }) => !omittedFields.includes(field)),
+  });
   const expandAction = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
   return (
     <Section
@@ -95,7 +108,7 @@ export function Timeline({ recordType, events, title, showsAll = false, children
       action={shownEvents.length < events.length ? expandAction : undefined}
     >
       {shownEvents.map((event) => (
-        <TimelineEntry key={event.id} recordType={recordType} event={event} />
+        <TimelineEntry key={event.id} recordType={recordType} event={omitFields(event)} />
       ))}
       {children}
     </Section>

@@ -3,38 +3,56 @@ import type { SearchRecord, SearchRecordType } from '../../api/generated/lanyard
 import type { BadgeProps } from '../../components/Badge';
 import type { Tone } from '../../theme/theme';
 
-/** The catalogue section that words each record type's `status`. */
-const STATUS_KEY_PREFIXES: Record<SearchRecordType, string> = {
-  task: 'tasks.status',
-  incident: 'incidents.statuses',
-  permit: 'permits.phases',
-  inspection: 'inspections.status',
-  scaffold: 'scaffolds.state',
-  jha: 'jhas.statuses',
-  deviation: 'deviations.status',
-  observation: 'observations.kinds',
-};
-
-/** Any other status is neutral. */
-const STATUSES_BY_TONE: [Tone, string[]][] = [
-  ['danger', ['unsafe', 'not_inspected', 'rejected', 'returned', 'suspended']],
-  [
-    'warning',
-    ['submitted', 'requested', 'pending', 'inspection_due', 'awaitingClosureConfirmation'],
-  ],
-  ['info', ['in_progress', 'investigating', 'in_review']],
-  ['success', ['done', 'verified', 'approved', 'active', 'accepted', 'signed', 'in_date', 'safe']],
-];
+/** The catalogue section and the tones of each record type's own screens. Other statuses are neutral. */
+const STATUS_STYLES: Record<SearchRecordType, { keyPrefix: string; tones: Record<string, Tone> }> =
+  {
+    task: {
+      keyPrefix: 'tasks.status',
+      tones: { in_progress: 'info', done: 'success', verified: 'success' },
+    },
+    incident: {
+      keyPrefix: 'incidents.statuses',
+      tones: { submitted: 'warning', investigating: 'info', closed: 'success' },
+    },
+    permit: {
+      keyPrefix: 'permits.phases',
+      tones: {
+        requested: 'warning',
+        approved: 'info',
+        active: 'success',
+        suspended: 'danger',
+        awaitingClosureConfirmation: 'warning',
+        rejected: 'danger',
+      },
+    },
+    inspection: {
+      keyPrefix: 'inspections.status',
+      tones: { in_review: 'info', accepted: 'success', returned: 'warning' },
+    },
+    scaffold: {
+      keyPrefix: 'scaffolds.state',
+      tones: {
+        in_date: 'success',
+        inspection_due: 'warning',
+        not_inspected: 'danger',
+        unsafe: 'danger',
+      },
+    },
+    jha: { keyPrefix: 'jhas.statuses', tones: { signed: 'success' } },
+    deviation: {
+      keyPrefix: 'deviations.status',
+      tones: { pending: 'info', approved: 'success', rejected: 'danger' },
+    },
+    observation: { keyPrefix: 'observations.kinds', tones: { safe: 'success', unsafe: 'danger' } },
+  };
 
 export function describeStatus({
   recordType,
   status,
 }: Pick<SearchRecord, 'recordType' | 'status'>): BadgeProps {
-  const tone = STATUSES_BY_TONE.find(([, statuses]) => statuses.includes(status))?.[0];
+  const { keyPrefix, tones } = STATUS_STYLES[recordType];
   return {
-    tone: tone ?? 'neutral',
-    label: t(`${STATUS_KEY_PREFIXES[recordType]}.${status}`, {
-      defaultValue: t('search.unknownStatus'),
-    }),
+    tone: tones[status] ?? 'neutral',
+    label: t(`${keyPrefix}.${status}`, { defaultValue: t('search.unknownStatus') }),
   };
 }

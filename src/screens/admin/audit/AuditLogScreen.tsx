@@ -8,11 +8,14 @@ import {
 } from '../../../api/generated/lanyard.schemas';
 import { FilterPill } from '../../../components/FilterPill';
 import { useActionMenu, type MenuAction } from '../../../components/HeaderActions';
-import { Pill } from '../../../components/Pill';
 import { useSheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import type { DateRange } from '../../../features/filters/DateRangePill';
-import { FilterRow, PeriodFilterPill } from '../../../features/filters/FilterControls';
+import {
+  FilterRow,
+  PeriodFilterPill,
+  RemovablePill,
+} from '../../../features/filters/FilterControls';
 import { createEnumOptions } from '../../../features/options';
 import { RecordList } from '../../../features/queries/RecordList';
 import { useOpenRecord } from '../../../features/record-links';
@@ -89,13 +92,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
       key: 'record',
       value: record,
       pill: record && (
-        <Pill
-          role="checkbox"
-          icon="close"
-          label={record.label}
-          isSelected
-          onPress={() => changeFilters({ record: undefined })}
-        />
+        <RemovablePill label={record.label} onRemove={() => changeFilters({ record: undefined })} />
       ),
     },
     {
