@@ -11,9 +11,11 @@ import { expect, test } from '../support/screenshot-test';
 test('own leave', async ({ page, t, openAs, capture }) => {
   await openAs('worker', 'leave');
   await capture('leave', { maxHeight: 1300 });
-  await pressFirstMatchingButton(page, t('approvals.statuses.approved'));
-  await capture('leave-approved');
-  await goBack(page);
+  for (const status of ['pending', 'approved', 'rejected']) {
+    await pressFirstMatchingButton(page, t(`approvals.statuses.${status}`));
+    await capture(`leave-${status}`);
+    await goBack(page);
+  }
   await pressButton(page, t('leave.history'));
   await capture('leave-history', { maxHeight: 932 });
   await goBack(page);
@@ -27,22 +29,8 @@ test('a team member’s leave', async ({ page, t, openAs, capture }) => {
   await capture('leave-team', { maxHeight: 932 });
 
   const [{ id }] = (await supervisor.get('/approvals?kind=leave')).items;
-  const detailChanges = {
-    detail: {},
-    cancellable: { approvalSummary: null, allowedActions: ['cancel'] },
-    rejected: {
-      status: 'rejected',
-      approver: supervisor,
-      comment: 'The shutdown starts that week. Could you go a week later?',
-      approvalSummary: null,
-      allowedActions: [],
-    },
-  };
-  for (const [name, changes] of Object.entries(detailChanges)) {
-    await overrideResponse(page, `/leave-requests/${id}`, changes);
-    await openAs('supervisor', `leave/${id}`);
-    await capture(`leave-${name}`);
-  }
+  await openAs('supervisor', `leave/${id}`);
+  await capture('leave-detail');
 });
 
 test('no leave yet', async ({ page, t, openAs, capture }) => {

@@ -23,6 +23,7 @@ export const home = {
   toVerifyHint: 'The work is done and needs your check',
   awaitsApproval: 'waiting for your approval',
   permitSuspended: 'suspended, do not work',
+  permitCheckFailed: 'height check failed, do not work',
   permitHandBack: 'ended, confirm the hand-back',
   permitLiveUntil: 'live until {{time}}',
   permitStarts: 'approved from {{time}}',

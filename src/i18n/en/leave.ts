@@ -12,7 +12,7 @@ export const leave = {
   takenDays_other: '{{count, number}} taken',
   pendingDays_one: '{{count, number}} requested',
   pendingDays_other: '{{count, number}} requested',
-  noneTaken: 'None taken',
+  noneTaken: 'None taken this year',
   noBalance: 'You have no days of leave yet. Ask your administrator to set your balance.',
   reasonPlaceholder: 'E.g. a family wedding',
   requestOtherDays: 'Request other days',

@@ -25,6 +25,7 @@ export const home: typeof english = {
   toVerifyHint: 'El trabajo está hecho y falta tu comprobación',
   awaitsApproval: 'espera tu aprobación',
   permitSuspended: 'suspendido, no trabajes',
+  permitCheckFailed: 'comprobación de altura fallida, no trabajes',
   permitHandBack: 'finalizado, confirma la entrega',
   permitLiveUntil: 'activo hasta {{time}}',
   permitStarts: 'aprobado desde {{time}}',

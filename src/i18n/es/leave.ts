@@ -14,7 +14,7 @@ export const leave: typeof english = {
   takenDays_other: '{{count, number}} usados',
   pendingDays_one: '{{count, number}} pedido',
   pendingDays_other: '{{count, number}} pedidos',
-  noneTaken: 'Sin usar',
+  noneTaken: 'Sin usar este año',
   noBalance: 'Aún no tienes días de ausencia. Pide a tu administrador que fije tu saldo.',
   reasonPlaceholder: 'P. ej., una boda familiar',
   requestOtherDays: 'Solicitar otros días',

@@ -103,6 +103,30 @@ describe('regularizing a day', () => {
   });
 });
 
+describe('a rejected regularization', () => {
+  it.each([
+    ['2027-01-30', 1],
+    ['2027-01-29', 0],
+  ])('for %s has %i buttons to request it again', async (date, expectedCount) => {
+    const request = createAttendanceHandlers(createProfile()).createRegularization({
+      date,
+      requestedIn: `${date}T06:00:00+05:30`,
+      requestedOut: `${date}T14:00:00+05:30`,
+    });
+    const getRegularization = () => ({ ...request, status: 'rejected' });
+
+    await renderAttendance({
+      path: 'attendance/regularizations/regularization-1',
+      handlers: { getRegularization },
+    });
+
+    await screen.findByText('Rejected');
+    expect(screen.queryAllByRole('button', { name: 'Regularize this day' })).toHaveLength(
+      expectedCount,
+    );
+  });
+});
+
 describe('the month as a list', () => {
   it('opens a day from its row', async () => {
     await showMissedDay();

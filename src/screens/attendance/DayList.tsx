@@ -41,7 +41,7 @@ export function DayList({ days, unsentDates, onPressDay }: DayListProps) {
           subtitle={details.filter(Boolean).join(' · ')}
           trailing={
             workedMinutes > 0 ? (
-              <Text variant="captionStrong">
+              <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
                 {formatDuration(workedMinutes * millisecondsInMinute)}
               </Text>
             ) : undefined

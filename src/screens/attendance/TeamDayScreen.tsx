@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTeamDayQuery } from '../../api/attendance';
 import {
   TeamDayFilter,
@@ -146,12 +146,14 @@ function TeamDay({ initialSite }: { initialSite: Site }) {
           <SkippedCrewNotices />
           <ScopeControl scope={scope} onChange={setChosenScope} />
           <Card style={styles.summary}>
-            <PeriodStepper
-              title={formatLongDate(date)}
-              unit="day"
-              isLastPeriod={date >= getToday()}
-              onStep={(step) => setChosenDate(addDaysToDate(date, step))}
-            />
+            <View style={styles.stepper}>
+              <PeriodStepper
+                title={formatLongDate(date)}
+                unit="day"
+                isLastPeriod={date >= getToday()}
+                onStep={(step) => setChosenDate(addDaysToDate(date, step))}
+              />
+            </View>
             <CountFigures {...countFilterProps} />
           </Card>
           <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
@@ -188,5 +190,6 @@ export function TeamDayScreen({ route }: ScreenProps<'TeamDay'>) {
 }
 
 const styles = StyleSheet.create({
+  stepper: { marginRight: -spacing.md },
   summary: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -1,18 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHeadcountQuery } from '../../api/headcount';
 import { PillRow } from '../../components/Pill';
-import { StateMessage } from '../../components/StateMessage';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
+import { NoSiteMessage } from '../../features/sites/SiteGate';
 import { useIsOnline } from '../../store/connection-store';
 import { useActiveSite, useUser } from '../../store/session-store';
 import type { ScreenProps } from '../../types/routes';
 import { SiteHeadcountDetails, SiteHeadcountHero } from './SiteHeadcount';
 
 export function HeadcountScreen({ route }: ScreenProps<'Headcount'>) {
-  const { t } = useTranslation();
   const hasSeveralSites = useUser().sites.length > 1;
   const activeSite = useActiveSite();
   const isOnline = useIsOnline();
@@ -31,11 +29,7 @@ export function HeadcountScreen({ route }: ScreenProps<'Headcount'>) {
     >
       {({ asOf, sites }) =>
         sites.length === 0 ? (
-          <StateMessage
-            icon="business"
-            title={t('common.noSite')}
-            message={t('common.noSiteHint')}
-          />
+          <NoSiteMessage />
         ) : (
           sites.map((headcount) => (
             <Fragment key={headcount.site.id}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { RunningMuster } from '../../api/generated/lanyard.schemas';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useOpenRecord } from '../../features/record-links';
@@ -14,14 +14,14 @@ export function MusterAlert({ muster }: { muster: RunningMuster }) {
   const openRecord = useOpenRecord();
   const { id, kind, site, instructions, hasReported } = muster;
   return (
-    <Card style={{ borderWidth: 2, borderColor: colors.danger }}>
+    <Card style={{ backgroundColor: colors.urgent }}>
       <Row gap="md" role="alert">
-        <IconTile name="megaphone" tone="danger" size={48} />
+        <Icon name="megaphone" size={32} color="onUrgent" />
         <Column gap="none" fill>
-          <Text variant="cardTitle" color="danger">
+          <Text variant="cardTitle" color="onUrgent">
             {t(`home.muster.${kind}`, { site: site.name })}
           </Text>
-          <Text variant="caption">
+          <Text variant="caption" color="onUrgent">
             {hasReported ? t('home.muster.reported') : instructions || t('home.muster.goNow')}
           </Text>
         </Column>

@@ -13,6 +13,14 @@ describe('listAttentionItems', () => {
     expect(listItems({ permits: { items: [permit] } })).toMatchObject([{ icon: 'flame' }]);
   });
 
+  it('warns of an approved permit whose height check failed', () => {
+    const permit = { number: 'PTW-0001', status: 'approved', heightCheckState: 'failed' };
+
+    expect(listItems({ permits: { items: [permit] } })).toMatchObject([
+      { tone: 'danger', subtitle: 'PTW-0001 · height check failed, do not work' },
+    ]);
+  });
+
   it('names and opens a regularization that awaits approval', () => {
     const summary = {
       date: '2027-02-26',

@@ -50,6 +50,7 @@ function formatInlineDateTime(timestamp: string, { formatDateTime }: Formatters)
 function describePermitState(permit: PermitSummary, formatters: Formatters): [Tone, string] {
   if (permit.awaitingClosureConfirmation) return ['warning', t('home.permitHandBack')];
   if (permit.suspendedAt) return ['danger', t('home.permitSuspended')];
+  if (permit.heightCheckState === 'failed') return ['danger', t('home.permitCheckFailed')];
   if (permit.status === 'active')
     return [
       'success',

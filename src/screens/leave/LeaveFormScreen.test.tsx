@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { COLLEAGUE, createProfile, SITE } from '../../../dev/in-memory-server/account';
 import { createRefusal } from '../../../dev/in-memory-server/server';
 import { advanceTime, pressButton, renderApp, typeText } from '../../../test/render-app';
 
@@ -33,6 +34,26 @@ async function pickDate(label, date) {
 }
 
 describe('the leave form', () => {
+  it("opens from the user's rejected request", async () => {
+    const request = {
+      leaveType: OVERVIEW.balances[0].leaveType,
+      from: '2027-03-08',
+      to: '2027-03-08',
+      user: createProfile(),
+      site: SITE,
+      status: 'rejected',
+      approver: COLLEAGUE,
+      allowedActions: [],
+      auditEvents: [],
+    };
+    const handlers = { getLeaveRequest: () => request, getLeaveOverview: () => OVERVIEW };
+    await renderApp({ path: 'leave/leave-1', handlers });
+
+    await pressButton('Request other days');
+
+    expect(await screen.findByRole('button', { name: 'Send request' })).toBeOnTheScreen();
+  });
+
   it('leaves rostered days off out of the cost', async () => {
     await renderLeaveForm();
 

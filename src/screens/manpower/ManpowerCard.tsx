@@ -20,7 +20,7 @@ export function ManpowerCard({ user }: { user: ManpowerUser }) {
             <Badge
               tone="success"
               icon="ellipse"
-              label={t('clock.onSiteSince', { time: formatTime(onSiteSince) })}
+              label={t('attendance.since', { time: formatTime(onSiteSince) })}
             />
           )}
           {onLeave && <Badge tone="info" icon="sunny" label={t('roster.onLeave')} />}

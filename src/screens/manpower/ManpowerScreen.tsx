@@ -12,6 +12,7 @@ import { useListFilters } from '../../features/filters/use-list-filters';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { RecordList } from '../../features/queries/RecordList';
 import { useFormatters } from '../../features/use-formatters';
+import { spacing } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
 import { ManpowerCard } from './ManpowerCard';
 import { ManpowerFilters } from './ManpowerFilters';
@@ -39,7 +40,7 @@ export function ManpowerScreen({ route }: ScreenProps<'Manpower'>) {
 
   const header = (
     <>
-      <Card>
+      <Card style={{ paddingHorizontal: spacing.xs }}>
         <FigureStrip
           figures={[
             { label: t('manpower.people'), value: formatTotal(totals?.userCount) },

@@ -28,8 +28,6 @@ import { showRosterUpdate } from './show-roster-update';
 
 const WEEK_COUNTS = [1, 2, 4, 8, 13];
 const MAX_USER_COUNT = 1000;
-/** The field lists the chosen names, so selecting everybody is offered only for a team's size. */
-const MAX_SELECT_ALL_COUNT = 60;
 
 const PatternSchema = z.object({
   pattern: z.array(z.enum(RosterShift)).min(1),
@@ -119,7 +117,7 @@ function PatternForm({ params, rows }: { params: GetRosterParams; rows: RosterRo
           options={userOptions}
           maxCount={MAX_USER_COUNT}
         />
-        {rows.length <= MAX_SELECT_ALL_COUNT && userIds.length < rows.length && (
+        {rows.length <= MAX_USER_COUNT && userIds.length < rows.length && (
           <Button
             variant="link"
             label={t('roster.pattern.selectAll', { total: rows.length })}

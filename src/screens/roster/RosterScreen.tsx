@@ -218,7 +218,7 @@ export function RosterScreen() {
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   footerActions: { minHeight: sizes.touchTarget },
-  search: { paddingHorizontal: spacing.lg },
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

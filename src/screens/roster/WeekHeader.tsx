@@ -39,6 +39,7 @@ function ShiftCount({ totals, shift }: { totals: RosterTotals; shift: CellValue 
       <Text
         variant="badge"
         color={count > 0 ? 'text' : 'secondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
@@ -118,7 +119,7 @@ export function WeekHeader({
 
 const useStyles = createStyleHook(({ colors }) => ({
   header: { paddingBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  stepper: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  stepper: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.xs },
   column: { flex: 1, gap: DAY_INSET, paddingHorizontal: DAY_INSET },
   date: { alignItems: 'center', paddingVertical: DAY_INSET, borderRadius: radii.input },
   today: { backgroundColor: colors.primary },
