@@ -55,6 +55,8 @@ export function usePermitQuery(id: string, { isPolling = false, enabled = true }
   return useQuery({
     ...createPermitQueryOptions(id),
     enabled,
+    // However recent the cached copy is, the work may have been stopped since.
+    refetchOnMount: 'always',
     refetchInterval: isPolling && POLL_INTERVAL_MS,
   });
 }

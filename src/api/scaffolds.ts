@@ -44,7 +44,13 @@ export function getScaffoldQueryKey(id: string) {
 }
 
 export function useScaffoldQuery(id: string, { enabled = true } = {}) {
-  return useQuery({ queryKey: getScaffoldQueryKey(id), queryFn: () => getScaffold(id), enabled });
+  return useQuery({
+    queryKey: getScaffoldQueryKey(id),
+    queryFn: () => getScaffold(id),
+    enabled,
+    // However recent the cached copy is, the scaffold may have been tagged red since.
+    refetchOnMount: 'always',
+  });
 }
 
 export function useEditScaffoldMutation(id: string) {

@@ -165,7 +165,7 @@ export const permits = {
     jhaUnsigned: 'JHA is not signed yet',
     jhaSignatures: '{{number}} · {{signedCount}} of {{crewCount}} signed',
     heightCheckMissing: 'No height check yet',
-    heightCheckHint: 'Seven fall-protection checks, once approved',
+    heightCheckHint: 'Seven checks before anyone goes up',
     heightCheckPassed: 'Fall protection is in order',
     heightCheckFailed_one: 'Height check has a failed item',
     heightCheckFailed_other: 'Height check has {{count}} failed items',
@@ -223,6 +223,13 @@ export const permits = {
     reason: 'What is wrong?',
     submit: 'Stop work now',
     success: 'Work stopped',
+    commonReasons: {
+      gas: 'Gas or fumes',
+      fire: 'Fire risk',
+      injury: 'Someone is hurt',
+      equipment: 'Faulty equipment',
+      weather: 'Bad weather',
+    },
     mayBeActive: 'If the work has started since this phone lost its connection',
     resumeHint: 'Wait for a supervisor or safety officer to resume it.',
     causes: {

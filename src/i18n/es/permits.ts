@@ -167,7 +167,7 @@ export const permits: typeof english = {
     jhaUnsigned: 'Faltan firmas en el AST',
     jhaSignatures: '{{number}} · {{signedCount}} de {{crewCount}} firmas',
     heightCheckMissing: 'Falta el control de altura',
-    heightCheckHint: 'Siete puntos anticaídas, tras la aprobación',
+    heightCheckHint: 'Siete comprobaciones antes de subir',
     heightCheckPassed: 'La protección anticaídas está bien',
     heightCheckFailed_one: 'El control de altura tiene un fallo',
     heightCheckFailed_other: 'El control de altura tiene {{count}} fallos',
@@ -225,6 +225,13 @@ export const permits: typeof english = {
     reason: '¿Qué ocurre?',
     submit: 'Parar el trabajo ahora',
     success: 'Trabajo parado',
+    commonReasons: {
+      gas: 'Gas o humos',
+      fire: 'Riesgo de fuego',
+      injury: 'Hay un herido',
+      equipment: 'Equipo averiado',
+      weather: 'Mal tiempo',
+    },
     mayBeActive: 'Si el trabajo ha empezado desde que este teléfono perdió la conexión',
     resumeHint: 'Espera a que lo reanude un supervisor o un técnico de seguridad.',
     causes: {

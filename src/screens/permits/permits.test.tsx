@@ -65,6 +65,16 @@ describe('a permit', () => {
     expect(screen.getByText(/^Nobody has been told yet/)).toBeOnTheScreen();
   });
 
+  it('can be stopped without typing', async () => {
+    const { server } = await renderPermit({ status: 'active', allowedActions: ['suspend'] });
+    await pressButton('Stop work');
+
+    await pressButton('Gas or fumes', 'radio');
+    await pressButton('Stop work now');
+
+    expect(server.listRequests('suspendPermit')[0].args[1].reason).toBe('Gas or fumes');
+  });
+
   it('can be stopped offline while its cached copy is still approved', async () => {
     const { server } = await renderPermit();
     server.isReachable = false;

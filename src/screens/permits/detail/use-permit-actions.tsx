@@ -21,6 +21,8 @@ import { createReportOptions } from '../permit-outbox';
 import type { ReadinessFix, ReadinessLine } from './readiness';
 import { ReadinessRows } from './ReadinessRows';
 
+const COMMON_STOP_REASONS = ['gas', 'fire', 'injury', 'equipment', 'weather'] as const;
+
 export function usePermitActions(permit: Permit) {
   const { id, number } = permit;
   const { t } = useTranslation();
@@ -57,6 +59,7 @@ export function usePermitActions(permit: Permit) {
       title: t('permits.actions.suspend'),
       message: t('permits.suspension.message'),
       label: t('permits.suspension.reason'),
+      suggestions: COMMON_STOP_REASONS.map((key) => t(`permits.suspension.commonReasons.${key}`)),
       submitLabel: t('permits.suspension.submit'),
       isDestructive: true,
       onSubmit: (reason) =>
