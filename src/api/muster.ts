@@ -26,7 +26,7 @@ const SLOW_POLL_INTERVAL_MS = 15_000;
 /** An older response is stale, and a stale response never shows an all-clear. */
 const MAX_RESPONSE_AGE_MS = 20_000;
 
-export const getMusterQueryKey = (id: string) => ['musters', 'detail', id];
+const getMusterQueryKey = (id: string) => ['musters', 'detail', id];
 
 /** The outbox stores the response to a check-in under this key. It holds only that person. */
 export const getAcknowledgementQueryKey = (id: string) => ['musterAcknowledgements', id];

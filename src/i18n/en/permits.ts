@@ -69,10 +69,6 @@ export const permits = {
     closureBacklog_one: '{{count}} permit has ended without a hand-back',
     closureBacklog_other: '{{count}} permits have ended without a hand-back',
     closureBacklogOver: 'More than {{count}} permits have ended without a hand-back',
-    linkFilters: {
-      jhaId: 'With this JHA',
-      scaffoldId: 'With this scaffold',
-    },
     noneLive: {
       title: 'No live permits',
       message: 'A permit shows here and on the map once it is activated.',

@@ -70,10 +70,6 @@ export const permits: typeof english = {
     closureBacklog_one: '{{count}} permiso ha terminado sin entrega',
     closureBacklog_other: '{{count}} permisos han terminado sin entrega',
     closureBacklogOver: 'Más de {{count}} permisos han terminado sin entrega',
-    linkFilters: {
-      jhaId: 'Con este AST',
-      scaffoldId: 'Con este andamio',
-    },
     noneLive: {
       title: 'No hay permisos en curso',
       message: 'Un permiso aparece aquí y en el mapa cuando se activa.',

@@ -2,14 +2,14 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { DashboardFilters } from '../../api/dashboards';
 import { DashboardPeriodName, type DashboardDateRange } from '../../api/generated/lanyard.schemas';
-import { IconButton } from '../../components/Button';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { useOptionPicker } from '../../components/OptionPicker';
 import { Pill } from '../../components/Pill';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
-import { useExport } from '../../features/export/use-export';
+import type { PdfDocument } from '../../features/export/pdf-document';
+import { PdfExportButton } from '../../features/export/PdfExportButton';
 import { createEnumOptions } from '../../features/options';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { getVisibleData, type QueryState } from '../../features/queries/QueryStatus';
@@ -45,7 +45,6 @@ export function DashboardLayout<Dashboard>({
   const formatters = useFormatters();
   const { navigate } = useNavigation<NavigationProp<StackRoutes>>();
   const { pickOption } = useOptionPicker();
-  const { exportPdf, isExporting } = useExport();
   const { siteId } = filters;
   const dashboard = getVisibleData(query);
   const content =
@@ -80,9 +79,9 @@ export function DashboardLayout<Dashboard>({
     );
   }
 
-  function exportContent(exportedContent: DashboardContent) {
+  function buildPdf(exportedContent: DashboardContent): PdfDocument {
     const { period, generatedAt, blocks } = exportedContent;
-    return exportPdf({
+    return {
       fileName: `${fileName}-${period.to}`,
       title,
       subtitle: [
@@ -92,7 +91,7 @@ export function DashboardLayout<Dashboard>({
         t('dashboards.pdf.asOf', { time: formatters.formatFullDateTime(generatedAt) }),
       ].join(' · '),
       sections: blocks.map(createPdfSection),
-    });
+    };
   }
 
   return (
@@ -101,14 +100,7 @@ export function DashboardLayout<Dashboard>({
       header={
         <>
           <HeaderActions>
-            {content && (
-              <IconButton
-                icon="share-outline"
-                label={t('common.exportPdf')}
-                isLoading={isExporting}
-                onPress={() => exportContent(content)}
-              />
-            )}
+            {content && <PdfExportButton buildDocument={() => buildPdf(content)} />}
           </HeaderActions>
           <Row wrap>
             <SiteFilterPill

@@ -8,6 +8,7 @@ import type {
 } from '../../api/generated/lanyard.schemas';
 import { hasAccess } from '../../features/access';
 import { COLUMN_COLOR, HIGHLIGHT_COLOR } from '../../features/charts/chart-types';
+import { MIN_SERIOUS_SEVERITY } from '../../features/safety-records/severity';
 import { appModules } from '../../modules';
 import type {
   ComparisonContext,
@@ -23,8 +24,6 @@ import {
   describeDaysSinceLostTime,
   describeInjuryRate,
 } from './safety-figures';
-
-const MIN_SERIOUS_SEVERITY = 4;
 
 /** The action list's `overdue` filter for each of the tracker's states. */
 const OVERDUE_FILTERS = { unfinished: undefined, on_track: false, overdue: true };

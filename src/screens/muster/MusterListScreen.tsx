@@ -10,19 +10,21 @@ import {
 import { useMusterListQuery } from '../../api/muster';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { FilterPill } from '../../components/FilterPill';
 import { Row } from '../../components/Layout';
-import { PillRow } from '../../components/Pill';
 import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { CsvExportHeader } from '../../features/export/CsvExportHeader';
-import { PeriodFilterPill } from '../../features/filters/FilterControls';
+import {
+  createOptionFilter,
+  createPeriodFilter,
+  createSiteFilter,
+} from '../../features/filters/filter-definitions';
+import { FilterRow } from '../../features/filters/FilterControls';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useFormatters } from '../../features/use-formatters';
 import { useIsOnline } from '../../store/connection-store';
 import type { ScreenProps } from '../../types/routes';
@@ -71,12 +73,10 @@ function MusterCard({ muster }: { muster: MusterSummary }) {
 export function MusterListScreen({ navigation }: ScreenProps<'MusterList'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const {
-    params: filters,
-    searchFieldProps,
-    changeFilters,
-    onClearFilters,
-  } = useListFilters<ListMustersParams>();
+  const listFilters = useListFilters<ListMustersParams>();
+  const { params: filters, searchFieldProps, onClearFilters } = listFilters;
+  const kindOptions = createEnumOptions(MusterKind, (value) => t(`muster.kinds.${value}`));
+  const statusOptions = createEnumOptions(MusterStatus, (value) => t(`muster.states.${value}`));
   const query = useMusterListQuery(filters, { isPolling: useIsFocused() });
 
   return (
@@ -89,25 +89,14 @@ export function MusterListScreen({ navigation }: ScreenProps<'MusterList'>) {
           <>
             {(!isOnline || query.isError) && <CachedHeadcountNotice siteId={filters.siteId} />}
             <SearchField {...searchFieldProps} placeholder={t('common.searchByTextOrNumber')} />
-            <PillRow>
-              <FilterPill
-                label={t('muster.kind')}
-                options={createEnumOptions(MusterKind, (value) => t(`muster.kinds.${value}`))}
-                value={filters.kind}
-                onChange={(kind) => changeFilters({ kind })}
-              />
-              <FilterPill
-                label={t('common.status')}
-                options={createEnumOptions(MusterStatus, (value) => t(`muster.states.${value}`))}
-                value={filters.status}
-                onChange={(status) => changeFilters({ status })}
-              />
-              <SiteFilterPill
-                siteId={filters.siteId}
-                onChange={(siteId) => changeFilters({ siteId })}
-              />
-              <PeriodFilterPill period={filters} onChange={changeFilters} />
-            </PillRow>
+            <FilterRow
+              pills={[
+                createOptionFilter(listFilters, 'kind', t('muster.kind'), kindOptions),
+                createOptionFilter(listFilters, 'status', t('common.status'), statusOptions),
+                createSiteFilter(listFilters),
+                createPeriodFilter(listFilters),
+              ]}
+            />
           </>
         }
         footer={

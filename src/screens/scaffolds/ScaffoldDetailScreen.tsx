@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import type { ScaffoldOption } from '../../api/generated/lanyard.schemas';
 import { useScaffoldOptionsQuery } from '../../api/scaffolds';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { HeaderActions, MenuButton } from '../../components/HeaderActions';
 import { Divider } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import { useHasPermission } from '../../features/access';
-import { useExport } from '../../features/export/use-export';
+import { PdfExportButton } from '../../features/export/PdfExportButton';
 import { useTextPrompt } from '../../features/forms/use-text-prompt';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { useOutboxAction } from '../../features/outbox/use-outbox-action';
@@ -69,7 +69,6 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
   const unsentReports = useUnsentReports(id);
   const hasInspectPermission = useHasPermission('scaffolds.inspect');
   const promptToDismantle = useDismantlePrompt({ isUnsent: creation !== undefined });
-  const { exportPdf, isExporting } = useExport();
 
   // A label scanned offline has no cached detail, so its tag comes from the prefetched options.
   const detail = getVisibleData(query);
@@ -102,12 +101,7 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
     <Screen onRefresh={query.refetch} footer={inspectButton}>
       <HeaderActions>
         {detail && !creation && (
-          <IconButton
-            icon="share-outline"
-            label={t('common.exportPdf')}
-            isLoading={isExporting}
-            onPress={() => exportPdf(buildScaffoldPdf(detail, scaffold, formatters))}
-          />
+          <PdfExportButton buildDocument={() => buildScaffoldPdf(detail, scaffold, formatters)} />
         )}
         <MenuButton
           actions={[

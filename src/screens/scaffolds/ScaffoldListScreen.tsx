@@ -4,17 +4,16 @@ import { ScaffoldState, type ListScaffoldsParams } from '../../api/generated/lan
 import { useScaffoldListQuery } from '../../api/scaffolds';
 import { Card } from '../../components/Card';
 import { FigureStrip, type Figure } from '../../components/FigureStrip';
-import { FilterPill } from '../../components/FilterPill';
-import { PillRow } from '../../components/Pill';
 import { SearchField } from '../../components/TextField';
 import { useHasPermission } from '../../features/access';
 import { CsvExportHeader } from '../../features/export/CsvExportHeader';
+import { createOptionFilter, createSiteFilter } from '../../features/filters/filter-definitions';
+import { FilterRow } from '../../features/filters/FilterControls';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { RecordList } from '../../features/queries/RecordList';
 import { SCAFFOLD_STATE_STYLES } from '../../features/scaffolds/scaffold-state';
 import { useCurrentScaffolds } from '../../features/scaffolds/use-scaffold-options';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import type { ScreenProps } from '../../types/routes';
 import { ScaffoldListFooter } from './ScaffoldListFooter';
@@ -25,8 +24,8 @@ const FIGURE_STATES = ['in_date', 'inspection_due', 'unsafe'] as const;
 export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) {
   const { t } = useTranslation();
   const canInspect = useHasPermission('scaffolds.inspect');
-  const { params, searchFieldProps, changeFilters, onClearFilters } =
-    useListFilters<ListScaffoldsParams>();
+  const listFilters = useListFilters<ListScaffoldsParams>();
+  const { params, searchFieldProps, changeFilters, onClearFilters } = listFilters;
   const { siteId, state } = params;
   const query = useScaffoldListQuery(params);
   const { scaffolds, resolveScaffold } = useCurrentScaffolds();
@@ -49,6 +48,11 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
     };
   }
 
+  const stateOptions = Object.values(ScaffoldState).map((value) => ({
+    ...SCAFFOLD_STATE_STYLES[value],
+    value,
+    label: t(`scaffolds.state.${value}`),
+  }));
   const header = (
     <>
       {scaffolds.length > 0 && (
@@ -57,22 +61,12 @@ export function ScaffoldListScreen({ navigation }: ScreenProps<'ScaffoldList'>) 
         </Card>
       )}
       <SearchField {...searchFieldProps} placeholder={t('scaffolds.search')} />
-      <PillRow>
-        <FilterPill
-          label={t('common.status')}
-          options={Object.values(ScaffoldState).map((value) => ({
-            ...SCAFFOLD_STATE_STYLES[value],
-            value,
-            label: t(`scaffolds.state.${value}`),
-          }))}
-          value={state}
-          onChange={(newState) => changeFilters({ state: newState })}
-        />
-        <SiteFilterPill
-          siteId={siteId}
-          onChange={(newSiteId) => changeFilters({ siteId: newSiteId })}
-        />
-      </PillRow>
+      <FilterRow
+        pills={[
+          createOptionFilter(listFilters, 'state', t('common.status'), stateOptions),
+          createSiteFilter(listFilters),
+        ]}
+      />
       <UnsentRows
         items={unsentItems}
         drafts={drafts}

@@ -112,17 +112,6 @@ export function PermitFilterRow({ filters, onChange, isHeightList }: PermitFilte
     ...(canReadSite ? [createToggleFilter(filterState, 'mine', t('permits.board.mine'))] : []),
     createSiteFilter(filterState),
     createPeriodFilter(filterState),
-    ...(['jhaId', 'scaffoldId'] as const).map((name) => ({
-      key: name,
-      value: filters[name],
-      pill: filters[name] && (
-        <TogglePill
-          label={t(`permits.board.linkFilters.${name}`)}
-          value
-          onChange={() => onChange({ [name]: undefined })}
-        />
-      ),
-    })),
   ];
   return <FilterRow pills={pills} />;
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Permit, PermitAction } from '../../../api/generated/lanyard.schemas';
-import { IconButton } from '../../../components/Button';
 import { HeaderActions, MenuButton } from '../../../components/HeaderActions';
 import { useHasPermission } from '../../../features/access';
-import { useExport } from '../../../features/export/use-export';
+import { PdfExportButton } from '../../../features/export/PdfExportButton';
 import { useCurrentTime, useFormatters } from '../../../features/use-formatters';
 import { useIsOnline } from '../../../store/connection-store';
 import type { PermitPhase } from '../permit-state';
@@ -23,7 +22,6 @@ export function PermitHeaderActions({ permit, phase, actions }: PermitHeaderActi
   const navigation = useNavigation();
   const formatters = useFormatters();
   const canRequest = useHasPermission('permits.request');
-  const { exportPdf, isExporting } = useExport();
   const isAllowed = (action: PermitAction) => permit.allowedActions.includes(action);
   const isOnline = useIsOnline();
   const hasStarted = Date.parse(permit.start) <= useCurrentTime();
@@ -32,12 +30,7 @@ export function PermitHeaderActions({ permit, phase, actions }: PermitHeaderActi
 
   return (
     <HeaderActions title={permit.number}>
-      <IconButton
-        icon="share-outline"
-        label={t('common.exportPdf')}
-        isLoading={isExporting}
-        onPress={() => exportPdf(buildPermitPdf(permit, phase, formatters))}
-      />
+      <PdfExportButton buildDocument={() => buildPermitPdf(permit, phase, formatters)} />
       <MenuButton
         actions={[
           mayBeActive && {
