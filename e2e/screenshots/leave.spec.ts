@@ -50,9 +50,12 @@ test('no leave yet', async ({ page, t, openAs, capture }) => {
 });
 
 test('leave offline', async ({ page, t, openAs, capture }) => {
-  const listResponse = page.waitForResponse('**/leave-requests?*');
+  const prefetchResponses = Promise.all([
+    page.waitForResponse('**/leave-requests?*'),
+    page.waitForResponse('**/leave-overview'),
+  ]);
   await openAs('worker', 'modules');
-  await listResponse;
+  await prefetchResponses;
   await setOffline(page, true);
   await page.getByRole('button', { name: t('modules.leave'), exact: true }).click();
   await page.getByRole('button', { name: t('leave.request') }).click();

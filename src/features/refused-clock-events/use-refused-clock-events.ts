@@ -3,7 +3,7 @@ import { useUser } from '../../store/session-store';
 import { useFormatters } from '../use-formatters';
 import { findWorkDate, type CapturedEvent } from './work-date';
 
-export interface RefusedClockEvent extends CapturedEvent {
+interface RefusedClockEvent extends CapturedEvent {
   itemId: string;
   workDate: string;
 }

@@ -11,7 +11,6 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useHasPermission } from '../../features/access';
 import { DecisionButtons } from '../../features/approvals/DecisionButtons';
-import { omitRepeatedChanges } from '../../features/approvals/request-events';
 import { RequestProgress, RequestStatusBadge } from '../../features/approvals/RequestStatus';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { Timeline } from '../../features/timeline/Timeline';
@@ -105,7 +104,8 @@ function RequestDetails({ request }: RequestProps) {
       </RowGroup>
       <Timeline
         recordType="regularizationRequest"
-        events={omitRepeatedChanges(request.auditEvents)}
+        events={request.auditEvents}
+        omittedFields={['reason', 'status']}
       />
     </>
   );

@@ -3,25 +3,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   HeadcountUserType,
+  Shift,
   type HeadcountGroup,
   type HeadcountUser,
   type ListHeadcountUsersParams,
 } from '../../api/generated/lanyard.schemas';
 import { useHeadcountUserListQuery } from '../../api/headcount';
 import { Badge } from '../../components/Badge';
-import { FilterPill } from '../../components/FilterPill';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { PillRow } from '../../components/Pill';
 import { SearchField } from '../../components/TextField';
+import { createOptionFilter } from '../../features/filters/filter-definitions';
+import { FilterRow } from '../../features/filters/FilterControls';
 import { useListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
 import { RecordList } from '../../features/queries/RecordList';
 import { useOpenRecord } from '../../features/record-links';
 import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { PersonCard } from '../../features/team/PersonCard';
-import { ShiftFilterPill } from '../../features/team/TeamPills';
+import { useGetShiftName } from '../../features/team/ShiftTile';
 import { useFormatters } from '../../features/use-formatters';
 import type { ScreenProps } from '../../types/routes';
 
@@ -43,14 +44,22 @@ function PresenceBadge({ user, group }: { user: HeadcountUser; group: HeadcountG
 export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
+  const getShiftName = useGetShiftName();
   const { group = 'on_site', siteId: initialSiteId, ...initialFilters } = route.params.filters;
-  const { params, searchFieldProps, changeFilters, onClearFilters } =
+  const filters =
     useListFilters<Pick<ListHeadcountUsersParams, 'search' | 'shift' | 'type'>>(initialFilters);
+  const { params, searchFieldProps, onClearFilters } = filters;
   const [siteId, setSiteId] = useState(initialSiteId);
   const query = useHeadcountUserListQuery({ ...params, group, siteId }, useIsFocused());
   const typeOptions = createEnumOptions(HeadcountUserType, (value) =>
     t(`headcount.types.${value}`),
   );
+  const shiftOptions = createEnumOptions(Shift, getShiftName);
+  const pills = [
+    createOptionFilter(filters, 'shift', t('roster.shift'), shiftOptions),
+    createOptionFilter(filters, 'type', t('headcount.type'), typeOptions),
+    { key: 'siteId', value: siteId, pill: <SiteFilterPill siteId={siteId} onChange={setSiteId} /> },
+  ];
 
   function renderUser(user: HeadcountUser) {
     const { recordId } = user;
@@ -79,16 +88,7 @@ export function HeadcountUsersScreen({ route }: ScreenProps<'HeadcountUsers'>) {
             <Notice tone="info" message={t('headcount.missedClockOutsNotice')} />
           )}
           <SearchField {...searchFieldProps} placeholder={t('attendance.searchPeople')} />
-          <PillRow>
-            <ShiftFilterPill shift={params.shift} onChange={(shift) => changeFilters({ shift })} />
-            <FilterPill
-              label={t('headcount.type')}
-              options={typeOptions}
-              value={params.type}
-              onChange={(type) => changeFilters({ type })}
-            />
-            <SiteFilterPill siteId={siteId} onChange={setSiteId} />
-          </PillRow>
+          <FilterRow pills={pills} />
         </>
       }
       emptyState={{

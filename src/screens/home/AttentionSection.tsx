@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { DraftRow } from '../../features/outbox/UnsentRows';
 import { useFormatters } from '../../features/use-formatters';
-import { useDrafts } from '../../outbox/use-outbox-items';
+import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
 import { listAttentionItems } from './attention-items';
 
 const COLLAPSED_ITEM_COUNT = 4;
@@ -18,7 +18,10 @@ export function AttentionSection({ home }: { home: Home }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const items = listAttentionItems(home, useFormatters());
+  const queuedInspections = useOperationItems(['submitInspection'])
+    .filter((item) => item.status !== 'failed')
+    .map((item) => item.args[0]);
+  const items = listAttentionItems(home, queuedInspections, useFormatters());
   const drafts = useDrafts().slice(-MAX_DRAFT_COUNT);
   const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
   const hiddenCount = items.length - shownItems.length;

@@ -1,10 +1,11 @@
-import { COLLEAGUE, createHome, createProfile } from '../../../dev/in-memory-server/account';
+import { COLLEAGUE, createHome, createProfile, SITE } from '../../../dev/in-memory-server/account';
 import { i18next } from '../../i18n';
 import { createFormatters } from '../../i18n/formatters';
 import { listAttentionItems } from './attention-items';
 
 const formatters = createFormatters(i18next.t, 'en', 'Asia/Kolkata');
-const listItems = (fields) => listAttentionItems(createHome(createProfile(), fields), formatters);
+const listItems = (fields, queuedInspections = []) =>
+  listAttentionItems(createHome(createProfile(), fields), queuedInspections, formatters);
 
 describe('listAttentionItems', () => {
   it('gives a permit the icon of its type', () => {
@@ -19,6 +20,19 @@ describe('listAttentionItems', () => {
     expect(listItems({ permits: { items: [permit] } })).toMatchObject([
       { tone: 'danger', subtitle: 'PTW-0001 · height check failed, do not work' },
     ]);
+  });
+
+  it('leaves out a due inspection that waits in the outbox', () => {
+    const due = ['walk', 'fire'].map((templateId) => ({
+      templateId,
+      templateName: templateId,
+      site: SITE,
+      dueDate: '2027-03-01',
+    }));
+
+    const items = listItems({ inspections: { due } }, [{ templateId: 'walk', siteId: SITE.id }]);
+
+    expect(items).toMatchObject([{ title: 'fire' }]);
   });
 
   it('names and opens a regularization that awaits approval', () => {

@@ -27,6 +27,12 @@ interface AttentionItem {
   action: StackActionType;
 }
 
+/** An inspection in the outbox, which the server still counts as due. */
+interface QueuedInspection {
+  templateId: string;
+  siteId: string;
+}
+
 const MAX_APPROVAL_COUNT = 2;
 
 function createPushAction<Name extends keyof ScreenRoutes>(name: Name, params: ScreenRoutes[Name]) {
@@ -114,10 +120,17 @@ function createApprovalItem(item: ApprovalItem, formatters: Formatters): Attenti
 function listInspectionItems(
   { due, reviewCount, returnedCount }: InspectionHomeSummary,
   userId: string,
+  queuedInspections: QueuedInspection[],
   formatters: Formatters,
 ): AttentionItem[] {
   const icon = getRecordIcon('inspection');
-  const items = due.map((schedule): AttentionItem => ({
+  const outstandingSchedules = due.filter(
+    ({ templateId, site }) =>
+      !queuedInspections.some(
+        (inspection) => inspection.templateId === templateId && inspection.siteId === site.id,
+      ),
+  );
+  const items = outstandingSchedules.map((schedule): AttentionItem => ({
     key: schedule.id,
     icon,
     tone: schedule.state === 'overdue' ? 'danger' : 'info',
@@ -164,6 +177,7 @@ function listJhaItems({ awaitingSignature }: JhaHomeSummary): AttentionItem[] {
 
 export function listAttentionItems(
   { user, permits, tasks, approvals, inspections, jhas }: Home,
+  queuedInspections: QueuedInspection[],
   formatters: Formatters,
 ): AttentionItem[] {
   const items = [
@@ -172,7 +186,7 @@ export function listAttentionItems(
       .slice(0, MAX_APPROVAL_COUNT)
       .map((item) => createApprovalItem(item, formatters)),
     jhas && listJhaItems(jhas),
-    inspections && listInspectionItems(inspections, user.id, formatters),
+    inspections && listInspectionItems(inspections, user.id, queuedInspections, formatters),
     tasks && listTaskItems(tasks, formatters),
   ].flatMap((moduleItems) => moduleItems ?? []);
   return [

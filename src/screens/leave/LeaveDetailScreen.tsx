@@ -11,7 +11,6 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { DecisionButtons } from '../../features/approvals/DecisionButtons';
 import { describeOthersOff } from '../../features/approvals/describe-approval';
-import { omitRepeatedChanges } from '../../features/approvals/request-events';
 import { RequestProgress, RequestStatusBadge } from '../../features/approvals/RequestStatus';
 import { useShowError } from '../../features/error-messages';
 import { QueryScreen } from '../../features/queries/QueryScreen';
@@ -93,7 +92,11 @@ function LeaveDetails({ request }: { request: LeaveRequest }) {
         />
         {summary && <ListRow icon="people" tone="info" title={describeOthersOff(summary)} />}
       </RowGroup>
-      <Timeline recordType="leaveRequest" events={omitRepeatedChanges(request.auditEvents)} />
+      <Timeline
+        recordType="leaveRequest"
+        events={request.auditEvents}
+        omittedFields={['reason', 'status']}
+      />
     </>
   );
 }

@@ -4,68 +4,53 @@ import {
   UserType,
   type ListManpowerParams,
 } from '../../api/generated/lanyard.schemas';
-import { FilterPill } from '../../components/FilterPill';
-import { Pill, PillRow } from '../../components/Pill';
+import {
+  createOptionFilter,
+  createSiteFilter,
+  createToggleFilter,
+} from '../../features/filters/filter-definitions';
+import {
+  FilterRow,
+  RemovablePill,
+  TogglePill,
+  type FilterDefinition,
+} from '../../features/filters/FilterControls';
+import type { ListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
-import { SiteFilterPill } from '../../features/sites/SiteFilterPill';
 import { useGetShiftName } from '../../features/team/ShiftTile';
 
-interface ManpowerFiltersProps {
-  filters: ListManpowerParams;
-  onChange: (changes: ListManpowerParams) => void;
-}
-
-export function ManpowerFilters({ filters, onChange }: ManpowerFiltersProps) {
+export function ManpowerFilters({ filters }: { filters: ListFilters<ListManpowerParams> }) {
   const { t } = useTranslation();
   const getShiftName = useGetShiftName();
-  const { scope, onSite, contractorCompany, trade } = filters;
+  const { params, changeFilters } = filters;
+  const isTeamOnly = params.scope === 'team' || undefined;
   const typeOptions = createEnumOptions(UserType, (value) => t(`common.${value}`));
   const shiftOptions = createEnumOptions(ManpowerShift, getShiftName);
-  return (
-    <PillRow>
-      {contractorCompany !== undefined && (
-        <Pill
-          role="checkbox"
-          icon="close"
-          isSelected
-          label={contractorCompany}
-          onPress={() => onChange({ contractorCompany: undefined })}
-        />
-      )}
-      {trade !== undefined && (
-        <Pill
-          role="checkbox"
-          icon="close"
-          isSelected
-          label={trade}
-          onPress={() => onChange({ trade: undefined })}
-        />
-      )}
-      <Pill
-        role="checkbox"
-        label={t('attendance.scopes.team')}
-        isSelected={scope === 'team'}
-        onPress={() => onChange({ scope: scope === 'team' ? undefined : 'team' })}
-      />
-      <Pill
-        role="checkbox"
-        label={t('manpower.onSite')}
-        isSelected={onSite === true}
-        onPress={() => onChange({ onSite: onSite ? undefined : true })}
-      />
-      <FilterPill
-        label={t('roster.shift')}
-        options={shiftOptions}
-        value={filters.shift}
-        onChange={(shift) => onChange({ shift })}
-      />
-      <FilterPill
-        label={t('headcount.type')}
-        options={typeOptions}
-        value={filters.type}
-        onChange={(type) => onChange({ type })}
-      />
-      <SiteFilterPill siteId={filters.siteId} onChange={(siteId) => onChange({ siteId })} />
-    </PillRow>
+
+  /** A company or trade is chosen from its totals, so its pill only removes it. */
+  function createGroupFilter(name: 'contractorCompany' | 'trade'): FilterDefinition {
+    const value = params[name];
+    const pill = value !== undefined && (
+      <RemovablePill label={value} onRemove={() => changeFilters({ [name]: undefined })} />
+    );
+    return { key: name, value, pill };
+  }
+
+  const teamPill = (
+    <TogglePill
+      label={t('attendance.scopes.team')}
+      value={isTeamOnly}
+      onChange={(isOn) => changeFilters({ scope: isOn && 'team' })}
+    />
   );
+  const pills = [
+    createGroupFilter('contractorCompany'),
+    createGroupFilter('trade'),
+    { key: 'scope', value: isTeamOnly, pill: teamPill },
+    createToggleFilter(filters, 'onSite', t('manpower.onSite')),
+    createOptionFilter(filters, 'shift', t('roster.shift'), shiftOptions),
+    createOptionFilter(filters, 'type', t('headcount.type'), typeOptions),
+    createSiteFilter(filters),
+  ];
+  return <FilterRow pills={pills} />;
 }

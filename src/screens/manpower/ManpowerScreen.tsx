@@ -23,8 +23,8 @@ const VIEWS = ['people', 'companies', 'trades'] as const;
 export function ManpowerScreen({ route }: ScreenProps<'Manpower'>) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { params, searchFieldProps, changeFilters, onClearFilters } =
-    useListFilters<ListManpowerParams>(route.params?.filters);
+  const filters = useListFilters<ListManpowerParams>(route.params?.filters);
+  const { params, searchFieldProps, changeFilters, onClearFilters } = filters;
   const [view, setView] = useState<(typeof VIEWS)[number]>('people');
   const listQuery = useManpowerListQuery(params);
   const totalsQuery = useManpowerTotalsQuery(params);
@@ -59,7 +59,7 @@ export function ManpowerScreen({ route }: ScreenProps<'Manpower'>) {
         onChange={setView}
       />
       <SearchField {...searchFieldProps} placeholder={t('manpower.search')} />
-      <ManpowerFilters filters={params} onChange={changeFilters} />
+      <ManpowerFilters filters={filters} />
     </>
   );
 
