@@ -12,7 +12,7 @@ const LIST = { maxHeight: 932 };
 test('an organization without data', async ({ page, t, openAs, capture }) => {
   await openAs('otherOrganizationAdmin', 'admin');
   await capture('admin-hub-setup', LIST);
-  for (const name of ['sites', 'roles', 'passwords', 'imports']) {
+  for (const name of ['sites', 'passwords', 'imports']) {
     await pressFirstMatchingButton(page, t(`admin.hub.${name}`));
     await capture(`admin-${name}-empty`);
     await goBack(page);

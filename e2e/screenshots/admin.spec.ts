@@ -67,6 +67,8 @@ test('sites', async ({ page, t, openAs, capture }) => {
   await pressFirstMatchingButton(page, t('common.edit'));
   await pressFirstMatchingButton(page, t('admin.sites.useMyPosition'));
   await capture('admin-site-form');
+  await pressFirstMatchingButton(page, t('location.typeCoordinates'));
+  await capture('admin-site-coordinates');
 });
 
 test('roles', async ({ page, t, openAs, capture }) => {

@@ -2,9 +2,6 @@ import { test as base, expect } from '@playwright/test';
 import { createOrganization, SITE_CENTRE } from './api';
 import { setPosition } from './app';
 
-/** react-native-web measures a row in a timer, which can reach FlashList after the row has gone. */
-const LATE_LAYOUT_ERROR = 'index out of bounds, not enough layouts';
-
 /** Each test gets its own organization. Confirmations are accepted, and a page error fails the test. */
 export const test = base.extend({
   // Playwright requires a destructured first parameter.
@@ -12,9 +9,7 @@ export const test = base.extend({
     provide(await createOrganization()),
   page: async ({ page }, provide) => {
     const pageErrors = [];
-    page.on('pageerror', (error) => {
-      if (!error.message.includes(LATE_LAYOUT_ERROR)) pageErrors.push(error);
-    });
+    page.on('pageerror', (error) => pageErrors.push(error));
     page.on('dialog', (dialog) => dialog.accept());
     await setPosition(page, SITE_CENTRE);
     await provide(page);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { TextField } from '../../components/TextField';
 import type { MapViewProps } from '../../services/map-view';
@@ -69,7 +70,16 @@ export function PinPicker({ site, value, onChange }: PinPickerProps) {
   const pins = value
     ? [{ ...value, id: 'pin', tone: 'danger' as const, label: t('location.pin') }]
     : [];
-  if (isTyping) return fields;
+  if (isTyping) {
+    return (
+      <Column gap="none">
+        {fields}
+        <Row>
+          <Button variant="link" label={t('location.showMap')} onPress={() => setIsTyping(false)} />
+        </Row>
+      </Column>
+    );
+  }
   return (
     <SiteMap
       site={site}

@@ -41,7 +41,8 @@ function TimelineEntry({ recordType, event }: { recordType: RecordType; event: A
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { summary, changeLines } = describeAuditEvent(recordType, event, formatters);
-  const time = formatters.formatDateTime(event.at);
+  // No-break spaces keep the time in one piece when the line wraps.
+  const time = formatters.formatDateTime(event.at).replace(/ /g, '\u00a0');
   const changes = changeLines.map((line, index) => (
     <Text key={index} variant="caption" selectable>
       {line}

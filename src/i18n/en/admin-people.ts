@@ -150,7 +150,7 @@ export const adminPeople = {
     title: 'One-time passwords',
     heading: 'Let people sign in',
     intro: 'For people who have never signed in. Each then chooses their own password.',
-    unused: 'Issued, not used yet',
+    unused: 'Not used yet',
     replaceUnused: 'Replace unused passwords too',
     replaceUnusedHint: 'For when the earlier file was lost.',
     replaceTitle_one: 'Replace {{count, number}} unused password?',

@@ -161,6 +161,7 @@ export const shared = {
     usingSiteCentre:
       'No GPS position, so the pin is at the centre of the site. Move it if you can.',
     tapMap: 'Tap the map to place the pin.',
+    showMap: 'Show the map',
     typeCoordinates: 'Type coordinates',
     openInGoogleMaps: 'Open in Google Maps',
   },

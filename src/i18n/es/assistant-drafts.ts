@@ -12,7 +12,7 @@ export const assistantDrafts: typeof english = {
     use: 'Usar esta descripción',
   },
   jhaSteps: {
-    button: 'Redactar pasos con el asistente',
+    button: 'Redactar con el asistente',
     notes: 'El trabajo',
     notesHint: 'Indica el equipo, el producto y el lugar.',
     use_one: 'Añadir {{count}} paso',

@@ -164,6 +164,7 @@ export const shared: typeof english = {
     locating: 'Buscando tu posición…',
     usingSiteCentre: 'Sin posición GPS: el punto está en el centro del recinto. Muévelo si puedes.',
     tapMap: 'Toca el mapa para colocar el punto.',
+    showMap: 'Ver el mapa',
     typeCoordinates: 'Escribir coordenadas',
     openInGoogleMaps: 'Abrir en Google Maps',
   },

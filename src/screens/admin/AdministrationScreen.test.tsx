@@ -132,6 +132,17 @@ describe('sites', () => {
     await pressButton('Add site');
   }
 
+  it('returns to the map after typed coordinates', async () => {
+    await renderAdmin({ services: { MapView: () => null } });
+    await pressButton(/Map pin and clock-in radius/);
+    await pressButton('Add site');
+    await pressButton('Type coordinates');
+
+    await pressButton('Show the map');
+
+    expect(await screen.findByText('Tap the map to place the pin.')).toBeOnTheScreen();
+  });
+
   it('requires a position', async () => {
     await openSiteForm();
     await typeText('Site name', 'North Yard');

@@ -11,6 +11,7 @@ import { RecordList } from '../../features/queries/RecordList';
 import { useFormatters } from '../../features/use-formatters';
 import { useSignOut } from '../../features/use-sign-out';
 import { useServices } from '../../services/services';
+import { spacing } from '../../theme/theme';
 
 function DeviceRow({ session }: { session: DeviceSession }) {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ function DeviceRow({ session }: { session: DeviceSession }) {
             label={signOutLabel}
             isLoading={endSession.isPending}
             onPress={session.isCurrent ? signOut : signOutOtherDevice}
+            style={{ marginHorizontal: -spacing.md }}
           />
         }
       />
