@@ -17,7 +17,6 @@ const createUsername = (name) => `${name}-${randomUUID().slice(0, 8)}`;
 async function signInForFirstTime(page, username, oneTimePassword) {
   await openApp(page);
   await signInThroughScreen(page, { username, password: oneTimePassword });
-  await fillField(page, 'One-time password', oneTimePassword);
   await fillField(page, 'New password', 'purple crane at dawn');
   await fillField(page, 'Repeat new password', 'purple crane at dawn');
   await pressFirstMatchingButton(page, 'Save password');

@@ -19,6 +19,19 @@ const MAX_NEW_NOTIFICATION_COUNT = 20;
 
 const NEWEST_FIRST = sql`n.created_at DESC, n.sequence_number DESC`;
 
+/** For the row aliased `n`. A suspension or red tag is urgent only while it is in force. */
+const IS_URGENT = sql`(n.is_urgent AND CASE n.record_type
+  WHEN 'permit' THEN EXISTS (
+    SELECT FROM permits p WHERE p.org_id = n.org_id AND p.id = n.record_id
+      AND p.status = 'active' AND p.suspended_at <= n.created_at
+  )
+  WHEN 'scaffold' THEN EXISTS (
+    SELECT FROM scaffolds s WHERE s.org_id = n.org_id AND s.id = n.record_id
+      AND s.tag_status = 'red'
+  )
+  ELSE true
+END)`;
+
 function buildOwnNotifications(actor: Actor): Sql {
   return sql`notifications n WHERE n.org_id = ${actor.orgId} AND n.user_id = ${actor.id}`;
 }
@@ -28,7 +41,7 @@ function buildNotificationJson({ language }: Actor): Sql {
   return sql`json_build_object(
     'id', n.id, 'kind', n.kind, 'title', n.localized_text -> ${language}::text ->> 'title',
     'body', n.localized_text -> ${language}::text ->> 'body', 'recordType', n.record_type,
-    'recordId', n.record_id, 'isUrgent', n.is_urgent, 'read', n.read_at IS NOT NULL,
+    'recordId', n.record_id, 'isUrgent', ${IS_URGENT}, 'read', n.read_at IS NOT NULL,
     'at', n.created_at
   )`;
 }
@@ -73,7 +86,7 @@ export function selectLatestNotifications({ database, actor, now }: RequestConte
     SELECT * FROM ${buildOwnNotifications(actor)} AND ${condition}
     ORDER BY ${NEWEST_FIRST} LIMIT ${HOME_NOTIFICATION_COUNT}
   )`;
-  const isPendingUrgent = sql`n.is_urgent AND n.read_at IS NULL
+  const isPendingUrgent = sql`${IS_URGENT} AND n.read_at IS NULL
     AND n.created_at > ${subHours(now, HOME_URGENT_MAX_AGE_HOURS)}`;
   return database.queryRow<NotificationDigest>(sql`
     SELECT ${buildUnreadCount(actor)} AS unread_count, array_to_json(ARRAY(

@@ -16,7 +16,7 @@ const NotificationSchema = z
     id: IdSchema,
     kind: NotificationKindSchema,
     isUrgent: z.boolean().openapi({
-      description: 'A permit suspension, a red tag, a muster or a serious incident',
+      description: 'A muster, a serious incident, or a permit suspension or red tag in force',
     }),
     title: z.string(),
     body: z.string(),

@@ -20,6 +20,28 @@ describe('isUrgent', () => {
     expect(await listUrgentTitles(site.requester)).toEqual(['Stop work: PTW-0001 is suspended']);
   });
 
+  it('ends when the permit is resumed', async () => {
+    const site = await createPermitFixtures();
+    const permit = await site.createActivePermit();
+    await site.suspendPermit(permit);
+
+    await site.resumePermit(permit);
+
+    expect(await listUrgentTitles(site.requester)).toEqual([]);
+  });
+
+  it('marks only the latest of two suspensions', async () => {
+    const site = await createPermitFixtures();
+    const permit = await site.createActivePermit();
+    await site.suspendPermit(permit);
+    await site.resumePermit(permit);
+    site.setTime('10:00');
+
+    await site.suspendPermit(permit);
+
+    expect(await listUrgentTitles(site.requester)).toHaveLength(1);
+  });
+
   it('marks a red tag', async () => {
     const site = await createPermitFixtures();
 
