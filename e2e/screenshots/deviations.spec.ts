@@ -1,5 +1,5 @@
 import { getVisibleText, pressButton, setOffline } from '../support/app';
-import { findRecordPath } from '../support/records';
+import { findRecordPath, overrideRecordFields } from '../support/records';
 import { expect, test } from '../support/screenshot-test';
 
 const DETAILS = [
@@ -28,4 +28,10 @@ test('deviation details and renewal', async ({ page, t, openAs, capture }) => {
   await pressButton(page, t('deviations.submit'));
   await expect(getVisibleText(page, t('safetyRecords.onlyOnThisPhone'))).toBeVisible();
   await capture('deviation-unsent');
+});
+
+test('deviation without an approver', async ({ page, openAs, capture }) => {
+  await overrideRecordFields(page, 'deviations', { approver: null, hasApprover: false });
+  await openAs('supervisor', findRecordPath('deviations', '/deviations?status=pending'));
+  await capture('deviation-no-approver');
 });

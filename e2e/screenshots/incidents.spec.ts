@@ -1,5 +1,11 @@
-import { getVisibleText, goBack, pressButton, setOffline } from '../support/app';
-import { chooseMenuAction, findRecordPath } from '../support/records';
+import {
+  getVisibleText,
+  goBack,
+  pressButton,
+  pressFirstMatchingButton,
+  setOffline,
+} from '../support/app';
+import { chooseMenuAction, findRecordPath, overrideRecordFields } from '../support/records';
 import { expect, test } from '../support/screenshot-test';
 
 const findIncidentPath = (query, isMatch) =>
@@ -69,10 +75,29 @@ test('incident investigation', async ({ page, t, openAs, capture }) => {
   await openAs('safetyOfficer', investigatedPath);
   await chooseMenuAction(page, t, t('safetyRecords.correctiveActions.add'));
   await capture('incident-action');
+  await page
+    .getByRole('textbox', { name: t('safetyRecords.correctiveActions.what') })
+    .fill('Brief the workshop');
+  await pressFirstMatchingButton(page, t('safetyRecords.correctiveActions.assignee'));
+  await page.getByRole('radio').first().click();
+  await setOffline(page, true);
+  await pressButton(page, t('safetyRecords.correctiveActions.add'));
+  await expect(getVisibleText(page, t('outbox.pending'), { exact: true })).toBeVisible();
+  await capture('incident-action-pending');
+});
 
+test('closed incidents', async ({ page, t, openAs, capture }) => {
   await openAs('manager', findIncidentPath('status=closed&type=injury'));
   await capture('incident-closed');
   await openAs('safetyOfficer', findIncidentPath('status=closed'));
   await chooseMenuAction(page, t, t('incidents.detail.reopenTitle'));
   await capture('incident-reopen-sheet');
+
+  await overrideRecordFields(page, 'incidents', {
+    status: 'investigating',
+    allowedActions: ['edit', 'close'],
+  });
+  await openAs('safetyOfficer', findIncidentPath('status=closed'));
+  await pressButton(page, t('incidents.detail.reviewClosure'));
+  await capture('incident-closure-ready');
 });

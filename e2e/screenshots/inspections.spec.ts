@@ -18,6 +18,9 @@ test('inspection list and detail', async ({ page, t, openAs, capture }) => {
   await capture('inspection-review');
   await pressButton(page, t('inspections.review.return.button'));
   await capture('inspection-return');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('inspections.review.accept.button'));
+  await capture('inspection-accept');
   await openAs('manager', findRecordPath('inspections', '/inspections?status=accepted'));
   await capture('inspection-accepted', { maxHeight: 1200 });
 });

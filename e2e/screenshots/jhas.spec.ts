@@ -52,7 +52,11 @@ test('JHA without steps', async ({ page, t, openAs, capture }) => {
   await pressButton(page, t('jhas.form.submit'));
   await expect(getVisibleText(page, t('jhas.detail.noSteps'))).toBeVisible();
   await capture('jha-without-steps');
-  await pressButton(page, t('jhas.detail.addSteps'));
+});
+
+test('JHA with an unfinished step', async ({ page, t, openAs, capture }) => {
+  await openAs('worker', 'jhas');
+  await pressButton(page, t('jhas.create'));
   await pressButton(page, t('jhas.form.addStep'));
   await pressButton(page, t('jhas.form.submit'));
   await capture('jha-form-errors');

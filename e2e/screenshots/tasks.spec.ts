@@ -16,7 +16,7 @@ test('task lists', async ({ page, t, openAs, capture }) => {
   await pressButton(page, t('tasks.selection.stop'));
   await page.getByRole('searchbox').fill('xylophone');
   await expect(getVisibleText(page, t('common.noResults'))).toBeVisible();
-  await capture('tasks-no-results');
+  await capture('tasks-no-results', { maxHeight: 932 });
   await openAs('supervisor', 'tasks');
   await capture('tasks-team', LIST_HEIGHT);
   await pressButton(page, t('tasks.fields.dueDate'));
@@ -74,6 +74,12 @@ test('task states', async ({ page, t, openAs, capture }) => {
   await capture('task-verified');
   await openAs('manager', findTaskPath('/corrective-actions?state=to_verify'));
   await capture('task-awaiting-verification');
+  await openAs('supervisor', async (account) => {
+    const { items } = await account.get('/tasks?status=in_progress');
+    const tasks = await Promise.all(items.map(({ id }) => account.get(`/tasks/${id}`)));
+    return `tasks/${tasks.find((task) => task.auditEvents.some(({ action }) => action === 'reopened')).id}`;
+  });
+  await capture('task-sent-back');
   const canDelete = (task) => task.allowedActions.includes('delete');
   await openAs('safetyOfficer', findTaskPath('/corrective-actions?status=open', canDelete));
   await chooseMenuAction(page, t, t('common.delete'));

@@ -12,3 +12,11 @@ export async function chooseMenuAction(page, t, name) {
   await pressButton(page, t('common.moreActions'));
   await pressFirstMatchingButton(page, name);
 }
+
+/** Overrides `fields` in the API's responses under `path`, for a state that no seeded record is in. */
+export function overrideRecordFields(page, path, fields) {
+  return page.route(`${process.env.E2E_API_URL}/${path}/*`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), ...fields } });
+  });
+}

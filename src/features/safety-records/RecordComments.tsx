@@ -10,7 +10,6 @@ import { UnsentRows } from '../outbox/UnsentRows';
 import { useOutboxAction } from '../outbox/use-outbox-action';
 import { getRecordIcon } from '../record-links';
 import { Timeline } from '../timeline/Timeline';
-import { omitStatusChanges } from './status-changes';
 import { UnsentComment } from './UnsentComment';
 
 const COMMENT_OPERATIONS = {
@@ -33,7 +32,7 @@ export function CommentTimeline({
   const items = useOperationItems([COMMENT_OPERATIONS[recordType]], recordId);
   return (
     <>
-      <Timeline recordType={recordType} events={omitStatusChanges(events)}>
+      <Timeline recordType={recordType} events={events} omittedFields={['status']}>
         {items.length > 0 && items.map((item) => <UnsentComment key={item.id} item={item} />)}
       </Timeline>
       <UnsentRows items={items.filter(({ status }) => status === 'failed')} />

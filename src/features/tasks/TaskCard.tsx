@@ -41,7 +41,7 @@ export function TaskCard({ task, selection, onLongPress }: TaskCardProps) {
     // The title is the checklist item, which reads as if nothing were wrong.
     if (source === 'inspection' && sourceNumber)
       return t('tasks.failedIn', { number: sourceNumber });
-    return [t(`tasks.source.${source}`), sourceNumber].filter(Boolean).join(' ');
+    return sourceNumber ?? t(`tasks.source.${source}`);
   }
 
   return (

@@ -93,6 +93,7 @@ export const jhas = {
   },
   detail: {
     noSteps: 'No steps yet',
+    writtenBy: 'Written by {{name}}',
     noStepsHint: 'The crew can sign once it has steps.',
     noCrew: 'No crew yet',
     noCrewHint: 'It counts as signed once everyone on the crew has signed.',

@@ -215,6 +215,7 @@ export const tasks = {
     onTime: 'Finished on time',
     closure:
       '{{onTimeCount, number}} of {{closedCount, number}} finished in the last {{periodDays}} days met their due date.',
+    onTimePercent: '{{percent}}%',
     noneClosed: 'No action was finished in the last {{periodDays}} days.',
     ageing: 'How late',
     dayRange: '{{minDays}}–{{maxDays}} days',

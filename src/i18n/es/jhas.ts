@@ -96,6 +96,7 @@ export const jhas: typeof english = {
   },
   detail: {
     noSteps: 'Aún no hay pasos',
+    writtenBy: 'Redactado por {{name}}',
     noStepsHint: 'La cuadrilla podrá firmar cuando tenga pasos.',
     noCrew: 'Aún no hay cuadrilla',
     noCrewHint: 'Queda firmado cuando firma toda la cuadrilla.',

@@ -14,7 +14,7 @@ export const observations: typeof english = {
     fire: 'Incendios',
     leaks_chemicals: 'Fugas y químicos',
     vehicles: 'Vehículos',
-    procedures: 'Procedimientos',
+    procedures: 'Procedimiento',
     other: 'Otro',
   },
   anonymous: 'Anónima',

@@ -37,10 +37,10 @@ export const tasks: typeof english = {
     correctiveActions: 'acciones-correctivas',
   },
   scope: {
-    mine: 'Mis tareas',
-    team: 'Mi equipo',
+    mine: 'Mías',
+    team: 'Equipo',
     all: 'Todas',
-    created: 'Creadas por mí',
+    created: 'Creadas',
   },
   state: {
     unverified: 'Sin verificar',
@@ -217,6 +217,7 @@ export const tasks: typeof english = {
     onTime: 'Terminadas a tiempo',
     closure:
       '{{onTimeCount, number}} de {{closedCount, number}} terminadas en los últimos {{periodDays}} días cumplieron su plazo.',
+    onTimePercent: '{{percent}} %',
     noneClosed: 'No se terminó ninguna acción en los últimos {{periodDays}} días.',
     ageing: 'Retraso',
     dayRange: '{{minDays}}–{{maxDays}} días',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { DeviationDetail, DeviationReference } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Column, Row } from '../../components/Layout';
@@ -11,7 +11,7 @@ import { StatusStepper } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { DecisionButtons } from '../../features/approvals/DecisionButtons';
-import { useExport } from '../../features/export/use-export';
+import { PdfExportButton } from '../../features/export/PdfExportButton';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { QueryScreen } from '../../features/queries/QueryScreen';
 import { useOpenRecord } from '../../features/record-links';
@@ -28,7 +28,13 @@ import { useDeviation } from './use-deviation';
 
 const STEPS = ['pending', 'approved', 'expired'] as const;
 
-function SummaryCard({ deviation, isStored }: { deviation: DeviationDetail; isStored: boolean }) {
+function DeviationSummaryCard({
+  deviation,
+  isStored,
+}: {
+  deviation: DeviationDetail;
+  isStored: boolean;
+}) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const status = getCurrentStatus(deviation, formatters.getToday());
@@ -130,7 +136,6 @@ export function DeviationDetailScreen({ route, navigation }: ScreenProps<'Deviat
   const unsentRenewals = useOperationItems(['createDeviation']).filter(
     ({ args }) => args[0].previousId === id,
   );
-  const { exportPdf, isExporting } = useExport();
 
   function renderFooter(deviation: DeviationDetail) {
     const { allowedActions } = deviation;
@@ -156,16 +161,11 @@ export function DeviationDetailScreen({ route, navigation }: ScreenProps<'Deviat
       <>
         <HeaderActions title={deviation.number || t('deviations.deviation')}>
           {!creation && (
-            <IconButton
-              icon="share-outline"
-              label={t('common.exportPdf')}
-              isLoading={isExporting}
-              onPress={() => exportPdf(buildDeviationPdf(deviation, formatters))}
-            />
+            <PdfExportButton buildDocument={() => buildDeviationPdf(deviation, formatters)} />
           )}
         </HeaderActions>
         <UnsentRecordNotice creation={creation} />
-        <SummaryCard deviation={deviation} isStored={!creation} />
+        <DeviationSummaryCard deviation={deviation} isStored={!creation} />
         {creation ? (
           <Notice tone="info" message={t('deviations.notApprovedYet')} />
         ) : (

@@ -4,10 +4,10 @@ import {
   InjuryClass,
   type ListIncidentsParams,
 } from '../../api/generated/lanyard.schemas';
-import { Pill } from '../../components/Pill';
-import { createOptionFilter } from '../../features/filters/filter-definitions';
 import { useHasPermission } from '../../features/access';
+import { createOptionFilter } from '../../features/filters/filter-definitions';
 import { FilterBar } from '../../features/filters/FilterBar';
+import { RemovablePill } from '../../features/filters/FilterControls';
 import type { ListFilters } from '../../features/filters/use-list-filters';
 import { createEnumOptions } from '../../features/options';
 import {
@@ -41,12 +41,9 @@ export function IncidentFilters(filters: ListFilters<ListIncidentsParams>) {
       key: 'minSeverity',
       value: params.minSeverity,
       pill: params.minSeverity !== undefined && (
-        <Pill
-          role="checkbox"
-          icon="close"
-          isSelected
+        <RemovablePill
           label={t('incidents.severityFrom', { name: getSeverityName(params.minSeverity) })}
-          onPress={() => changeFilters({ minSeverity: undefined })}
+          onRemove={() => changeFilters({ minSeverity: undefined })}
         />
       ),
     },

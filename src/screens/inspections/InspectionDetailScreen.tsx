@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { InspectionDetail } from '../../api/generated/lanyard.schemas';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { HeaderActions } from '../../components/HeaderActions';
@@ -10,7 +10,7 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ProgressBar, StatusStepper } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useExport } from '../../features/export/use-export';
+import { PdfExportButton } from '../../features/export/PdfExportButton';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
@@ -39,7 +39,7 @@ import { ReturnedNotice } from './ReturnedNotice';
 import { ReviewButtons } from './ReviewButtons';
 import { useInspection } from './use-inspection';
 
-function SummaryCard({
+function InspectionSummaryCard({
   inspection,
   isStored,
 }: {
@@ -107,23 +107,23 @@ function AnswerRow({ item }: { item: AnsweredItem }) {
   const { t } = useTranslation();
   const { number, text, result, comment, photo, taskId, task } = item;
   return (
-    <Column gap="sm" style={styles.answer}>
+    <Column gap="xs" style={styles.answer}>
       <Row align="flex-start" gap="md">
-        <Column gap="xs" fill>
+        <Column fill>
           <Text variant="bodyStrong">{`${number}. ${text}`}</Text>
-          {comment !== null && (
-            <Text color="secondary" selectable>
-              {comment}
-            </Text>
-          )}
-          {taskId !== null && !task && (
-            <Text variant="captionStrong" color="warning">
-              {t('inspections.actionDeleted')}
-            </Text>
-          )}
         </Column>
         <Badge {...RESULT_STYLES[result]} label={t(`inspections.result.${result}`)} />
       </Row>
+      {comment !== null && (
+        <Text color="secondary" selectable>
+          {comment}
+        </Text>
+      )}
+      {taskId !== null && !task && (
+        <Text variant="captionStrong" color="warning">
+          {t('inspections.actionDeleted')}
+        </Text>
+      )}
       {photo !== null && <PhotoGrid photoIds={[photo]} />}
     </Column>
   );
@@ -156,7 +156,6 @@ export function InspectionDetailScreen({ route, navigation }: ScreenProps<'Inspe
   const formatters = useFormatters();
   const { query, creation } = useInspection(id);
   const unsentItems = useOperationItems(['resubmitInspection'], id);
-  const { exportPdf, isExporting } = useExport();
 
   function renderFooter(inspection: InspectionDetail) {
     if (inspection.allowedActions.includes('accept'))
@@ -179,16 +178,11 @@ export function InspectionDetailScreen({ route, navigation }: ScreenProps<'Inspe
         <>
           <HeaderActions title={inspection.number || t('inspections.inspection')}>
             {!creation && (
-              <IconButton
-                icon="share-outline"
-                label={t('common.exportPdf')}
-                isLoading={isExporting}
-                onPress={() => exportPdf(buildInspectionPdf(inspection, formatters))}
-              />
+              <PdfExportButton buildDocument={() => buildInspectionPdf(inspection, formatters)} />
             )}
           </HeaderActions>
           <UnsentRecordNotice creation={creation} />
-          <SummaryCard inspection={inspection} isStored={!creation} />
+          <InspectionSummaryCard inspection={inspection} isStored={!creation} />
           <ReturnedNotice inspection={inspection} />
           {inspection.status === 'in_review' && !inspection.hasReviewer && (
             <Notice tone="warning" message={t('inspections.noReviewer')} />

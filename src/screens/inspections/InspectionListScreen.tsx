@@ -31,6 +31,7 @@ import { useOpenRecord } from '../../features/record-links';
 import { useFormatters } from '../../features/use-formatters';
 import { useUserOptions } from '../../features/users/use-user-options';
 import { useDrafts, useOperationItems } from '../../outbox/use-outbox-items';
+import { spacing } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
 import { describeCompliance, listResultSegments, STATUS_TONES } from './inspection-results';
 
@@ -170,4 +171,4 @@ export function InspectionListScreen({ route, navigation }: ScreenProps<'Inspect
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { flexGrow: 1 } });
+const styles = StyleSheet.create({ shortcut: { flexGrow: 1, paddingHorizontal: spacing.sm } });

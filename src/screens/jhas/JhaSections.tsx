@@ -41,12 +41,15 @@ export function JhaSummaryCard({ jha }: { jha: Jha }) {
       <Row>
         <JhaStatusBadge jha={jha} />
       </Row>
-      <Text variant="screenTitle" selectable>
-        {jha.job}
-      </Text>
-      <Text variant="caption" color="secondary">
-        {[jha.site.name, jha.creator.displayName, formatDateTime(jha.createdAt)].join(' · ')}
-      </Text>
+      <Column gap="xs">
+        <Text role="heading" variant="screenTitle" selectable>
+          {jha.job}
+        </Text>
+        <Text
+          variant="caption"
+          color="secondary"
+        >{`${jha.site.name} · ${formatDateTime(jha.createdAt)}\n${t('jhas.detail.writtenBy', { name: jha.creator.displayName })}`}</Text>
+      </Column>
       {(jha.highestRiskBefore ?? jha.highestRiskAfter) !== null && (
         <Column gap="xs">
           <Text variant="captionStrong" color="secondary">

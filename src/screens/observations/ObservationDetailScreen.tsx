@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { Observation } from '../../api/generated/lanyard.schemas';
 import { getObservationQueryKey } from '../../api/observations';
-import { IconButton } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { HeaderActions } from '../../components/HeaderActions';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useExport } from '../../features/export/use-export';
+import { PdfExportButton } from '../../features/export/PdfExportButton';
 import { LocationCard } from '../../features/location/SiteMap';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
@@ -67,7 +66,6 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
   const { id } = route.params;
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { exportPdf, isExporting } = useExport();
   const { query, creation } = useObservation(id);
   const unsentItems = useUnsentActionItems(id);
   const canAddAction = query.data?.allowedActions.includes('addCorrectiveAction');
@@ -100,12 +98,7 @@ export function ObservationDetailScreen({ route, navigation }: ScreenProps<'Obse
         <>
           <HeaderActions>
             {!creation && (
-              <IconButton
-                icon="share-outline"
-                label={t('common.exportPdf')}
-                isLoading={isExporting}
-                onPress={() => exportPdf(buildObservationPdf(observation, formatters))}
-              />
+              <PdfExportButton buildDocument={() => buildObservationPdf(observation, formatters)} />
             )}
           </HeaderActions>
           <UnsentRecordNotice creation={creation} />

@@ -39,7 +39,9 @@ function ClosureCard({ closure }: { closure: ActionClosure }) {
           {t('tasks.insights.onTime')}
         </Text>
         <Text variant="display">
-          {onTimePercent === null ? '–' : `${formatNumber(onTimePercent, 0)}%`}
+          {onTimePercent === null
+            ? '–'
+            : t('tasks.insights.onTimePercent', { percent: formatNumber(onTimePercent, 0) })}
         </Text>
       </Column>
       <ProgressBar

@@ -4,7 +4,6 @@ import { Section } from '../../components/Section';
 import { UnsentRows } from '../../features/outbox/UnsentRows';
 import { PhotoGrid } from '../../features/photos/PhotoGrid';
 import { QueryScreen } from '../../features/queries/QueryScreen';
-import { omitStatusChanges } from '../../features/safety-records/status-changes';
 import { UnsentComment } from '../../features/safety-records/UnsentComment';
 import type { TaskOutboxItem } from '../../features/tasks/unsent-changes';
 import { Timeline } from '../../features/timeline/Timeline';
@@ -95,7 +94,8 @@ function FollowUpSection({
   return (
     <Timeline
       recordType="task"
-      events={omitStatusChanges(task.auditEvents)}
+      events={task.auditEvents}
+      omittedFields={['status']}
       title={t('tasks.detail.followUp')}
     >
       {unsentComments.length > 0 &&

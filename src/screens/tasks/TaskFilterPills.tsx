@@ -7,11 +7,11 @@ import {
 } from '../../api/generated/lanyard.schemas';
 import type { TaskFilters } from '../../api/tasks';
 import { FilterPill } from '../../components/FilterPill';
-import { Pill } from '../../components/Pill';
 import { useHasPermission } from '../../features/access';
 import { createOptionFilter, createSiteFilter } from '../../features/filters/filter-definitions';
 import {
   FilterRow,
+  RemovablePill,
   TogglePill,
   type FilterDefinition,
 } from '../../features/filters/FilterControls';
@@ -80,10 +80,6 @@ function AssigneePill({ list }: { list: TaskListController }) {
       onChange={(value) => list.updateFilters({ assigneeId: value })}
     />
   );
-}
-
-function RemovablePill({ label, onRemove }: { label: string; onRemove: () => void }) {
-  return <Pill role="checkbox" icon="close" label={label} isSelected onPress={onRemove} />;
 }
 
 export function TaskFilterPills({ list }: { list: TaskListController }) {

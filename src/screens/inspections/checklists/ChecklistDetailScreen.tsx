@@ -21,7 +21,7 @@ import type { ScreenProps } from '../../../types/routes';
 import { ItemSections } from '../ItemSections';
 import { ScheduleRow } from '../schedules/ScheduleRow';
 
-function SummaryCard({ checklist }: { checklist: ChecklistTemplateDetail }) {
+function ChecklistSummaryCard({ checklist }: { checklist: ChecklistTemplateDetail }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   return (
@@ -131,7 +131,7 @@ export function ChecklistDetailScreen({ route, navigation }: ScreenProps<'Checkl
             ]}
           />
         </HeaderActions>
-        <SummaryCard checklist={checklist} />
+        <ChecklistSummaryCard checklist={checklist} />
         {(canSchedule || schedules.length > 0) && (
           <Section title={t('inspections.schedules.title')}>
             <RowGroup>
