@@ -222,7 +222,7 @@ export const permits = {
     commonReasons: {
       gas: 'Gas or fumes',
       fire: 'Fire risk',
-      injury: 'Someone is hurt',
+      injury: 'Injury',
       equipment: 'Faulty equipment',
       weather: 'Bad weather',
     },

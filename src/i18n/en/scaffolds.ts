@@ -62,7 +62,7 @@ export const scaffolds = {
   dismantleMessage: 'This is final: it cannot be inspected or used again.',
   dismantling: 'Dismantling of {{tag}}',
   dismantled: 'Scaffold dismantled',
-  cachedTagTitle: 'Check the tag on the scaffold too',
+  cachedTagTitle: 'Check the real tag too',
   cachedTagMessage: 'It may have changed since. Inspections and permits show when there is signal.',
   permits: 'Permits that use it',
   inspections: 'Inspections',

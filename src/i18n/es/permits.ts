@@ -223,9 +223,9 @@ export const permits: typeof english = {
     success: 'Trabajo parado',
     commonReasons: {
       gas: 'Gas o humos',
-      fire: 'Riesgo de fuego',
-      injury: 'Hay un herido',
-      equipment: 'Equipo averiado',
+      fire: 'Fuego',
+      injury: 'Herido',
+      equipment: 'Avería',
       weather: 'Mal tiempo',
     },
     mayBeActive: 'Si el trabajo ha empezado desde que este teléfono perdió la conexión',

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { DashboardFilters } from '../../api/dashboards';
 import { DashboardPeriodName, type DashboardDateRange } from '../../api/generated/lanyard.schemas';
 import { HeaderActions } from '../../components/HeaderActions';
-import { Row } from '../../components/Layout';
 import { useOptionPicker } from '../../components/OptionPicker';
-import { Pill } from '../../components/Pill';
+import { Pill, PillRow } from '../../components/Pill';
 import { StateMessage } from '../../components/StateMessage';
 import { Text } from '../../components/Text';
 import type { PdfDocument } from '../../features/export/pdf-document';
@@ -102,7 +101,7 @@ export function DashboardLayout<Dashboard>({
           <HeaderActions>
             {content && <PdfExportButton buildDocument={() => buildPdf(content)} />}
           </HeaderActions>
-          <Row wrap>
+          <PillRow>
             <SiteFilterPill
               siteId={siteId}
               onChange={(newSiteId) => onFiltersChange({ ...filters, siteId: newSiteId })}
@@ -114,7 +113,7 @@ export function DashboardLayout<Dashboard>({
               isSelected={false}
               onPress={pickPeriod}
             />
-          </Row>
+          </PillRow>
         </>
       }
     >

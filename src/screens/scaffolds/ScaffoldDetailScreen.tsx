@@ -137,7 +137,7 @@ export function ScaffoldDetailScreen({ route, navigation }: ScreenProps<'Scaffol
                 inspectorName,
               ]
                 .filter(Boolean)
-                .join(' · ')}
+                .join('\n')}
             </Text>
           </>
         )}

@@ -48,8 +48,10 @@ export function ScaffoldHistory({ scaffold }: { scaffold: ScaffoldDetail }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { permits, inspections } = scaffold;
   const shownInspections = isExpanded ? inspections : inspections.slice(0, RECENT_INSPECTION_COUNT);
-  // The weekly green tags are listed as inspections, and would bury every other event.
-  const notableEvents = scaffold.auditEvents.filter(({ action }) => action !== 'taggedGreen');
+  // A green tag that only renews the last one is listed as an inspection, and would bury the rest.
+  const notableEvents = scaffold.auditEvents.filter(
+    ({ action }, index, events) => action !== 'taggedGreen' || events[index - 1]?.action !== action,
+  );
   const expandAction = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
   return (
     <>

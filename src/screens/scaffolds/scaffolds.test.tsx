@@ -56,6 +56,16 @@ describe('a scaffold tag', () => {
     expect(Math.abs(Date.parse(capturedAt) - resultTime)).toBeLessThan(60_000);
   });
 
+  it('leaves renewals of a green tag out of the timeline', async () => {
+    const auditEvents = ['taggedGreen', 'taggedGreen', 'taggedRed', 'taggedGreen'].map(
+      (action, index) => ({ id: index, action, changes: [], at: '2027-02-28T03:00:00Z' }),
+    );
+
+    await renderScaffold({ auditEvents });
+
+    expect(await screen.findAllByText(/tagged it green/)).toHaveLength(2);
+  });
+
   it('requires a reason for red', async () => {
     const { server } = await renderScaffold();
 
