@@ -18,6 +18,10 @@ export const scaffolds = {
     green: 'Green tag',
     red: 'Red tag',
   },
+  resultShort: {
+    green: 'Green',
+    red: 'Red',
+  },
   figures: {
     in_date: 'In date',
     inspection_due: 'Due',

@@ -20,6 +20,10 @@ export const scaffolds: typeof english = {
     green: 'Tarjeta verde',
     red: 'Tarjeta roja',
   },
+  resultShort: {
+    green: 'Verde',
+    red: 'Roja',
+  },
   figures: {
     in_date: 'Vigentes',
     inspection_due: 'Vencidos',
@@ -65,7 +69,8 @@ export const scaffolds: typeof english = {
   dismantling: 'Desmontaje de {{tag}}',
   dismantled: 'Andamio desmontado',
   cachedTagTitle: 'Mira también la tarjeta del andamio',
-  cachedTagMessage: 'Puede haber cambiado. Las inspecciones y los permisos se verán cuando haya señal.',
+  cachedTagMessage:
+    'Puede haber cambiado. Las inspecciones y los permisos se verán cuando haya señal.',
   permits: 'Permisos que lo usan',
   inspections: 'Inspecciones',
   recordedOffline: 'Hora del teléfono · recibida: {{time}}',

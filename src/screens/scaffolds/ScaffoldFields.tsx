@@ -56,27 +56,30 @@ export function InspectionFields() {
   return (
     <>
       <Card>
-<Field {...fieldProps} hint={value === 'red' ? undefined : greenHint}>
-        <ResultButtons
-          label={label}
-          value={value}
-          onChange={onChange}
-          options={[
-            {
-              value: 'green',
-              label: t('scaffolds.result.green'),
-              icon: 'checkmark-circle',
-              tone: 'success',
-            },
-            {
-              value: 'red',
-              label: t('scaffolds.result.red'),
-              icon: 'close-circle',
-              tone: 'danger',
-            },
-          ]}
-        />
-      </Field></Card>
+        <Field {...fieldProps} hint={value === 'red' ? undefined : greenHint}>
+          <ResultButtons
+            label={label}
+            value={value}
+            onChange={onChange}
+            options={[
+              {
+                value: 'green',
+                label: t('scaffolds.resultShort.green'),
+                accessibilityLabel: t('scaffolds.result.green'),
+                icon: 'checkmark-circle',
+                tone: 'success',
+              },
+              {
+                value: 'red',
+                label: t('scaffolds.resultShort.red'),
+                accessibilityLabel: t('scaffolds.result.red'),
+                icon: 'close-circle',
+                tone: 'danger',
+              },
+            ]}
+          />
+        </Field>
+      </Card>
       <FormTextField
         control={control}
         name="reason"
