@@ -132,4 +132,5 @@ export async function deleteTask(
       { ...deletion, recordType: task.source, recordId: task.sourceId, action: 'actionDeleted' },
     ]);
   }
+  await notifyTaskEvent(context, 'deleted', task, [task.assignee.id]);
 }

@@ -130,6 +130,20 @@ describe('POST /tasks/{id}/delete', () => {
     expect((await supervisor.get(task.path)).status).toBe(404);
   });
 
+  it('notifies the assignee', async () => {
+    const { organization, supervisor, worker, createTask } = await createTaskFixture();
+    const task = await createTask();
+
+    await supervisor.post(`${task.path}/delete`, {});
+
+    expect(await organization.listNotifications(worker)).toContainEqual(
+      expect.objectContaining({
+        title: 'Meera deleted your task',
+        body: 'TSK-0001 · Replace guard',
+      }),
+    );
+  });
+
   it('returns 403 to a supervisor who is not the creator', async () => {
     const { supervisor, worker, createTask } = await createTaskFixture();
     const task = await createTask({}, worker);

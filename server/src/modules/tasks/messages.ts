@@ -57,6 +57,7 @@ const EVENT_PHRASES = {
   },
   verified: { en: 'verified your work', es: 'verificó tu trabajo' },
   reopened: { en: 'sent a task back to you', es: 'te devolvió una tarea' },
+  deleted: { en: 'deleted your task', es: 'eliminó tu tarea' },
 };
 export type TaskEvent = keyof typeof EVENT_PHRASES;
 
