@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,10 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
   void Haptics.notificationAsync(TOAST_KINDS[kind].haptic);
 }
 
+function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
 export function ToastHost() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -46,10 +50,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(
-      () => useToastStore.setState({ toast: null }),
-      TOAST_KINDS[toast.kind].durationMs,
-    );
+    const timer = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -59,22 +60,25 @@ export function ToastHost() {
       offset={{ opened: bottom }}
       style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
     >
-      <Animated.View
-        entering={FadeIn}
-        exiting={FadeOut}
-        style={[styles.toast, toast.kind === 'error' && styles.errorToast]}
-      >
-        <Icon name={TOAST_KINDS[toast.kind].icon} color="background" />
-        <Text variant="bodyStrong" color="background">
-          {toast.message}
-        </Text>
+      <Animated.View entering={FadeIn} exiting={FadeOut}>
+        {/* It takes the tap, which would otherwise press a control hidden under it. */}
+        <Pressable
+          accessible={false}
+          onPress={hideToast}
+          style={[styles.toast, toast.kind === 'error' && styles.errorToast]}
+        >
+          <Icon name={TOAST_KINDS[toast.kind].icon} color="background" />
+          <Text variant="bodyStrong" color="background">
+            {toast.message}
+          </Text>
+        </Pressable>
       </Animated.View>
     </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
