@@ -39,3 +39,14 @@ it('exits with code 0 on SIGTERM while a keep-alive connection keeps sending req
 
   expect(await once(child, 'exit')).toEqual([0, null]);
 });
+
+it('exits with code 0 on SIGTERM while a connection is open and unused', async () => {
+  const { child, port } = await startServerProcess();
+  await once(connect(port, '127.0.0.1'), 'connect');
+  // The answer to a later connection shows that the server has accepted the first.
+  await fetch(`http://127.0.0.1:${port}/unknown`);
+
+  child.kill('SIGTERM');
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});

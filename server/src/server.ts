@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { ServerResponse } from 'node:http';
+import type { Socket } from 'node:net';
 import { serve } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { Dependencies } from './dependencies.ts';
@@ -17,6 +18,10 @@ export async function runServer(
 ): Promise<void> {
   const { logger, pool } = dependencies;
   const server = serve({ fetch: app.fetch, hostname: HOST, port: PORT });
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket: Socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
   await once(server, 'listening');
   const stopScheduler = startScheduler(dependencies);
   logger.info({ port: PORT }, 'server listening');
@@ -31,6 +36,8 @@ export async function runServer(
   server.prependListener('request', (_request, response: ServerResponse) => {
     response.setHeader('Connection', 'close');
   });
+  // Nor does it end one that a browser or proxy opened ahead of time and has not used.
+  for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   await Promise.all([once(server.close(), 'close'), stopScheduler()]);
   await pool.close();
 }
