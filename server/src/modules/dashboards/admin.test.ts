@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createAttendanceOrganization } from '../../../test/attendance-fixtures.ts';
 import { setUpDashboard } from '../../../test/dashboard-fixtures.ts';
 
 const FUTURE_END = '2027-04-01T00:00:00Z';
@@ -132,6 +133,20 @@ describe('GET /dashboards/admin/attendance', () => {
     const { items } = await getDashboard('admin/attendance', { state: 'clocked_out' });
 
     expect(items).toMatchObject([{ clockOut: '2027-03-01T03:30:00.000Z' }]);
+  });
+
+  it.each([
+    ['A', 1],
+    ['off', 0],
+  ])('lists a user with leave and shift %s as on leave %i times', async (shift, expectedCount) => {
+    const { worker, createUser, insertLeave, insertRoster } = await createAttendanceOrganization();
+    const admin = await createUser({ roles: ['admin'] });
+    await insertLeave(worker, '03-01');
+    await insertRoster(worker, { '03-01': shift });
+
+    const { body } = await admin.get('/dashboards/admin/attendance?state=on_leave');
+
+    expect(body.items).toHaveLength(expectedCount);
   });
 
   it('pages by name', async () => {

@@ -40,6 +40,7 @@ function buildStateQueries(scope: DashboardScope): Record<AttendanceState, Sql> 
     WHERE ${isModuleEnabled(organization, 'roster')} AND ${isAtOwnSite} AND ${isEnabledUser}
       AND work_date = ${today} AND shift <> 'off'
   `;
+  const offDays = sql`SELECT user_id FROM roster_entries WHERE work_date = ${today} AND shift = 'off'`;
   return {
     on_site: currentRecords,
     clocked_out: sql`
@@ -48,7 +49,7 @@ function buildStateQueries(scope: DashboardScope): Record<AttendanceState, Sql> 
         WHERE later.user_id = candidate.user_id AND later.clock_in > candidate.clock_in
       )
     `,
-    on_leave: excludeUsers(leaveDays, [currentRecords, todayRecords]),
+    on_leave: excludeUsers(leaveDays, [currentRecords, todayRecords, offDays]),
     not_clocked_in: excludeUsers(rosteredDays, [currentRecords, todayRecords, leaveDays]),
   };
 }

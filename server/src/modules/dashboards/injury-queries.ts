@@ -4,8 +4,9 @@ import {
   buildIncidentVisibilityCondition,
   buildInjuryClassCondition,
 } from '../incidents/visibility.ts';
+import type { DateRange } from '../../time/dates.ts';
 import type { InjuryCaseCounts } from './injury-rates.ts';
-import type { DateRange, LastLostTimeInjury } from './schemas.ts';
+import type { LastLostTimeInjury } from './schemas.ts';
 import { buildTimeRangeCondition, type DashboardScope } from './scope.ts';
 
 /** A rate needs all of a site's cases, so it covers only sites whose every incident is visible. */

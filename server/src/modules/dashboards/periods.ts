@@ -1,5 +1,5 @@
-import { addDaysToDate, countDaysBetween } from '../../time/dates.ts';
-import type { DateRange, PeriodName } from './schemas.ts';
+import { addDaysToDate, countDaysBetween , type DateRange } from '../../time/dates.ts';
+import type { PeriodName } from './schemas.ts';
 
 /** The first day of the month that is `monthOffset` months after the month of `date`. */
 function getMonthStart(date: string, monthOffset: number): string {

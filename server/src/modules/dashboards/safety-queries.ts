@@ -1,16 +1,17 @@
 import { addHours } from 'date-fns';
 import sql from 'sql-template-tag';
 import { buildIncidentVisibilityCondition } from '../incidents/visibility.ts';
+import { MIN_SERIOUS_SEVERITY } from '../incidents/recipients.ts';
 import { buildInspectionVisibilityCondition } from '../inspections/visibility.ts';
 import { buildObservationVisibilityCondition } from '../observations/visibility.ts';
 import {
   buildPermitActiveCondition,
   buildPermitVisibilityCondition,
 } from '../permits/visibility.ts';
-import type { ActivePermitFigures, Compliance, DateRange, ObservationCounts } from './schemas.ts';
+import type { DateRange } from '../../time/dates.ts';
+import type { ActivePermitFigures, Compliance,  ObservationCounts } from './schemas.ts';
 import { buildScopeCondition, buildTimeRangeCondition, type DashboardScope } from './scope.ts';
 
-const MIN_SERIOUS_SEVERITY = 4;
 
 /** One row for each YYYY-MM `month` of `range` that has an incident. */
 export function selectIncidentCountsByMonth(scope: DashboardScope, range: DateRange) {

@@ -1,3 +1,4 @@
+import type { DateRange } from '../../time/dates.ts';
 import { selectActionFigures } from './action-queries.ts';
 import {
   selectClockedHours,
@@ -12,7 +13,7 @@ import {
   selectIncidentCountsByMonth,
   selectObservationCounts,
 } from './safety-queries.ts';
-import type { DateRange, IncidentFigures, InjuryFigures, SafetyDashboard } from './schemas.ts';
+import type { IncidentFigures, InjuryFigures, SafetyDashboard } from './schemas.ts';
 import { getHeader, loadSection, type DashboardScope } from './scope.ts';
 
 async function loadBothPeriods<Figures>(

@@ -26,7 +26,6 @@ export type DashboardQuery = z.infer<typeof DashboardQuerySchema>;
 const DateRangeSchema = z
   .object({ from: DateSchema, to: DateSchema })
   .openapi('DashboardDateRange', { description: "Inclusive, as a list's `from` and `to` are" });
-export type DateRange = z.infer<typeof DateRangeSchema>;
 
 const DashboardHeaderSchema = z.object({
   generatedAt: TimestampSchema,

@@ -2,7 +2,7 @@ import { selectPermissionHolderIds } from '../../access/permission-holders.ts';
 import type { Permission } from '../../access/permissions.ts';
 import type { ServiceContext } from '../../context.ts';
 
-const MIN_SERIOUS_SEVERITY = 4;
+export const MIN_SERIOUS_SEVERITY = 4;
 
 export function isSeriousSeverity(severity: number): boolean {
   return severity >= MIN_SERIOUS_SEVERITY;
