@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getDirectory } from './generated';
 import type { GetDirectoryParams } from './generated/lanyard.schemas';
-import { fetchAllItems } from './list-query';
+import { DOWNLOAD_PAGE_SIZE, listAllItems } from './list-all-items';
 
 async function listDirectoryUsers(params: GetDirectoryParams) {
   const { users, nextCursor } = await getDirectory(params);
@@ -11,7 +11,9 @@ async function listDirectoryUsers(params: GetDirectoryParams) {
 
 export const directoryQueryOptions = queryOptions({
   queryKey: ['directory'],
-  queryFn: async () => ({ users: await fetchAllItems(listDirectoryUsers) }),
+  queryFn: async () => ({
+    users: await listAllItems(listDirectoryUsers, { limit: DOWNLOAD_PAGE_SIZE }),
+  }),
   staleTime: 10 * millisecondsInMinute,
 });
 

@@ -8,23 +8,6 @@ export interface Page<Item> {
 
 const SEARCH_CACHE_MS = 60_000;
 
-/** The server's largest page of a list that is kept whole for offline use. */
-const DOWNLOAD_PAGE_SIZE = 500;
-
-/** Fetches a whole list a page at a time, so that no request of it times out on a weak signal. */
-export async function fetchAllItems<Item>(
-  listPage: (params: { limit: number; cursor?: string }) => Promise<Page<Item>>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await listPage({ limit: DOWNLOAD_PAGE_SIZE, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
-
 /** Options for `useInfiniteQuery` over a generated list function. Searches are not persisted. */
 export function createListQueryOptions<Params extends object, Result extends Page<unknown>>(
   resourceKey: string,

@@ -6,11 +6,14 @@ import type {
   ScaffoldEdit,
   ScaffoldOption,
 } from './generated/lanyard.schemas';
-import { createListQueryOptions, fetchAllItems, type Page } from './list-query';
+import { DOWNLOAD_PAGE_SIZE, listAllItems } from './list-all-items';
+import { createListQueryOptions, type Page } from './list-query';
 
 export const scaffoldOptionsQueryOptions = queryOptions({
   queryKey: ['scaffolds', 'options'],
-  queryFn: async () => ({ items: await fetchAllItems(listScaffoldOptions) }),
+  queryFn: async () => ({
+    items: await listAllItems(listScaffoldOptions, { limit: DOWNLOAD_PAGE_SIZE }),
+  }),
 });
 
 export function useScaffoldOptionsQuery() {

@@ -1,13 +1,13 @@
-import { fetchAllItems } from './list-query';
+import { listAllItems } from './list-all-items';
 
-describe('fetchAllItems', () => {
+describe('listAllItems', () => {
   it('follows nextCursor to the last page', async () => {
     const listPage = jest
       .fn()
       .mockResolvedValueOnce({ items: ['a', 'b'], nextCursor: 'after-b' })
       .mockResolvedValueOnce({ items: ['c'], nextCursor: null });
 
-    expect(await fetchAllItems(listPage)).toEqual(['a', 'b', 'c']);
+    expect(await listAllItems(listPage, { limit: 500 })).toEqual(['a', 'b', 'c']);
     expect(listPage).toHaveBeenLastCalledWith({ limit: 500, cursor: 'after-b' });
   });
 
@@ -17,6 +17,6 @@ describe('fetchAllItems', () => {
       .mockResolvedValueOnce({ items: ['a'], nextCursor: 'after-a' })
       .mockRejectedValueOnce(new Error('timeout'));
 
-    await expect(fetchAllItems(listPage)).rejects.toThrow('timeout');
+    await expect(listAllItems(listPage, { limit: 500 })).rejects.toThrow('timeout');
   });
 });
