@@ -106,6 +106,17 @@ describe('permit jobs', () => {
     expect(await listMatchingTitles(fixture, fixture.crewMember, /Gas/)).toEqual(expectedTitles);
   });
 
+  it('send no warning while the module is off', async () => {
+    const fixture = await createPermitFixtures();
+    const columns = { last_inspected_at: '2027-02-22T12:00+05:30' };
+    await fixture.createActivePermit({ scaffoldIds: [await fixture.createScaffold(columns)] });
+    await fixture.organization.disableModule('permits');
+
+    await runJobsTwiceAt(fixture, '10:00');
+
+    expect(await listMatchingTitles(fixture, fixture.crewMember, /Scaffold/)).toEqual([]);
+  });
+
   it('warn the crew once of a scaffold inspection that falls due', async () => {
     const fixture = await createPermitFixtures();
     const columns = { tag: 'SC-009', last_inspected_at: '2027-02-22T12:00+05:30' };

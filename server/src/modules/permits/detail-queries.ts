@@ -1,4 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { isModuleEnabled, requireVisibleRow } from '../../access/actor.ts';
 import type { RequestContext } from '../../context.ts';
 import { buildUserReference } from '../../database/fragments.ts';
@@ -89,6 +89,14 @@ function buildCrewNotClockedInList({ organization, now }: RequestContext): Sql {
   `);
 }
 
+/** A disabled user leaves the post in `column` vacant. A finished permit keeps their name. */
+function buildStandbyReference(column: string, now: Date): Sql {
+  const isDisabled = sql`EXISTS (SELECT FROM users WHERE id = ${raw(column)} AND disabled)`;
+  return sql`CASE WHEN NOT (${buildPermitOpenCondition(now)} AND ${isDisabled})
+    THEN ${buildUserReference(column)}
+  END`;
+}
+
 /** Throws 404 for an absent permit, and 403 for an invisible one. */
 export async function selectPermit(context: RequestContext, id: string): Promise<StoredPermit> {
   const { database, actor, now } = context;
@@ -103,8 +111,8 @@ export async function selectPermit(context: RequestContext, id: string): Promise
       ${buildValueWhileActive(sql`p.suspension_reason`)} AS suspension_reason,
       ${buildValueWhileActive(buildUserReference('p.suspender_id'))} AS suspender,
       ${buildUserList(sql`SELECT user_id FROM permit_crew_members WHERE permit_id = p.id`)} AS crew,
-      ${buildUserReference('p.attendant_id')} AS attendant,
-      ${buildUserReference('p.fire_watch_id')} AS fire_watch,
+      ${buildStandbyReference('p.attendant_id', now)} AS attendant,
+      ${buildStandbyReference('p.fire_watch_id', now)} AS fire_watch,
       ${buildUserReference('p.approver_id')} AS approver,
       ${buildUserReference('p.closure_confirmer_id')} AS closure_confirmer,
       ${buildLinkedJha(context)} AS jha,

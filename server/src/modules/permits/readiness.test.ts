@@ -84,6 +84,20 @@ describe('activation', () => {
     expect((await fixture.activatePermit(permit)).body.status).toBe('active');
   });
 
+  it('is refused once the fire watch has been disabled', async () => {
+    const fixture = await createPermitFixtures();
+    const fireWatch = await fixture.organization.createUser();
+    const permit = await fixture.createApprovedPermit(
+      { type: 'hot_work', fireWatchId: fireWatch.id },
+      { gasTestWaived: true },
+    );
+    await pool.execute(sql`UPDATE users SET disabled = true WHERE id = ${fireWatch.id}`);
+
+    const { body } = await fixture.activatePermit(permit);
+
+    expect(getStates(body.details)).toEqual({ fire_watch: 'missing' });
+  });
+
   it('ignores a waiver for hot work in a confined space', async () => {
     const fixture = await createPermitFixtures();
 
