@@ -6,7 +6,7 @@ const document = createRouter(operationsByTag).getOpenAPI31Document({
   openapi: '3.1.0',
   info: {
     title: 'Lanyard API',
-    version: '1.0.0',
+    version: '1.1.0',
     description:
       'Writes accept the Idempotency-Key and Sent-At headers. An operation needs one of its ' +
       'x-permissions, and its x-module switched on. See docs/api.md.',
