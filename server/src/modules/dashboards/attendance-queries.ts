@@ -80,20 +80,19 @@ export function selectAttendanceCounts(scope: DashboardScope) {
 
 export async function selectAttendanceEntries(scope: DashboardScope, query: AttendanceEntryQuery) {
   const sortKey = decodeCursor(query.cursor, SortKeySchema);
-  const entries = buildStateQueries(scope)[query.state];
   // Testing users in name order reads all of them when a state has few members. OFFSET 0 finds the
-  // members first, and sorts afterwards.
+  // members first, and looks up only their names.
   const isOftenRare = query.state === 'clocked_out' || query.state === 'on_leave';
   const rows = await scope.database.queryRows<AttendanceEntry>(sql`
-    SELECT json_build_object('id', user_id, 'displayName', display_name) AS user,
-      ${buildSiteReference('named.site_id')} AS site, clock_in, clock_out
-    FROM (
-      SELECT entry.*, u.display_name FROM (${entries}) entry JOIN users u ON u.id = entry.user_id
-      WHERE u.org_id = ${scope.actor.orgId} ${buildSiteFilter(scope)}
-        ${buildFilter(sortKey, ([name, id]) => sql`(u.display_name, u.id) > (${name}, ${id})`)}
+    SELECT json_build_object('id', u.id, 'displayName', u.display_name) AS user,
+      ${buildSiteReference('entry.site_id')} AS site, entry.clock_in, entry.clock_out
+    FROM (${buildStateQueries(scope)[query.state]}) entry CROSS JOIN LATERAL (
+      SELECT id, display_name FROM users WHERE org_id = ${scope.actor.orgId} AND id = entry.user_id
       ${isOftenRare ? sql`OFFSET 0` : empty}
-    ) named
-    ORDER BY display_name, user_id LIMIT ${query.limit + 1}
+    ) u
+    WHERE true ${buildSiteFilter(scope)}
+      ${buildFilter(sortKey, ([name, id]) => sql`(u.display_name, u.id) > (${name}, ${id})`)}
+    ORDER BY u.display_name, u.id LIMIT ${query.limit + 1}
   `);
   return createPage(rows, query.limit, ({ user }) => [user.displayName, user.id]);
 }

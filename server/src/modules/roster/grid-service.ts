@@ -21,9 +21,15 @@ export async function getRoster(context: RequestContext, query: RosterQuery): Pr
   const scope = query.scope ?? (await selectDefaultScope(context, siteIds));
   const dates = listDates(query.from, query.to);
   const storedRows = await selectRosterRows(context, { ...query, scope });
-  const rows = storedRows.map(({ shiftsByDateIndex, ...row }) => ({
-    ...row,
-    shifts: dates.map((_date, dateIndex) => shiftsByDateIndex[dateIndex] ?? null),
+  const rows = storedRows.map((row) => ({
+    userId: row.userId,
+    displayName: row.displayName,
+    trade: row.trade,
+    contractorCompany: row.contractorCompany,
+    shifts: dates.map((_date, dateIndex) => row.shiftsByDateIndex[dateIndex] ?? null),
+    otherSiteDates: row.otherSiteDates,
+    leaveDates: row.leaveDates,
+    halfDayLeaveDates: row.halfDayLeaveDates,
   }));
   const totals = dates.map((date, dateIndex) => calculateTotals(rows, date, dateIndex));
   return { scope, dates, rows, totals };
