@@ -28,6 +28,11 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize = 10): 
   const pgPool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    // A new connection loads its caches and prepares its statements again, which would fall on the
+    // first seconds of every shift change. Keep-alive packets stop a firewall from dropping idle ones.
+    min: poolSize,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 60_000,
     connectionTimeoutMillis: 15_000,
     // JIT compilation takes longer than any query here. Starting a parallel worker takes longer
     // than reading a page, so the higher cost leaves parallel plans to the dashboards.
