@@ -90,6 +90,25 @@ test('sheets of a live permit', async ({ page, t, openAs, capture }) => {
   }
 });
 
+test('withdrawing a permit', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', findPermitPath('status=approved'));
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('permits.withdrawal.submit'));
+  await capture('permit-withdraw');
+});
+
+test('a refused stop', async ({ page, t, openAs, capture }) => {
+  await openAs('supervisor', findPermitPath('state=live&type=hot_work'));
+  await page.route('**/permits/*/suspend', (route) =>
+    route.fulfill({ status: 403, json: { code: 'NOT_PERMITTED', message: '', details: {} } }),
+  );
+  await pressButton(page, t('permits.actions.suspend'));
+  await page.getByRole('radio', { name: t('permits.suspension.commonReasons.gas') }).click();
+  await pressButton(page, t('permits.suspension.submit'));
+  await expect(getVisibleText(page, t('errors.NOT_PERMITTED'))).toBeVisible();
+  await capture('permit-stop-refused');
+});
+
 test('stopping work without a connection', async ({ page, t, openAs, capture }) => {
   await openAs('supervisor', findPermitPath('state=live&type=hot_work'));
   await pressButton(page, t('permits.actions.suspend'));

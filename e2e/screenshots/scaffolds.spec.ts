@@ -12,6 +12,17 @@ test('scaffold register', async ({ page, t, openAs, capture }) => {
   await capture('scaffold-form');
 });
 
+test('scanning a tag', async ({ page, t, openAs, capture }) => {
+  await openAs('worker', 'scaffolds');
+  await pressButton(page, t('scaffolds.scan'));
+  await capture('scaffold-scanner', { maxHeight: 932 });
+  await openAs('worker', 'scaffolds');
+  await page.evaluate(() => localStorage.setItem('lanyard.cameraDenied', 'true'));
+  await pressButton(page, t('scaffolds.scan'));
+  await expect(getVisibleText(page, t('scaffolds.cameraDenied'))).toBeVisible();
+  await capture('scaffold-camera-denied', { maxHeight: 932 });
+});
+
 test('scaffold tags', async ({ page, t, openAs, capture }) => {
   await openAs('worker', createPathGetter('unsafe'));
   await capture('scaffold-red', { maxHeight: 1200 });
