@@ -1,4 +1,10 @@
-import { getVisibleText, goBack, pressButton, pressFirstMatchingButton, setOffline } from '../support/app';
+import {
+  getVisibleText,
+  goBack,
+  pressButton,
+  pressFirstMatchingButton,
+  setOffline,
+} from '../support/app';
 import { expect, test } from '../support/screenshot-test';
 
 const createPathGetter = (state) => async (account) =>
@@ -15,7 +21,8 @@ test('scaffold register', async ({ page, t, openAs, capture }) => {
 test('scanning a tag', async ({ page, t, openAs, capture }) => {
   await openAs('worker', 'scaffolds');
   await pressButton(page, t('scaffolds.scan'));
-  await capture('scaffold-scanner', { maxHeight: 932 });
+  await expect(getVisibleText(page, t('photos.scanHint'))).toBeVisible();
+  await capture('scaffold-scanner', { hasHeading: false });
   await openAs('worker', 'scaffolds');
   await page.evaluate(() => localStorage.setItem('lanyard.cameraDenied', 'true'));
   await pressButton(page, t('scaffolds.scan'));

@@ -39,6 +39,18 @@ test('action tracker', async ({ page, t, openAs, capture }) => {
   await capture('tracker-filtered', LIST_HEIGHT);
 });
 
+test('camera and photo viewer', async ({ page, t, openAs, capture }) => {
+  await openAs('worker', findOwnAction);
+  await pressButton(page, t('tasks.actions.complete'));
+  await pressButton(page, t('photos.camera'));
+  await expect(page.getByRole('button', { name: t('photos.shutter') })).toBeEnabled();
+  await capture('camera', { hasHeading: false });
+  await pressButton(page, t('photos.shutter'));
+  await pressButton(page, t('photos.position', { number: 1, total: 1 }));
+  await expect(page.getByRole('button', { name: t('photos.remove') })).toBeVisible();
+  await capture('photo-viewer', { hasHeading: false });
+});
+
 test('an assignee finishes an action offline', async ({ page, t, openAs, capture }) => {
   await openAs('worker', findOwnAction);
   await expect(getVisibleText(page, t('tasks.detail.followUp'))).toBeVisible();

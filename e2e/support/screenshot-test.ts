@@ -62,20 +62,22 @@ export const test = base.extend({
   },
   /** Saves the screen once it has loaded, tall enough to show what would scroll. */
   capture: async ({ page, t, viewport }, provide, { project }) => {
-    await provide(async (name, { isLoading = false, maxHeight = MAX_HEIGHT } = {}) => {
-      await expect(page.getByRole('heading').first()).toBeVisible();
-      if (!isLoading)
-        await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
-      const height = Math.min(
-        maxHeight,
-        viewport.height + (await page.evaluate(measureHiddenHeight)),
-      );
-      await page.setViewportSize({ ...viewport, height });
-      // Lists measure their rows, and photos fade in, after the resize.
-      await page.waitForTimeout(400);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
-      await page.setViewportSize(viewport);
-    });
+    await provide(
+      async (name, { isLoading = false, hasHeading = true, maxHeight = MAX_HEIGHT } = {}) => {
+        if (hasHeading) await expect(page.getByRole('heading').first()).toBeVisible();
+        if (!isLoading)
+          await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+        const height = Math.min(
+          maxHeight,
+          viewport.height + (await page.evaluate(measureHiddenHeight)),
+        );
+        await page.setViewportSize({ ...viewport, height });
+        // Lists measure their rows, and photos fade in, after the resize.
+        await page.waitForTimeout(400);
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+        await page.setViewportSize(viewport);
+      },
+    );
   },
 });
 
