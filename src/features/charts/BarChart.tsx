@@ -37,7 +37,9 @@ export function BarChart({ data }: { data: ChartDatum[] }) {
             <Rect {...BAR_SHAPE} width="100%" fill={colors.input} />
             <Rect
               {...BAR_SHAPE}
-              width={datum.value > 0 ? `${Math.max(getPercentage(datum.value), MIN_PERCENTAGE)}%` : 0}
+              width={
+                datum.value > 0 ? `${Math.max(getPercentage(datum.value), MIN_PERCENTAGE)}%` : 0
+              }
               fill={colors[datum.color]}
             />
           </Svg>

@@ -71,13 +71,13 @@ export function ScaffoldTagRow({
           </Text>
         </Row>
         <Column gap="none">
-<Text numberOfLines={2}>{scaffold.location}</Text>
-        {siteName !== undefined && (
-          <Text variant="caption" color="secondary">
-            {siteName}
-          </Text>
-        )}
-</Column>
+          <Text numberOfLines={2}>{scaffold.location}</Text>
+          {siteName !== undefined && (
+            <Text variant="caption" color="secondary">
+              {siteName}
+            </Text>
+          )}
+        </Column>
         {details !== null && (
           <Text
             variant="caption"

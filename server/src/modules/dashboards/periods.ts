@@ -1,4 +1,4 @@
-import { addDaysToDate, countDaysBetween , type DateRange } from '../../time/dates.ts';
+import { addDaysToDate, countDaysBetween, type DateRange } from '../../time/dates.ts';
 import type { PeriodName } from './schemas.ts';
 
 /** The first day of the month that is `monthOffset` months after the month of `date`. */

@@ -9,9 +9,8 @@ import {
   buildPermitVisibilityCondition,
 } from '../permits/visibility.ts';
 import type { DateRange } from '../../time/dates.ts';
-import type { ActivePermitFigures, Compliance,  ObservationCounts } from './schemas.ts';
+import type { ActivePermitFigures, Compliance, ObservationCounts } from './schemas.ts';
 import { buildScopeCondition, buildTimeRangeCondition, type DashboardScope } from './scope.ts';
-
 
 /** One row for each YYYY-MM `month` of `range` that has an incident. */
 export function selectIncidentCountsByMonth(scope: DashboardScope, range: DateRange) {

@@ -3,7 +3,7 @@ import { isModuleEnabled, requireSitePermission } from '../../access/actor.ts';
 import type { ModuleId } from '../../access/permissions.ts';
 import type { RequestContext } from '../../context.ts';
 import { buildFilter } from '../../database/fragments.ts';
-import { addDaysToDate, getInstant , type DateRange } from '../../time/dates.ts';
+import { addDaysToDate, getInstant, type DateRange } from '../../time/dates.ts';
 import { selectOrganizationCreatedAt } from '../organizations/queries.ts';
 import { getPeriod, getPreviousPeriod } from './periods.ts';
 import type { DashboardHeader, DashboardQuery } from './schemas.ts';

@@ -144,13 +144,13 @@ export function CheckHistory({ permit }: { permit: Permit }) {
     <>
       <CheckSection
         title={t('permits.gas.history')}
- checkName={t('permits.gas.title')}
+        checkName={t('permits.gas.title')}
         checks={permit.gasTests}
         renderResult={(test) => <GasTestResult test={test} />}
       />
       <CheckSection
         title={t('permits.height.history')}
- checkName={t('permits.height.title')}
+        checkName={t('permits.height.title')}
         checks={permit.heightChecks}
         renderResult={(check) => <HeightCheckResult check={check} />}
       />

@@ -18,7 +18,13 @@ import type { OutboxItem } from '../../../store/outbox-store';
 import { useUser } from '../../../store/session-store';
 import type { ScreenProps } from '../../../types/routes';
 import { applyUnsentClosure, useUnsentReports } from '../permit-outbox';
-import { applyUnsentStop, getPermitPhase, isOpenPhase, listPermitTypes, type PermitPhase } from '../permit-state';
+import {
+  applyUnsentStop,
+  getPermitPhase,
+  isOpenPhase,
+  listPermitTypes,
+  type PermitPhase,
+} from '../permit-state';
 import { describeSuspensionEvents } from '../permit-wording';
 import { CheckHistory } from './CheckHistory';
 import { CrewCard } from './CrewCard';

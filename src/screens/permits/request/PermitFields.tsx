@@ -55,7 +55,7 @@ export function WorkFields({ control }: FieldsProps) {
         control={control}
         name="type"
         label={t('permits.fields.type')}
- hint={t(`permits.request.typeHints.${mainType}`)}
+        hint={t(`permits.request.typeHints.${mainType}`)}
         options={typeOptions}
       />
       <PillListField
